@@ -1,0 +1,9 @@
+import type { StyleProp, ViewStyle } from 'react-native';
+
+export interface PdfViewProps {
+  /** The `uri` of a `LocalFile`. */
+  uri: string;
+  style?: StyleProp<ViewStyle>;
+  onLoad(pageCount: number): void;
+  onError(): void;
+}
