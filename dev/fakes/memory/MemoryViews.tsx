@@ -1,0 +1,45 @@
+// Tests trigger these views' callbacks with `fireEvent(view, 'load')`,
+// `fireEvent(view, 'error')` and `fireEvent(view, 'pageChange', 1)`.
+import { Children, useImperativeHandle, type ReactElement } from 'react';
+import { Text, TextInput, View } from 'react-native';
+
+import type {
+  CameraViewProps,
+  DatePickerProps,
+  PagerProps,
+  PdfViewProps,
+  WebViewProps,
+} from '../../../src/platform';
+
+export function MemoryCameraView({ ref }: CameraViewProps): ReactElement {
+  useImperativeHandle(ref, () => ({
+    takePhoto: async () => ({ status: 'selected', uri: 'file:///camera.jpg' }),
+  }));
+  return <View testID="camera-view" />;
+}
+
+/** Behaves as Android's dialog: entering a date selects it and closes. */
+export function MemoryDatePicker(props: DatePickerProps): ReactElement {
+  return (
+    <TextInput
+      testID="date-picker"
+      value={props.value}
+      onChangeText={date => {
+        props.onChange(date);
+        props.onClose();
+      }}
+    />
+  );
+}
+
+export function MemoryPager({ children, pageIndex }: PagerProps): ReactElement {
+  return <View testID="pager">{Children.toArray(children)[pageIndex]}</View>;
+}
+
+export function MemoryPdfView({ uri }: PdfViewProps): ReactElement {
+  return <Text testID="pdf-view">{uri}</Text>;
+}
+
+export function MemoryWebView({ url }: WebViewProps): ReactElement {
+  return <Text testID="web-view">{url}</Text>;
+}

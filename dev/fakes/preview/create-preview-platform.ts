@@ -1,0 +1,55 @@
+import { version } from '../../../package.json';
+import type { DevicePlatform } from '../../../src/platform';
+import { createFakeBrightness } from '../shared/fake-brightness';
+import { createFakeNetwork, type FakeNetwork } from '../shared/fake-network';
+import { createFakeSecretStorage } from '../shared/fake-secret-storage';
+import { createBrowserFiles } from './browser-files';
+import { browserGeolocation } from './browser-geolocation';
+import { browserLinks } from './browser-links';
+import { browserPhotos } from './browser-photos';
+import { createBrowserStorage } from './browser-storage';
+import { BrowserCameraView } from './BrowserCameraView';
+import { BrowserDatePicker } from './BrowserDatePicker';
+import { BrowserPager } from './BrowserPager';
+import { BrowserPdfView } from './BrowserPdfView';
+import { BrowserWebView } from './BrowserWebView';
+
+export interface PreviewPlatform extends DevicePlatform {
+  network: FakeNetwork;
+}
+
+function createBrowserNetwork(): FakeNetwork {
+  const network = createFakeNetwork(
+    createBrowserStorage('balcao.'),
+    () => navigator.onLine,
+  );
+  ['online', 'offline', 'storage'].forEach(eventType =>
+    window.addEventListener(eventType, network.notifyListeners),
+  );
+  return network;
+}
+
+export function createPreviewPlatform(options: {
+  apiUrl: string;
+}): PreviewPlatform {
+  return {
+    config: { apiUrl: options.apiUrl, appVersion: version },
+    secrets: createFakeSecretStorage(createBrowserStorage('balcao.secrets.')),
+    publicStorage: createBrowserStorage('balcao.public.'),
+    memberStorage: createBrowserStorage('balcao.member.'),
+    network: createBrowserNetwork(),
+    locale: { getLanguageTags: () => [...navigator.languages] },
+    splash: { hide: async () => {} },
+    brightness: createFakeBrightness(),
+    clipboard: { copyText: text => navigator.clipboard.writeText(text) },
+    links: browserLinks,
+    photos: browserPhotos,
+    files: createBrowserFiles(),
+    geolocation: browserGeolocation,
+    CameraView: BrowserCameraView,
+    DatePicker: BrowserDatePicker,
+    Pager: BrowserPager,
+    PdfView: BrowserPdfView,
+    WebView: BrowserWebView,
+  };
+}
