@@ -1,0 +1,7 @@
+export function getFirstName(fullName: string): string {
+  return fullName.trim().replace(/\s.*/, '');
+}
+
+export function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
