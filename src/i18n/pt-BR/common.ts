@@ -1,0 +1,27 @@
+export const common = {
+  back: 'Voltar',
+  close: 'Fechar',
+  cancel: 'Cancelar',
+  continue: 'Continuar',
+  save: 'Salvar',
+  retry: 'Tentar de novo',
+  loading: 'Carregando',
+  select: 'Selecione',
+  search: 'Buscar',
+  clearSearch: 'Limpar busca',
+  showPassword: 'Mostrar senha',
+  hidePassword: 'Ocultar senha',
+  required: 'Preencha este campo',
+  stepProgress: 'Etapa {{step}} de {{stepCount}}',
+  date: {
+    placeholder: 'dd/mm/aaaa',
+    openCalendar: 'Abrir calendário',
+    invalid: 'Data inválida',
+  },
+  discard: {
+    title: 'Sair sem salvar?',
+    message: 'O que você preencheu será perdido.',
+    confirm: 'Sair sem salvar',
+    cancel: 'Continuar editando',
+  },
+};
