@@ -20,7 +20,10 @@ interface ThemeProviderProps {
   children: React.ReactNode;
 }
 
-export function ThemeProvider({ scheme, children }: ThemeProviderProps): React.JSX.Element {
+export function ThemeProvider({
+  scheme,
+  children,
+}: ThemeProviderProps): React.JSX.Element {
   return <ThemeContext value={themes[scheme]}>{children}</ThemeContext>;
 }
 

@@ -23,6 +23,10 @@ function mapColors(colors: ThemeColors): NavigationTheme['colors'] {
 }
 
 export const navigationThemes: Record<ColorScheme, NavigationTheme> = {
-  light: { dark: false, colors: mapColors(lightColors), fonts: navigationFonts },
+  light: {
+    dark: false,
+    colors: mapColors(lightColors),
+    fonts: navigationFonts,
+  },
   dark: { dark: true, colors: mapColors(darkColors), fonts: navigationFonts },
 };

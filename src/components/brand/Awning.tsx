@@ -11,7 +11,12 @@ const HEIGHT = 32;
 function Awning(): React.JSX.Element {
   return (
     <View aria-hidden style={styles.awning}>
-      <Svg width="100%" height={HEIGHT} viewBox={`0 0 ${STRIPE_COUNT * STRIPE_WIDTH} ${HEIGHT}`} preserveAspectRatio="none">
+      <Svg
+        width="100%"
+        height={HEIGHT}
+        viewBox={`0 0 ${STRIPE_COUNT * STRIPE_WIDTH} ${HEIGHT}`}
+        preserveAspectRatio="none"
+      >
         {Array.from({ length: STRIPE_COUNT }, (_, index) => (
           <Path
             key={index}
@@ -26,7 +31,13 @@ function Awning(): React.JSX.Element {
 }
 
 const styles = StyleSheet.create({
-  awning: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
+  awning: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    pointerEvents: 'none',
+  },
 });
 
 export default Awning;

@@ -13,14 +13,24 @@ interface ActionDiscProps {
   style?: StyleProp<ViewStyle>;
 }
 
-function ActionDisc({ icon, label, onPress, floating = false, style }: ActionDiscProps): React.JSX.Element {
+function ActionDisc({
+  icon,
+  label,
+  onPress,
+  floating = false,
+  style,
+}: ActionDiscProps): React.JSX.Element {
   const { colors } = useTheme();
 
   return (
     <Touchable
       aria-label={label}
       onPress={() => onPress()}
-      style={[styles.ring, floating && [styles.floating, { backgroundColor: colors.background }], style]}
+      style={[
+        styles.ring,
+        floating && [styles.floating, { backgroundColor: colors.background }],
+        style,
+      ]}
     >
       <View style={styles.disc}>
         <ThemedIcon icon={icon} color="onAccent" size={26} />
@@ -30,9 +40,22 @@ function ActionDisc({ icon, label, onPress, floating = false, style }: ActionDis
 }
 
 const styles = StyleSheet.create({
-  ring: { width: 68, height: 68, padding: 3, borderRadius: radius.pill, borderWidth: 2, borderColor: palette.accent },
+  ring: {
+    width: 68,
+    height: 68,
+    padding: 3,
+    borderRadius: radius.pill,
+    borderWidth: 2,
+    borderColor: palette.accent,
+  },
   floating: { boxShadow: `0 6px 14px ${palette.shadow}` },
-  disc: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill, backgroundColor: palette.accent },
+  disc: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    backgroundColor: palette.accent,
+  },
 });
 
 export default ActionDisc;

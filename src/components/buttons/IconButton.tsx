@@ -16,22 +16,57 @@ interface IconButtonProps {
   disabled?: boolean;
 }
 
-function IconButton({ icon, label, onPress, color, fill, showDot = false, disabled }: IconButtonProps): React.JSX.Element {
+function IconButton({
+  icon,
+  label,
+  onPress,
+  color,
+  fill,
+  showDot = false,
+  disabled,
+}: IconButtonProps): React.JSX.Element {
   const { colors } = useTheme();
 
   return (
-    <Touchable aria-label={label} disabled={disabled} onPress={() => onPress()} style={[styles.button, fill && { backgroundColor: colors[fill] }]}>
+    <Touchable
+      aria-label={label}
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={[styles.button, fill && { backgroundColor: colors[fill] }]}
+    >
       <ThemedIcon icon={icon} color={color} />
       {showDot && (
-        <View style={[styles.dot, { backgroundColor: colors.coral, borderColor: colors[fill ?? 'background'] }]} />
+        <View
+          style={[
+            styles.dot,
+            {
+              backgroundColor: colors.coral,
+              borderColor: colors[fill ?? 'background'],
+            },
+          ]}
+        />
       )}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  button: { alignItems: 'center', justifyContent: 'center', width: sizes.touchTarget, height: sizes.touchTarget, borderRadius: radius.pill },
-  dot: { position: 'absolute', top: 8, right: 9, width: 12, height: 12, borderRadius: radius.pill, borderWidth: 2 },
+  button: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    borderRadius: radius.pill,
+  },
+  dot: {
+    position: 'absolute',
+    top: 8,
+    right: 9,
+    width: 12,
+    height: 12,
+    borderRadius: radius.pill,
+    borderWidth: 2,
+  },
 });
 
 export default IconButton;

@@ -1,5 +1,10 @@
 import React from 'react';
-import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  ActivityIndicator,
+  StyleSheet,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { radius, sizes, spacing, useTheme, type ColorName } from '../../themes';
 import ThemedIcon, { type IconComponent } from '../icons/ThemedIcon';
 import ThemedText from '../texts/ThemedText';
@@ -24,7 +29,16 @@ interface PillButtonProps {
   style?: StyleProp<ViewStyle>;
 }
 
-function PillButton({ label, onPress, variant = 'primary', icon, pending = false, disabled = false, compact = false, style }: PillButtonProps): React.JSX.Element {
+function PillButton({
+  label,
+  onPress,
+  variant = 'primary',
+  icon,
+  pending = false,
+  disabled = false,
+  compact = false,
+  style,
+}: PillButtonProps): React.JSX.Element {
   const { colors } = useTheme();
   const { fill, outline, content } = variants[variant];
 
@@ -34,11 +48,21 @@ function PillButton({ label, onPress, variant = 'primary', icon, pending = false
       aria-busy={pending}
       disabled={disabled || pending}
       onPress={() => onPress()}
-      style={[styles.button, compact && styles.compact, { backgroundColor: colors[fill], borderColor: colors[outline] }, style]}
+      style={[
+        styles.button,
+        compact && styles.compact,
+        { backgroundColor: colors[fill], borderColor: colors[outline] },
+        style,
+      ]}
     >
       {pending && <ActivityIndicator aria-hidden color={colors[content]} />}
       {icon && !pending && <ThemedIcon icon={icon} color={content} size={20} />}
-      <ThemedText variant={compact ? 'label' : 'button'} color={content} centered style={styles.label}>
+      <ThemedText
+        variant={compact ? 'label' : 'button'}
+        color={content}
+        centered
+        style={styles.label}
+      >
         {label}
       </ThemedText>
     </Touchable>
@@ -47,9 +71,15 @@ function PillButton({ label, onPress, variant = 'primary', icon, pending = false
 
 const styles = StyleSheet.create({
   button: {
-    flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.sm,
-    minHeight: sizes.button, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm,
-    borderRadius: radius.pill, borderWidth: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    minHeight: sizes.button,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    borderRadius: radius.pill,
+    borderWidth: 1,
   },
   compact: { minHeight: sizes.touchTarget },
   label: { flexShrink: 1 },

@@ -12,16 +12,32 @@ interface TextLinkProps {
   style?: StyleProp<ViewStyle>;
 }
 
-function TextLink({ label, onPress, color = 'success', disabled, style }: TextLinkProps): React.JSX.Element {
+function TextLink({
+  label,
+  onPress,
+  color = 'success',
+  disabled,
+  style,
+}: TextLinkProps): React.JSX.Element {
   return (
-    <Touchable disabled={disabled} onPress={() => onPress()} style={[styles.link, style]}>
-      <ThemedText variant="label" color={color}>{label}</ThemedText>
+    <Touchable
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={[styles.link, style]}
+    >
+      <ThemedText variant="label" color={color}>
+        {label}
+      </ThemedText>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  link: { justifyContent: 'center', minHeight: sizes.touchTarget, minWidth: sizes.touchTarget },
+  link: {
+    justifyContent: 'center',
+    minHeight: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
+  },
 });
 
 export default TextLink;

@@ -1,12 +1,22 @@
 import React from 'react';
-import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 
 interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 
 /** The base of every control: a button role and the pressed and disabled styles. */
-function Touchable({ style, disabled, ...pressableProps }: TouchableProps): React.JSX.Element {
+function Touchable({
+  style,
+  disabled,
+  ...pressableProps
+}: TouchableProps): React.JSX.Element {
   const isDimmed = disabled && !pressableProps['aria-busy'];
 
   return (
@@ -14,7 +24,11 @@ function Touchable({ style, disabled, ...pressableProps }: TouchableProps): Reac
       role="button"
       {...pressableProps}
       disabled={disabled}
-      style={({ pressed }) => [style, pressed && styles.pressed, isDimmed && styles.disabled]}
+      style={({ pressed }) => [
+        style,
+        pressed && styles.pressed,
+        isDimmed && styles.disabled,
+      ]}
     />
   );
 }

@@ -21,19 +21,43 @@ interface StripedCardProps {
   children?: React.ReactNode;
 }
 
-function StripedCard({ tone, date, title, subtitle, status, onPress, children }: StripedCardProps): React.JSX.Element {
+function StripedCard({
+  tone,
+  date,
+  title,
+  subtitle,
+  status,
+  onPress,
+  children,
+}: StripedCardProps): React.JSX.Element {
   const { colors } = useTheme();
 
   return (
     <SurfaceCard outlined onPress={onPress} style={styles.card}>
-      <View style={[styles.stripe, { backgroundColor: colors[tones[tone].stripe] }]} />
+      <View
+        style={[styles.stripe, { backgroundColor: colors[tones[tone].stripe] }]}
+      />
       <View style={styles.row}>
         <View style={[styles.date, { borderColor: colors.border }]}>
-          <ThemedText variant="heading" maxFontSizeMultiplier={1.4}>{date.primary}</ThemedText>
-          <ThemedText variant="badge" color="textMuted" maxFontSizeMultiplier={1.4}>{date.secondary}</ThemedText>
+          <ThemedText variant="heading" maxFontSizeMultiplier={1.4}>
+            {date.primary}
+          </ThemedText>
+          <ThemedText
+            variant="badge"
+            color="textMuted"
+            maxFontSizeMultiplier={1.4}
+          >
+            {date.secondary}
+          </ThemedText>
         </View>
-        <RowContent title={title} subtitle={subtitle} accessory={status ? <StatusBadge label={status} tone={tone} /> : null} />
-        {onPress && !status && <ThemedIcon icon={ChevronRight} color="textMuted" size={20} />}
+        <RowContent
+          title={title}
+          subtitle={subtitle}
+          accessory={status ? <StatusBadge label={status} tone={tone} /> : null}
+        />
+        {onPress && !status && (
+          <ThemedIcon icon={ChevronRight} color="textMuted" size={20} />
+        )}
       </View>
       {children}
     </SurfaceCard>
@@ -44,7 +68,12 @@ const styles = StyleSheet.create({
   card: { gap: spacing.md, padding: spacing.md, overflow: 'hidden' },
   stripe: { position: 'absolute', top: 0, bottom: 0, left: 0, width: 5 },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  date: { alignItems: 'center', minWidth: 54, paddingRight: spacing.sm, borderRightWidth: 1 },
+  date: {
+    alignItems: 'center',
+    minWidth: 54,
+    paddingRight: spacing.sm,
+    borderRightWidth: 1,
+  },
 });
 
 export default StripedCard;

@@ -10,16 +10,28 @@ interface SurfaceCardProps {
   style?: StyleProp<ViewStyle>;
 }
 
-function SurfaceCard({ children, outlined = false, onPress, style }: SurfaceCardProps): React.JSX.Element {
+function SurfaceCard({
+  children,
+  outlined = false,
+  onPress,
+  style,
+}: SurfaceCardProps): React.JSX.Element {
   const { colors } = useTheme();
   const cardStyle = [
     styles.card,
-    outlined ? [styles.outlined, { backgroundColor: colors.card, borderColor: colors.border }] : { backgroundColor: colors.surface },
+    outlined
+      ? [
+          styles.outlined,
+          { backgroundColor: colors.card, borderColor: colors.border },
+        ]
+      : { backgroundColor: colors.surface },
     style,
   ];
 
   return onPress ? (
-    <Touchable onPress={() => onPress()} style={cardStyle}>{children}</Touchable>
+    <Touchable onPress={() => onPress()} style={cardStyle}>
+      {children}
+    </Touchable>
   ) : (
     <View style={cardStyle}>{children}</View>
   );

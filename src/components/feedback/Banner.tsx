@@ -15,25 +15,58 @@ interface BannerProps {
   style?: StyleProp<ViewStyle>;
 }
 
-function Banner({ tone = 'info', title, message, icon = toneIcons[tone], action, style }: BannerProps): React.JSX.Element {
+function Banner({
+  tone = 'info',
+  title,
+  message,
+  icon = toneIcons[tone],
+  action,
+  style,
+}: BannerProps): React.JSX.Element {
   const { colors } = useTheme();
   const { foreground, tint } = tones[tone];
 
   return (
     <View style={[styles.banner, { backgroundColor: colors[tint] }, style]}>
       <ThemedIcon icon={icon} color={foreground} size={20} />
-      <View accessible role={tone === 'danger' ? 'alert' : 'status'} aria-live="polite" style={styles.texts}>
-        {title ? <ThemedText variant="captionStrong" color={foreground}>{title}</ThemedText> : null}
-        {message ? <ThemedText variant="caption" color={foreground}>{message}</ThemedText> : null}
+      <View
+        accessible
+        role={tone === 'danger' ? 'alert' : 'status'}
+        aria-live="polite"
+        style={styles.texts}
+      >
+        {title ? (
+          <ThemedText variant="captionStrong" color={foreground}>
+            {title}
+          </ThemedText>
+        ) : null}
+        {message ? (
+          <ThemedText variant="caption" color={foreground}>
+            {message}
+          </ThemedText>
+        ) : null}
       </View>
-      {action && <TextLink {...action} color={foreground} style={styles.action} />}
+      {action && (
+        <TextLink {...action} color={foreground} style={styles.action} />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  banner: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingHorizontal: 14, borderRadius: radius.input },
-  texts: { flex: 1, justifyContent: 'center', minHeight: 46, paddingVertical: 9 },
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: 14,
+    borderRadius: radius.input,
+  },
+  texts: {
+    flex: 1,
+    justifyContent: 'center',
+    minHeight: 46,
+    paddingVertical: 9,
+  },
   action: { maxWidth: '40%' },
 });
 

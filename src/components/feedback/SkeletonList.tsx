@@ -16,14 +16,29 @@ interface SkeletonListProps {
   count?: number;
 }
 
-function SkeletonList({ shape = 'card', count = 5 }: SkeletonListProps): React.JSX.Element {
+function SkeletonList({
+  shape = 'card',
+  count = 5,
+}: SkeletonListProps): React.JSX.Element {
   const { t } = useTranslation();
   const { colors } = useTheme();
 
   return (
-    <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.list}>
+    <View
+      accessible
+      role="progressbar"
+      aria-label={t('common.loading')}
+      style={styles.list}
+    >
       {Array.from({ length: count }, (_, index) => (
-        <View key={index} style={[styles.item, shape === 'card' && styles.card, { borderColor: colors.border }]}>
+        <View
+          key={index}
+          style={[
+            styles.item,
+            shape === 'card' && styles.card,
+            { borderColor: colors.border },
+          ]}
+        >
           <Skeleton {...leadingBlocks[shape]} />
           <View style={styles.lines}>
             <Skeleton height={14} width="75%" />
@@ -37,7 +52,12 @@ function SkeletonList({ shape = 'card', count = 5 }: SkeletonListProps): React.J
 
 const styles = StyleSheet.create({
   list: { gap: spacing.md },
-  item: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: 50 },
+  item: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: 50,
+  },
   card: { padding: spacing.md, borderRadius: radius.card, borderWidth: 1 },
   lines: { flex: 1, gap: spacing.sm },
 });

@@ -11,20 +11,35 @@ interface StatusBadgeProps {
   style?: StyleProp<ViewStyle>;
 }
 
-function StatusBadge({ label, tone = 'neutral', icon, style }: StatusBadgeProps): React.JSX.Element {
+function StatusBadge({
+  label,
+  tone = 'neutral',
+  icon,
+  style,
+}: StatusBadgeProps): React.JSX.Element {
   const { colors } = useTheme();
   const { foreground, tint } = tones[tone];
 
   return (
     <View style={[styles.badge, { backgroundColor: colors[tint] }, style]}>
       {icon && <ThemedIcon icon={icon} color={foreground} size={14} />}
-      <ThemedText variant="badge" color={foreground} style={styles.label}>{label}</ThemedText>
+      <ThemedText variant="badge" color={foreground} style={styles.label}>
+        {label}
+      </ThemedText>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  badge: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, maxWidth: '100%', paddingHorizontal: 10, paddingVertical: 5, borderRadius: radius.pill },
+  badge: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    maxWidth: '100%',
+    paddingHorizontal: 10,
+    paddingVertical: 5,
+    borderRadius: radius.pill,
+  },
   label: { flexShrink: 1 },
 });
 

@@ -9,14 +9,31 @@ interface StepProgressProps {
   stepCount: number;
 }
 
-function StepProgress({ step, stepCount }: StepProgressProps): React.JSX.Element {
+function StepProgress({
+  step,
+  stepCount,
+}: StepProgressProps): React.JSX.Element {
   const { t } = useTranslation();
   const { colors } = useTheme();
 
   return (
-    <View accessible role="progressbar" aria-label={t('common.stepProgress', { step, stepCount })} aria-valuemin={0} aria-valuemax={stepCount} aria-valuenow={step} style={styles.track}>
+    <View
+      accessible
+      role="progressbar"
+      aria-label={t('common.stepProgress', { step, stepCount })}
+      aria-valuemin={0}
+      aria-valuemax={stepCount}
+      aria-valuenow={step}
+      style={styles.track}
+    >
       {Array.from({ length: stepCount }, (_, index) => (
-        <View key={index} style={[styles.segment, { backgroundColor: index < step ? colors.accent : colors.border }]} />
+        <View
+          key={index}
+          style={[
+            styles.segment,
+            { backgroundColor: index < step ? colors.accent : colors.border },
+          ]}
+        />
       ))}
     </View>
   );

@@ -26,24 +26,43 @@ function ToastMessage({ message, tone }: ToastMessageProps): React.JSX.Element {
   return (
     <View style={[styles.toast, { backgroundColor: colors.text }]}>
       <ThemedIcon icon={toneIcons[tone]} color="background" size={20} />
-      <ThemedText variant="label" color="background" style={styles.message}>{message}</ThemedText>
+      <ThemedText variant="label" color="background" style={styles.message}>
+        {message}
+      </ThemedText>
     </View>
   );
 }
 
 const toastConfig: ToastConfig = {
-  message: ({ text1, props }) => <ToastMessage message={text1} tone={props.tone} />,
+  message: ({ text1, props }) => (
+    <ToastMessage message={text1} tone={props.tone} />
+  ),
 };
 
 /** Mount once, after the navigator. */
 function ToastHost(): React.JSX.Element {
   const insets = useSafeAreaInsets();
 
-  return <Toast config={toastConfig} position="bottom" bottomOffset={insets.bottom + BOTTOM_OFFSET} />;
+  return (
+    <Toast
+      config={toastConfig}
+      position="bottom"
+      bottomOffset={insets.bottom + BOTTOM_OFFSET}
+    />
+  );
 }
 
 const styles = StyleSheet.create({
-  toast: { flexDirection: 'row', alignItems: 'center', alignSelf: 'stretch', gap: 10, marginHorizontal: spacing.gutter, paddingHorizontal: spacing.lg, paddingVertical: 15, borderRadius: radius.input },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'stretch',
+    gap: 10,
+    marginHorizontal: spacing.gutter,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 15,
+    borderRadius: radius.input,
+  },
   message: { flex: 1 },
 });
 

@@ -9,17 +9,27 @@ interface SectionHeadingProps {
   action?: { label: string; onPress: () => void };
 }
 
-function SectionHeading({ title, action }: SectionHeadingProps): React.JSX.Element {
+function SectionHeading({
+  title,
+  action,
+}: SectionHeadingProps): React.JSX.Element {
   return (
     <View style={styles.row}>
-      <ThemedText role="heading" variant="section" style={styles.title}>{title}</ThemedText>
+      <ThemedText role="heading" variant="section" style={styles.title}>
+        {title}
+      </ThemedText>
       {action && <TextLink {...action} style={styles.link} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingTop: spacing.xs },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingTop: spacing.xs,
+  },
   title: { flex: 1 },
   // The negative margin keeps the link's touch target from heightening the row.
   link: { marginVertical: -10 },

@@ -11,14 +11,22 @@ interface TabTitleProps {
 function TabTitle({ title, actions }: TabTitleProps): React.JSX.Element {
   return (
     <View style={styles.bar}>
-      <ThemedText role="heading" variant="title" style={styles.title}>{title}</ThemedText>
+      <ThemedText role="heading" variant="title" style={styles.title}>
+        {title}
+      </ThemedText>
       {actions}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, minHeight: sizes.header + spacing.sm, paddingHorizontal: spacing.gutter },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: sizes.header + spacing.sm,
+    paddingHorizontal: spacing.gutter,
+  },
   title: { flex: 1 },
 });
 

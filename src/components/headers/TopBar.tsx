@@ -20,9 +20,17 @@ function TopBar({ title, onBack, actions }: TopBarProps): React.JSX.Element {
 
   return (
     <View style={styles.bar}>
-      <IconButton icon={ChevronLeft} label={t('common.back')} onPress={onBack ?? navigation.goBack} />
+      <IconButton
+        icon={ChevronLeft}
+        label={t('common.back')}
+        onPress={onBack ?? navigation.goBack}
+      />
       <View style={styles.title}>
-        {title ? <ThemedText role="heading" variant="section" centered>{title}</ThemedText> : null}
+        {title ? (
+          <ThemedText role="heading" variant="section" centered>
+            {title}
+          </ThemedText>
+        ) : null}
       </View>
       <View style={styles.actions}>{actions}</View>
     </View>
@@ -30,7 +38,12 @@ function TopBar({ title, onBack, actions }: TopBarProps): React.JSX.Element {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', alignItems: 'center', minHeight: sizes.header, paddingHorizontal: spacing.sm },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: sizes.header,
+    paddingHorizontal: spacing.sm,
+  },
   title: { flex: 1 },
   actions: { flexDirection: 'row', minWidth: sizes.touchTarget },
 });

@@ -9,19 +9,32 @@ interface IconDiscProps {
   size?: number;
 }
 
-function IconDisc({ icon, tone = 'neutral', size = 40 }: IconDiscProps): React.JSX.Element {
+function IconDisc({
+  icon,
+  tone = 'neutral',
+  size = 40,
+}: IconDiscProps): React.JSX.Element {
   const { colors } = useTheme();
   const { foreground, tint } = tones[tone];
 
   return (
-    <View style={[styles.disc, { width: size, height: size, backgroundColor: colors[tint] }]}>
+    <View
+      style={[
+        styles.disc,
+        { width: size, height: size, backgroundColor: colors[tint] },
+      ]}
+    >
       <ThemedIcon icon={icon} color={foreground} size={size / 2} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  disc: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
+  disc: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+  },
 });
 
 export default IconDisc;

@@ -3,7 +3,10 @@ import { View } from 'react-native';
 import { sizes, useTheme, type ColorName } from '../../themes';
 
 /** A Lucide icon, or any component with the same `size` and `color` props. */
-export type IconComponent = React.ComponentType<{ size?: number; color?: string }>;
+export type IconComponent = React.ComponentType<{
+  size?: number;
+  color?: string;
+}>;
 
 interface ThemedIconProps {
   icon: IconComponent;
@@ -11,7 +14,11 @@ interface ThemedIconProps {
   size?: number;
 }
 
-function ThemedIcon({ icon: Icon, color = 'text', size = sizes.icon }: ThemedIconProps): React.JSX.Element {
+function ThemedIcon({
+  icon: Icon,
+  color = 'text',
+  size = sizes.icon,
+}: ThemedIconProps): React.JSX.Element {
   const { colors } = useTheme();
 
   return (

@@ -17,18 +17,39 @@ function getInitials(name: string): string {
   return (first.charAt(0) + (rest.at(-1) ?? '').charAt(0)).toUpperCase();
 }
 
-function Avatar({ name, uri, size = 44, ringed = false, borderRadius = radius.pill }: AvatarProps): React.JSX.Element {
+function Avatar({
+  name,
+  uri,
+  size = 44,
+  ringed = false,
+  borderRadius = radius.pill,
+}: AvatarProps): React.JSX.Element {
   const { colors } = useTheme();
   const [failedUri, setFailedUri] = useState<string>();
   const dimensions = { width: size, height: size };
 
   return (
     <View aria-hidden style={ringed && styles.ring}>
-      <View style={[styles.frame, dimensions, { borderRadius, backgroundColor: colors.successTint }]}>
+      <View
+        style={[
+          styles.frame,
+          dimensions,
+          { borderRadius, backgroundColor: colors.successTint },
+        ]}
+      >
         {uri && uri !== failedUri ? (
-          <Image source={{ uri }} style={dimensions} onError={() => setFailedUri(uri)} />
+          <Image
+            source={{ uri }}
+            style={dimensions}
+            onError={() => setFailedUri(uri)}
+          />
         ) : (
-          <ThemedText variant="heading" color="success" allowFontScaling={false} style={{ fontSize: size * 0.36, lineHeight: size * 0.5 }}>
+          <ThemedText
+            variant="heading"
+            color="success"
+            allowFontScaling={false}
+            style={{ fontSize: size * 0.36, lineHeight: size * 0.5 }}
+          >
             {getInitials(name)}
           </ThemedText>
         )}
@@ -38,7 +59,13 @@ function Avatar({ name, uri, size = 44, ringed = false, borderRadius = radius.pi
 }
 
 const styles = StyleSheet.create({
-  ring: { alignSelf: 'center', padding: 4, borderRadius: radius.pill, borderWidth: 3, borderColor: palette.accent },
+  ring: {
+    alignSelf: 'center',
+    padding: 4,
+    borderRadius: radius.pill,
+    borderWidth: 3,
+    borderColor: palette.accent,
+  },
   frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
 });
 

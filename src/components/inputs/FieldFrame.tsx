@@ -15,7 +15,13 @@ interface FieldFrameProps {
 }
 
 /** The label above a control and its hint or error below. */
-function FieldFrame({ label, hint, error, ref, children }: FieldFrameProps): React.JSX.Element {
+function FieldFrame({
+  label,
+  hint,
+  error,
+  ref,
+  children,
+}: FieldFrameProps): React.JSX.Element {
   return (
     <View ref={ref} collapsable={false} style={styles.frame}>
       {label ? <ThemedText variant="label">{label}</ThemedText> : null}
@@ -23,10 +29,16 @@ function FieldFrame({ label, hint, error, ref, children }: FieldFrameProps): Rea
       {error ? (
         <View accessible role="alert" aria-live="polite" style={styles.error}>
           <ThemedIcon icon={CircleAlert} color="danger" size={15} />
-          <ThemedText variant="caption" color="danger" style={styles.errorText}>{error}</ThemedText>
+          <ThemedText variant="caption" color="danger" style={styles.errorText}>
+            {error}
+          </ThemedText>
         </View>
       ) : null}
-      {hint && !error ? <ThemedText variant="caption" color="textMuted">{hint}</ThemedText> : null}
+      {hint && !error ? (
+        <ThemedText variant="caption" color="textMuted">
+          {hint}
+        </ThemedText>
+      ) : null}
     </View>
   );
 }

@@ -12,7 +12,13 @@ interface InputBoxProps {
 }
 
 /** The filled box of an input, with its leading icon and its focus and error outlines. */
-function InputBox({ icon, focused = false, invalid = false, style, children }: InputBoxProps): React.JSX.Element {
+function InputBox({
+  icon,
+  focused = false,
+  invalid = false,
+  style,
+  children,
+}: InputBoxProps): React.JSX.Element {
   const { colors } = useTheme();
 
   return (
@@ -32,7 +38,16 @@ function InputBox({ icon, focused = false, invalid = false, style, children }: I
 }
 
 const styles = StyleSheet.create({
-  box: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: sizes.input, paddingLeft: 14, paddingRight: spacing.xs, borderRadius: radius.input, borderWidth: 2 },
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.input,
+    paddingLeft: 14,
+    paddingRight: spacing.xs,
+    borderRadius: radius.input,
+    borderWidth: 2,
+  },
 });
 
 export default InputBox;

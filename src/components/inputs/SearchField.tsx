@@ -29,7 +29,16 @@ function SearchField(props: SearchFieldProps): React.JSX.Element {
       autoCorrect={false}
       maxLength={100}
       style={styles.box}
-      trailing={value !== '' && <IconButton icon={X} label={t('common.clearSearch')} color="textMuted" onPress={() => onChangeText('')} />}
+      trailing={
+        value !== '' && (
+          <IconButton
+            icon={X}
+            label={t('common.clearSearch')}
+            color="textMuted"
+            onPress={() => onChangeText('')}
+          />
+        )
+      }
     />
   );
 }

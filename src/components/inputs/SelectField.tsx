@@ -13,14 +13,28 @@ import FieldFrame from './FieldFrame';
 import InputBox from './InputBox';
 import { useFormField, type FormFieldProps } from './use-form-field';
 
-interface SelectFieldProps<Values extends FieldValues, Name extends FieldPath<Values>> extends FormFieldProps<Values, Name> {
+interface SelectFieldProps<
+  Values extends FieldValues,
+  Name extends FieldPath<Values>,
+> extends FormFieldProps<Values, Name> {
   options: readonly Option<OptionValue>[];
   icon?: IconComponent;
   placeholder?: string;
   disabled?: boolean;
 }
 
-function SelectField<Values extends FieldValues, Name extends FieldPath<Values>>({ label, hint, options, icon, placeholder, disabled, ...registration }: SelectFieldProps<Values, Name>): React.JSX.Element {
+function SelectField<
+  Values extends FieldValues,
+  Name extends FieldPath<Values>,
+>({
+  label,
+  hint,
+  options,
+  icon,
+  placeholder,
+  disabled,
+  ...registration
+}: SelectFieldProps<Values, Name>): React.JSX.Element {
   const { t } = useTranslation();
   const { field, error, frameRef } = useFormField(registration);
   const [isOpen, setIsOpen] = useState(false);
@@ -34,13 +48,35 @@ function SelectField<Values extends FieldValues, Name extends FieldPath<Values>>
 
   return (
     <FieldFrame ref={frameRef} label={label} hint={hint} error={error}>
-      <Touchable aria-label={`${label}: ${text}`} aria-expanded={isOpen} disabled={disabled} onPress={openSheet}>
-        <InputBox icon={icon} focused={isOpen} invalid={Boolean(error)} style={styles.box}>
-          <ThemedText color={selected ? 'text' : 'textMuted'} style={styles.text}>{text}</ThemedText>
+      <Touchable
+        aria-label={`${label}: ${text}`}
+        aria-expanded={isOpen}
+        disabled={disabled}
+        onPress={openSheet}
+      >
+        <InputBox
+          icon={icon}
+          focused={isOpen}
+          invalid={Boolean(error)}
+          style={styles.box}
+        >
+          <ThemedText
+            color={selected ? 'text' : 'textMuted'}
+            style={styles.text}
+          >
+            {text}
+          </ThemedText>
           <ThemedIcon icon={ChevronDown} color="textMuted" />
         </InputBox>
       </Touchable>
-      <OptionSheet visible={isOpen} title={label} options={options} value={selected?.value} onChange={field.onChange} onClose={() => setIsOpen(false)} />
+      <OptionSheet
+        visible={isOpen}
+        title={label}
+        options={options}
+        value={selected?.value}
+        onChange={field.onChange}
+        onClose={() => setIsOpen(false)}
+      />
     </FieldFrame>
   );
 }

@@ -8,8 +8,13 @@ import FieldFrame from './FieldFrame';
 import FilledInput, { type FilledInputProps } from './FilledInput';
 import { useFormField, type FormFieldProps } from './use-form-field';
 
-interface TextFieldProps<Values extends FieldValues, Name extends FieldPath<Values>>
-  extends FormFieldProps<Values, Name>, Omit<FilledInputProps, 'value' | 'onBlur' | 'ref' | 'invalid'> {
+interface TextFieldProps<
+  Values extends FieldValues,
+  Name extends FieldPath<Values>,
+>
+  extends
+    FormFieldProps<Values, Name>,
+    Omit<FilledInputProps, 'value' | 'onBlur' | 'ref' | 'invalid'> {
   /** Formats typed or pasted text. The form stores the formatted text. */
   mask?: (text: string) => string;
   /** Hides the text and adds a button that reveals it. */
@@ -18,9 +23,24 @@ interface TextFieldProps<Values extends FieldValues, Name extends FieldPath<Valu
   nextField?: FieldPath<Values>;
 }
 
-function TextField<Values extends FieldValues, Name extends FieldPath<Values>>({ form, name, label, rules, hint, mask, secure = false, nextField, onChangeText, ...inputProps }: TextFieldProps<Values, Name>): React.JSX.Element {
+function TextField<Values extends FieldValues, Name extends FieldPath<Values>>({
+  form,
+  name,
+  label,
+  rules,
+  hint,
+  mask,
+  secure = false,
+  nextField,
+  onChangeText,
+  ...inputProps
+}: TextFieldProps<Values, Name>): React.JSX.Element {
   const { t } = useTranslation();
-  const { field, error, frameRef, inputRef } = useFormField({ form, name, rules });
+  const { field, error, frameRef, inputRef } = useFormField({
+    form,
+    name,
+    rules,
+  });
   const [isRevealed, setIsRevealed] = useState(false);
 
   function handleChangeText(text: string): void {
@@ -39,7 +59,12 @@ function TextField<Values extends FieldValues, Name extends FieldPath<Values>>({
     autoCapitalize: 'none',
     autoCorrect: false,
     trailing: (
-      <IconButton icon={isRevealed ? EyeOff : Eye} label={t(isRevealed ? 'common.hidePassword' : 'common.showPassword')} color="textMuted" onPress={() => setIsRevealed(!isRevealed)} />
+      <IconButton
+        icon={isRevealed ? EyeOff : Eye}
+        label={t(isRevealed ? 'common.hidePassword' : 'common.showPassword')}
+        color="textMuted"
+        onPress={() => setIsRevealed(!isRevealed)}
+      />
     ),
   };
 

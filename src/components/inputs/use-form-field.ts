@@ -1,9 +1,19 @@
 import { useContext, useImperativeHandle, useRef, type RefObject } from 'react';
-import { useController, type FieldPath, type FieldValues, type UseControllerProps, type UseControllerReturn, type UseFormReturn } from 'react-hook-form';
+import {
+  useController,
+  type FieldPath,
+  type FieldValues,
+  type UseControllerProps,
+  type UseControllerReturn,
+  type UseFormReturn,
+} from 'react-hook-form';
 import type { TextInput, View } from 'react-native';
 import { ScrollToViewContext } from '../layout/scroll-context';
 
-export interface FormFieldProps<Values extends FieldValues, Name extends FieldPath<Values>> {
+export interface FormFieldProps<
+  Values extends FieldValues,
+  Name extends FieldPath<Values>,
+> {
   form: UseFormReturn<Values>;
   name: Name;
   label: string;
@@ -12,7 +22,10 @@ export interface FormFieldProps<Values extends FieldValues, Name extends FieldPa
   hint?: string;
 }
 
-interface FormField<Values extends FieldValues, Name extends FieldPath<Values>> {
+interface FormField<
+  Values extends FieldValues,
+  Name extends FieldPath<Values>,
+> {
   field: UseControllerReturn<Values, Name>['field'];
   error?: string;
   frameRef: RefObject<View | null>;
@@ -20,8 +33,22 @@ interface FormField<Values extends FieldValues, Name extends FieldPath<Values>> 
 }
 
 /** Registers a field so that focusing it through the form also scrolls it into view. */
-export function useFormField<Values extends FieldValues, Name extends FieldPath<Values>>({ form, name, rules }: Pick<FormFieldProps<Values, Name>, 'form' | 'name' | 'rules'>): FormField<Values, Name> {
-  const { field, fieldState } = useController({ control: form.control, name, rules });
+export function useFormField<
+  Values extends FieldValues,
+  Name extends FieldPath<Values>,
+>({
+  form,
+  name,
+  rules,
+}: Pick<FormFieldProps<Values, Name>, 'form' | 'name' | 'rules'>): FormField<
+  Values,
+  Name
+> {
+  const { field, fieldState } = useController({
+    control: form.control,
+    name,
+    rules,
+  });
   const scrollToView = useContext(ScrollToViewContext);
   const frameRef = useRef<View>(null);
   const inputRef = useRef<TextInput>(null);

@@ -17,15 +17,29 @@ interface ScreenLayoutProps extends ScrollBodyProps {
   insideTabs?: boolean;
 }
 
-function ScreenLayout({ header, footer, scrollable = true, insideTabs = false, contentStyle, children, ...refreshProps }: ScreenLayoutProps): React.JSX.Element {
+function ScreenLayout({
+  header,
+  footer,
+  scrollable = true,
+  insideTabs = false,
+  contentStyle,
+  children,
+  ...refreshProps
+}: ScreenLayoutProps): React.JSX.Element {
   const { colors } = useTheme();
 
   return (
-    <SafeAreaView edges={insideTabs ? TAB_EDGES : STACK_EDGES} style={[styles.fill, { backgroundColor: colors.background }]}>
+    <SafeAreaView
+      edges={insideTabs ? TAB_EDGES : STACK_EDGES}
+      style={[styles.fill, { backgroundColor: colors.background }]}
+    >
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         {header}
         {scrollable ? (
-          <ScrollBody {...refreshProps} contentStyle={[insideTabs && styles.tabContent, contentStyle]}>
+          <ScrollBody
+            {...refreshProps}
+            contentStyle={[insideTabs && styles.tabContent, contentStyle]}
+          >
             {children}
           </ScrollBody>
         ) : (
@@ -40,7 +54,11 @@ function ScreenLayout({ header, footer, scrollable = true, insideTabs = false, c
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   tabContent: { paddingBottom: sizes.actionDiscClearance },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingVertical: spacing.md },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.md,
+  },
 });
 
 export default ScreenLayout;

@@ -1,5 +1,11 @@
 import React, { useRef } from 'react';
-import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { spacing } from '../../themes';
 import { ScrollToViewContext } from './scroll-context';
@@ -13,7 +19,12 @@ export interface ScrollBodyProps {
   contentStyle?: StyleProp<ViewStyle>;
 }
 
-function ScrollBody({ children, onRefresh, refreshing = false, contentStyle }: ScrollBodyProps): React.JSX.Element {
+function ScrollBody({
+  children,
+  onRefresh,
+  refreshing = false,
+  contentStyle,
+}: ScrollBodyProps): React.JSX.Element {
   const scrollRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const isMotionReduced = useReducedMotion();
@@ -21,7 +32,10 @@ function ScrollBody({ children, onRefresh, refreshing = false, contentStyle }: S
   function scrollToView(target: View): void {
     if (contentRef.current) {
       target.measureLayout(contentRef.current, (_left, top) =>
-        scrollRef.current?.scrollTo({ y: Math.max(0, top - spacing.xl), animated: !isMotionReduced }),
+        scrollRef.current?.scrollTo({
+          y: Math.max(0, top - spacing.xl),
+          animated: !isMotionReduced,
+        }),
       );
     }
   }
@@ -31,10 +45,20 @@ function ScrollBody({ children, onRefresh, refreshing = false, contentStyle }: S
       ref={scrollRef}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.container}
-      refreshControl={onRefresh && <ThemedRefreshControl refreshing={refreshing} onRefresh={onRefresh} />}
+      refreshControl={
+        onRefresh && (
+          <ThemedRefreshControl refreshing={refreshing} onRefresh={onRefresh} />
+        )
+      }
     >
-      <View ref={contentRef} collapsable={false} style={[styles.content, contentStyle]}>
-        <ScrollToViewContext value={scrollToView}>{children}</ScrollToViewContext>
+      <View
+        ref={contentRef}
+        collapsable={false}
+        style={[styles.content, contentStyle]}
+      >
+        <ScrollToViewContext value={scrollToView}>
+          {children}
+        </ScrollToViewContext>
       </View>
     </ScrollView>
   );
@@ -42,7 +66,12 @@ function ScrollBody({ children, onRefresh, refreshing = false, contentStyle }: S
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1 },
-  content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.gutter, paddingBottom: spacing.xl },
+  content: {
+    flexGrow: 1,
+    gap: spacing.md,
+    paddingHorizontal: spacing.gutter,
+    paddingBottom: spacing.xl,
+  },
 });
 
 export default ScrollBody;

@@ -6,7 +6,14 @@ import { useTheme } from '../../themes';
 function ThemedRefreshControl(props: RefreshControlProps): React.JSX.Element {
   const { colors } = useTheme();
 
-  return <RefreshControl tintColor={colors.success} colors={[colors.success]} progressBackgroundColor={colors.card} {...props} />;
+  return (
+    <RefreshControl
+      tintColor={colors.success}
+      colors={[colors.success]}
+      progressBackgroundColor={colors.card}
+      {...props}
+    />
+  );
 }
 
 export default ThemedRefreshControl;

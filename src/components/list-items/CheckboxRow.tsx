@@ -13,9 +13,20 @@ interface CheckboxRowProps {
   disabled?: boolean;
 }
 
-function CheckboxRow({ label, checked, onChange, disabled }: CheckboxRowProps): React.JSX.Element {
+function CheckboxRow({
+  label,
+  checked,
+  onChange,
+  disabled,
+}: CheckboxRowProps): React.JSX.Element {
   return (
-    <Touchable role="checkbox" aria-checked={checked} disabled={disabled} onPress={() => onChange(!checked)} style={[rowStyles.row, styles.row]}>
+    <Touchable
+      role="checkbox"
+      aria-checked={checked}
+      disabled={disabled}
+      onPress={() => onChange(!checked)}
+      style={[rowStyles.row, styles.row]}
+    >
       <SelectionMark shape="square" checked={checked} />
       <ThemedText style={styles.label}>{label}</ThemedText>
     </Touchable>

@@ -14,19 +14,39 @@ function DetailRows({ rows }: DetailRowsProps): React.JSX.Element {
 
   return (
     <SurfaceCard outlined style={styles.card}>
-      {rows.filter(row => row.value).map(({ label, value }, index) => (
-        <View key={label} accessible style={[styles.row, index > 0 && styles.divided, { borderColor: colors.border }]}>
-          <ThemedText color="textMuted" style={styles.label}>{label}</ThemedText>
-          <ThemedText variant="bodyStrong" style={styles.value}>{value}</ThemedText>
-        </View>
-      ))}
+      {rows
+        .filter(row => row.value)
+        .map(({ label, value }, index) => (
+          <View
+            key={label}
+            accessible
+            style={[
+              styles.row,
+              index > 0 && styles.divided,
+              { borderColor: colors.border },
+            ]}
+          >
+            <ThemedText color="textMuted" style={styles.label}>
+              {label}
+            </ThemedText>
+            <ThemedText variant="bodyStrong" style={styles.value}>
+              {value}
+            </ThemedText>
+          </View>
+        ))}
     </SurfaceCard>
   );
 }
 
 const styles = StyleSheet.create({
   card: { paddingVertical: spacing.xs },
-  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: spacing.lg, paddingVertical: spacing.md },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.lg,
+    paddingVertical: spacing.md,
+  },
   divided: { borderTopWidth: 1 },
   label: { flexShrink: 1 },
   value: { flexShrink: 1 },

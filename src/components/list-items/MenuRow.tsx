@@ -20,14 +20,34 @@ interface MenuRowProps {
   disabled?: boolean;
 }
 
-function MenuRow({ icon, title, onPress, subtitle, badge, tone, trailingIcon = ChevronRight, disabled }: MenuRowProps): React.JSX.Element {
+function MenuRow({
+  icon,
+  title,
+  onPress,
+  subtitle,
+  badge,
+  tone,
+  trailingIcon = ChevronRight,
+  disabled,
+}: MenuRowProps): React.JSX.Element {
   const isDestructive = tone === 'danger';
 
   return (
-    <Touchable disabled={disabled} onPress={() => onPress()} style={rowStyles.row}>
+    <Touchable
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={rowStyles.row}
+    >
       <IconDisc icon={icon} tone={tone} />
-      <RowContent title={title} subtitle={subtitle} titleColor={isDestructive ? 'danger' : 'text'} accessory={badge && <StatusBadge {...badge} />} />
-      {!isDestructive && <ThemedIcon icon={trailingIcon} color="textMuted" size={20} />}
+      <RowContent
+        title={title}
+        subtitle={subtitle}
+        titleColor={isDestructive ? 'danger' : 'text'}
+        accessory={badge && <StatusBadge {...badge} />}
+      />
+      {!isDestructive && (
+        <ThemedIcon icon={trailingIcon} color="textMuted" size={20} />
+      )}
     </Touchable>
   );
 }

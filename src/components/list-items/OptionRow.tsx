@@ -16,7 +16,14 @@ interface OptionRowProps {
   disabled?: boolean;
 }
 
-function OptionRow({ title, selected, onPress, subtitle, leading, disabled }: OptionRowProps): React.JSX.Element {
+function OptionRow({
+  title,
+  selected,
+  onPress,
+  subtitle,
+  leading,
+  disabled,
+}: OptionRowProps): React.JSX.Element {
   const { colors } = useTheme();
 
   return (
@@ -28,7 +35,10 @@ function OptionRow({ title, selected, onPress, subtitle, leading, disabled }: Op
       style={[
         rowStyles.row,
         styles.option,
-        { backgroundColor: selected ? colors.successTint : colors.card, borderColor: selected ? colors.accent : colors.border },
+        {
+          backgroundColor: selected ? colors.successTint : colors.card,
+          borderColor: selected ? colors.accent : colors.border,
+        },
       ]}
     >
       {leading}
@@ -39,7 +49,11 @@ function OptionRow({ title, selected, onPress, subtitle, leading, disabled }: Op
 }
 
 const styles = StyleSheet.create({
-  option: { paddingHorizontal: spacing.lg, borderRadius: radius.card, borderWidth: 1 },
+  option: {
+    paddingHorizontal: spacing.lg,
+    borderRadius: radius.card,
+    borderWidth: 1,
+  },
 });
 
 export default OptionRow;

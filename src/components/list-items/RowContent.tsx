@@ -11,12 +11,23 @@ interface RowContentProps {
   accessory?: React.ReactNode;
 }
 
-function RowContent({ title, subtitle, titleColor, accessory }: RowContentProps): React.JSX.Element {
+function RowContent({
+  title,
+  subtitle,
+  titleColor,
+  accessory,
+}: RowContentProps): React.JSX.Element {
   return (
     <View style={styles.content}>
       <View style={styles.texts}>
-        <ThemedText variant="bodyStrong" color={titleColor}>{title}</ThemedText>
-        {subtitle ? <ThemedText variant="caption" color="textMuted">{subtitle}</ThemedText> : null}
+        <ThemedText variant="bodyStrong" color={titleColor}>
+          {title}
+        </ThemedText>
+        {subtitle ? (
+          <ThemedText variant="caption" color="textMuted">
+            {subtitle}
+          </ThemedText>
+        ) : null}
       </View>
       {accessory}
     </View>
@@ -24,7 +35,14 @@ function RowContent({ title, subtitle, titleColor, accessory }: RowContentProps)
 }
 
 const styles = StyleSheet.create({
-  content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm, rowGap: spacing.xs },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
   texts: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
 });
 

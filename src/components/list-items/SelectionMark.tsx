@@ -9,18 +9,33 @@ interface SelectionMarkProps {
   checked: boolean;
 }
 
-function SelectionMark({ shape, checked }: SelectionMarkProps): React.JSX.Element {
+function SelectionMark({
+  shape,
+  checked,
+}: SelectionMarkProps): React.JSX.Element {
   const { colors } = useTheme();
 
   return (
-    <View style={[styles.mark, styles[shape], checked ? styles.checked : { borderColor: colors.textMuted }]}>
+    <View
+      style={[
+        styles.mark,
+        styles[shape],
+        checked ? styles.checked : { borderColor: colors.textMuted },
+      ]}
+    >
       {checked && <ThemedIcon icon={Check} color="onAccent" size={16} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  mark: { alignItems: 'center', justifyContent: 'center', width: 24, height: 24, borderWidth: 1.5 },
+  mark: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: 24,
+    height: 24,
+    borderWidth: 1.5,
+  },
   circle: { borderRadius: radius.pill },
   square: { borderRadius: 7 },
   checked: { backgroundColor: palette.accent, borderColor: palette.accent },

@@ -17,15 +17,40 @@ interface SwitchRowProps {
 }
 
 /** The whole row is the switch, which gives one large target and one accessible element. */
-function SwitchRow({ title, value, onChange, subtitle, icon, disabled }: SwitchRowProps): React.JSX.Element {
+function SwitchRow({
+  title,
+  value,
+  onChange,
+  subtitle,
+  icon,
+  disabled,
+}: SwitchRowProps): React.JSX.Element {
   const { colors } = useTheme();
 
   return (
-    <Touchable role="switch" aria-checked={value} disabled={disabled} onPress={() => onChange(!value)} style={rowStyles.row}>
+    <Touchable
+      role="switch"
+      aria-checked={value}
+      disabled={disabled}
+      onPress={() => onChange(!value)}
+      style={rowStyles.row}
+    >
       {icon && <IconDisc icon={icon} />}
       <RowContent title={title} subtitle={subtitle} />
-      <View style={[styles.track, value ? styles.trackOn : { backgroundColor: colors.input, borderColor: colors.textMuted }]}>
-        <View style={[styles.thumb, { backgroundColor: value ? colors.onAccent : colors.textMuted }]} />
+      <View
+        style={[
+          styles.track,
+          value
+            ? styles.trackOn
+            : { backgroundColor: colors.input, borderColor: colors.textMuted },
+        ]}
+      >
+        <View
+          style={[
+            styles.thumb,
+            { backgroundColor: value ? colors.onAccent : colors.textMuted },
+          ]}
+        />
       </View>
     </Touchable>
   );
@@ -33,7 +58,11 @@ function SwitchRow({ title, value, onChange, subtitle, icon, disabled }: SwitchR
 
 const styles = StyleSheet.create({
   track: { width: 50, padding: 3, borderRadius: radius.pill, borderWidth: 1.5 },
-  trackOn: { alignItems: 'flex-end', backgroundColor: palette.accent, borderColor: palette.accent },
+  trackOn: {
+    alignItems: 'flex-end',
+    backgroundColor: palette.accent,
+    borderColor: palette.accent,
+  },
   thumb: { width: 20, height: 20, borderRadius: radius.pill },
 });
 

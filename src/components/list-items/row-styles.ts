@@ -2,5 +2,11 @@ import { StyleSheet } from 'react-native';
 import { sizes, spacing } from '../../themes';
 
 export const rowStyles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 14, minHeight: sizes.menuRow, paddingVertical: spacing.sm },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 14,
+    minHeight: sizes.menuRow,
+    paddingVertical: spacing.sm,
+  },
 });

@@ -14,19 +14,46 @@ export interface BottomSheetProps {
   onClose: () => void;
 }
 
-function BottomSheet({ visible, title, onClose, children }: React.PropsWithChildren<BottomSheetProps>): React.JSX.Element {
+function BottomSheet({
+  visible,
+  title,
+  onClose,
+  children,
+}: React.PropsWithChildren<BottomSheetProps>): React.JSX.Element {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
 
   return (
-    <ModalFrame visible={visible} label={title} onClose={onClose} style={styles.frame}>
-      <View style={[styles.sheet, { backgroundColor: colors.card, paddingBottom: insets.bottom }]}>
+    <ModalFrame
+      visible={visible}
+      label={title}
+      onClose={onClose}
+      style={styles.frame}
+    >
+      <View
+        style={[
+          styles.sheet,
+          { backgroundColor: colors.card, paddingBottom: insets.bottom },
+        ]}
+      >
         <View style={styles.header}>
-          <ThemedText role="heading" variant="heading" style={styles.title}>{title}</ThemedText>
-          <IconButton icon={X} label={t('common.close')} fill="input" onPress={onClose} />
+          <ThemedText role="heading" variant="heading" style={styles.title}>
+            {title}
+          </ThemedText>
+          <IconButton
+            icon={X}
+            label={t('common.close')}
+            fill="input"
+            onPress={onClose}
+          />
         </View>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>{children}</ScrollView>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
+          {children}
+        </ScrollView>
       </View>
     </ModalFrame>
   );
@@ -34,10 +61,25 @@ function BottomSheet({ visible, title, onClose, children }: React.PropsWithChild
 
 const styles = StyleSheet.create({
   frame: { justifyContent: 'flex-end' },
-  sheet: { width: '100%', maxWidth: 520, maxHeight: '85%', borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet },
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.gutter },
+  sheet: {
+    width: '100%',
+    maxWidth: 520,
+    maxHeight: '85%',
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.gutter,
+  },
   title: { flex: 1 },
-  content: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingBottom: spacing.lg },
+  content: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+    paddingBottom: spacing.lg,
+  },
 });
 
 export default BottomSheet;

@@ -25,7 +25,19 @@ interface ConfirmDialogProps {
   children?: React.ReactNode;
 }
 
-function ConfirmDialog({ visible, title, message, confirmLabel, onConfirm, onCancel, cancelLabel, tone = 'success', icon = toneIcons[tone], pending = false, children }: ConfirmDialogProps): React.JSX.Element {
+function ConfirmDialog({
+  visible,
+  title,
+  message,
+  confirmLabel,
+  onConfirm,
+  onCancel,
+  cancelLabel,
+  tone = 'success',
+  icon = toneIcons[tone],
+  pending = false,
+  children,
+}: ConfirmDialogProps): React.JSX.Element {
   const { t } = useTranslation();
   const { colors } = useTheme();
 
@@ -36,16 +48,41 @@ function ConfirmDialog({ visible, title, message, confirmLabel, onConfirm, onCan
   }
 
   return (
-    <ModalFrame visible={visible} label={title} onClose={dismissDialog} style={styles.frame}>
-      <ScrollView keyboardShouldPersistTaps="handled" style={[styles.dialog, { backgroundColor: colors.card }]} contentContainerStyle={styles.content}>
+    <ModalFrame
+      visible={visible}
+      label={title}
+      onClose={dismissDialog}
+      style={styles.frame}
+    >
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        style={[styles.dialog, { backgroundColor: colors.card }]}
+        contentContainerStyle={styles.content}
+      >
         <View style={styles.summary}>
           <IconDisc icon={icon} tone={tone} size={60} />
-          <ThemedText role="heading" variant="heading" centered>{title}</ThemedText>
-          <ThemedText color="textMuted" centered>{message}</ThemedText>
+          <ThemedText role="heading" variant="heading" centered>
+            {title}
+          </ThemedText>
+          <ThemedText color="textMuted" centered>
+            {message}
+          </ThemedText>
         </View>
         {children}
-        <PillButton label={confirmLabel} variant={tone === 'danger' ? 'danger' : 'primary'} pending={pending} onPress={onConfirm} />
-        {onCancel && <PillButton label={cancelLabel ?? t('common.cancel')} variant="outline" disabled={pending} onPress={onCancel} />}
+        <PillButton
+          label={confirmLabel}
+          variant={tone === 'danger' ? 'danger' : 'primary'}
+          pending={pending}
+          onPress={onConfirm}
+        />
+        {onCancel && (
+          <PillButton
+            label={cancelLabel ?? t('common.cancel')}
+            variant="outline"
+            disabled={pending}
+            onPress={onCancel}
+          />
+        )}
       </ScrollView>
     </ModalFrame>
   );
@@ -53,7 +90,13 @@ function ConfirmDialog({ visible, title, message, confirmLabel, onConfirm, onCan
 
 const styles = StyleSheet.create({
   frame: { justifyContent: 'center', paddingHorizontal: spacing.xl },
-  dialog: { flexGrow: 0, width: '100%', maxWidth: 360, maxHeight: '85%', borderRadius: radius.sheet },
+  dialog: {
+    flexGrow: 0,
+    width: '100%',
+    maxWidth: 360,
+    maxHeight: '85%',
+    borderRadius: radius.sheet,
+  },
   content: { gap: 10, padding: spacing.xl },
   summary: { alignItems: 'center', gap: spacing.sm, marginBottom: spacing.sm },
 });

@@ -1,5 +1,12 @@
 import React from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  StyleSheet,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { palette } from '../../themes';
 import { ScrollToViewContext } from '../layout/scroll-context';
@@ -13,13 +20,32 @@ interface ModalFrameProps {
   children: React.ReactNode;
 }
 
-function ModalFrame({ visible, label, onClose, style, children }: ModalFrameProps): React.JSX.Element {
+function ModalFrame({
+  visible,
+  label,
+  onClose,
+  style,
+  children,
+}: ModalFrameProps): React.JSX.Element {
   const isMotionReduced = useReducedMotion();
 
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={label} visible={visible} animationType={isMotionReduced ? 'none' : 'fade'} onRequestClose={() => onClose()}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      visible={visible}
+      animationType={isMotionReduced ? 'none' : 'fade'}
+      onRequestClose={() => onClose()}
+    >
       <KeyboardAvoidingView behavior="padding" style={[styles.backdrop, style]}>
-        <Pressable aria-hidden tabIndex={-1} onPress={() => onClose()} style={StyleSheet.absoluteFill} />
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={() => onClose()}
+          style={StyleSheet.absoluteFill}
+        />
         <ScrollToViewContext value={null}>{children}</ScrollToViewContext>
       </KeyboardAvoidingView>
     </Modal>
@@ -27,7 +53,11 @@ function ModalFrame({ visible, label, onClose, style, children }: ModalFrameProp
 }
 
 const styles = StyleSheet.create({
-  backdrop: { flex: 1, alignItems: 'center', backgroundColor: palette.backdrop },
+  backdrop: {
+    flex: 1,
+    alignItems: 'center',
+    backgroundColor: palette.backdrop,
+  },
 });
 
 export default ModalFrame;

@@ -4,7 +4,12 @@ import type { OptionValue, SelectorProps } from '../selectors/option';
 import BottomSheet, { type BottomSheetProps } from './BottomSheet';
 
 /** A single choice. Choosing an option also calls `onClose`. */
-function OptionSheet<Value extends OptionValue>({ options, value, onChange, ...sheetProps }: BottomSheetProps & SelectorProps<Value>): React.JSX.Element {
+function OptionSheet<Value extends OptionValue>({
+  options,
+  value,
+  onChange,
+  ...sheetProps
+}: BottomSheetProps & SelectorProps<Value>): React.JSX.Element {
   return (
     <BottomSheet {...sheetProps}>
       {options.map(option => (

@@ -1,5 +1,9 @@
 import React, { useRef, useState } from 'react';
-import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import {
+  useNavigation,
+  usePreventRemove,
+  type NavigationAction,
+} from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import ConfirmDialog from './ConfirmDialog';
 

@@ -1,6 +1,11 @@
 import React from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
-import { typography, useTheme, type ColorName, type TextVariant } from '../../themes';
+import {
+  typography,
+  useTheme,
+  type ColorName,
+  type TextVariant,
+} from '../../themes';
 
 interface ThemedTextProps extends TextProps {
   variant?: TextVariant;
@@ -8,11 +13,25 @@ interface ThemedTextProps extends TextProps {
   centered?: boolean;
 }
 
-function ThemedText({ variant = 'body', color = 'text', centered = false, style, ...textProps }: ThemedTextProps): React.JSX.Element {
+function ThemedText({
+  variant = 'body',
+  color = 'text',
+  centered = false,
+  style,
+  ...textProps
+}: ThemedTextProps): React.JSX.Element {
   const { colors } = useTheme();
 
   return (
-    <Text {...textProps} style={[typography[variant], { color: colors[color] }, centered && styles.centered, style]} />
+    <Text
+      {...textProps}
+      style={[
+        typography[variant],
+        { color: colors[color] },
+        centered && styles.centered,
+        style,
+      ]}
+    />
   );
 }
 
