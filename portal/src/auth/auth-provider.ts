@@ -1,0 +1,40 @@
+import type { AuthProvider } from 'react-admin';
+import { isSessionExpired } from '../api/api-error';
+import { api } from '../api/client';
+import { queryClient } from '../api/query-client';
+import { staffAccountQuery, unionQuery } from './session';
+
+export const authProvider: AuthProvider = {
+  async login({ email, password }: { email: string; password: string }) {
+    await api.POST('/staff/auth/login', { body: { email, password } });
+  },
+
+  async logout() {
+    try {
+      await api.POST('/staff/auth/logout');
+    } catch (error) {
+      if (!isSessionExpired(error)) {
+        throw error;
+      }
+    }
+  },
+
+  async checkAuth() {
+    await Promise.all([
+      queryClient.fetchQuery(staffAccountQuery),
+      queryClient.fetchQuery(unionQuery),
+    ]);
+  },
+
+  async checkError(error: unknown) {
+    if (isSessionExpired(error)) {
+      throw error;
+    }
+  },
+
+  getPermissions: () =>
+    queryClient.fetchQuery(staffAccountQuery).then(
+      account => account.role,
+      () => null,
+    ),
+};

@@ -1,0 +1,37 @@
+import { queryOptions, useSuspenseQuery } from '@tanstack/react-query';
+import { api, unwrapData } from '../api/client';
+import { setUnionTimeZone } from '../utils/dates';
+import { isRoleAllowed, type StaffRole } from './roles';
+
+export const staffAccountQuery = queryOptions({
+  queryKey: ['session', 'staff-account'],
+  queryFn: () => unwrapData(api.GET('/staff/auth/me')),
+  staleTime: Infinity,
+});
+
+export const unionQuery = queryOptions({
+  queryKey: ['session', 'union'],
+  queryFn: async () => {
+    const union = await unwrapData(api.GET('/union'));
+    setUnionTimeZone(union.timeZone);
+    return union;
+  },
+  staleTime: Infinity,
+});
+
+type QueryData<Query extends { queryFn?: unknown }> = Awaited<
+  ReturnType<Extract<Query['queryFn'], (...args: never[]) => unknown>>
+>;
+
+export function useStaffAccount(): QueryData<typeof staffAccountQuery> {
+  return useSuspenseQuery(staffAccountQuery).data;
+}
+
+export function useUnion(): QueryData<typeof unionQuery> {
+  return useSuspenseQuery(unionQuery).data;
+}
+
+/** Whether the signed-in account is an administrator or has one of `allowedRoles`. */
+export function useHasRole(...allowedRoles: StaffRole[]): boolean {
+  return isRoleAllowed(useStaffAccount().role, allowedRoles);
+}

@@ -1,0 +1,84 @@
+import { Alert, Button } from '@mui/material';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { Form, useNotify, useRefresh } from 'react-admin';
+import { getFormErrors } from '../../api/api-error';
+import {
+  DialogButtons,
+  PanelDialog,
+  type PanelDialogProps,
+} from './PanelDialog';
+
+export interface ActionDialogProps<Values, Result> extends PanelDialogProps {
+  confirmLabel: string;
+  defaultValues?: Partial<Values>;
+  onSubmit: (values: Values) => Promise<Result>;
+  successMessage?: string | ((result: Result) => string);
+  onSuccess?: (result: Result) => void;
+}
+
+/**
+ * Confirms an action, with `children` as its inputs. A failure stays in the dialog;
+ * a success closes it and refetches the page's data.
+ */
+export function ActionDialog<Values, Result>({
+  confirmLabel,
+  defaultValues,
+  onSubmit,
+  successMessage,
+  onSuccess,
+  children,
+  ...dialog
+}: ActionDialogProps<Values, Result>): ReactElement {
+  const notify = useNotify();
+  const refresh = useRefresh();
+  const action = useMutation({
+    mutationFn: (values: object) => onSubmit(values as Values),
+    onSuccess: result => {
+      if (successMessage) {
+        notify(
+          typeof successMessage === 'string'
+            ? successMessage
+            : successMessage(result),
+        );
+      }
+      dialog.onClose();
+      onSuccess?.(result);
+      refresh();
+    },
+  });
+  return (
+    <PanelDialog {...dialog}>
+      <Form
+        noValidate
+        disableInvalidFormNotification
+        // The empty record keeps the page's record out of the submitted values.
+        record={{}}
+        defaultValues={defaultValues}
+        onSubmit={(values: object) =>
+          action.mutateAsync(values).then(() => undefined, getFormErrors)
+        }
+      >
+        {children}
+        {action.error && (
+          <Alert severity="error" sx={{ mb: 2 }}>
+            {action.error.message}
+          </Alert>
+        )}
+        <DialogButtons>
+          <Button variant="outlined" onClick={dialog.onClose}>
+            Voltar
+          </Button>
+          <Button
+            type="submit"
+            variant="contained"
+            color={dialog.tone === 'danger' ? 'error' : 'primary'}
+            loading={action.isPending}
+          >
+            {confirmLabel}
+          </Button>
+        </DialogButtons>
+      </Form>
+    </PanelDialog>
+  );
+}

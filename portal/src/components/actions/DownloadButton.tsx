@@ -1,0 +1,40 @@
+import { Button, type ButtonProps } from '@mui/material';
+import { useMutation } from '@tanstack/react-query';
+import { Download } from 'lucide-react';
+import type { ReactElement } from 'react';
+import { useNotify } from 'react-admin';
+import { downloadFile } from '../../utils/download';
+
+interface DownloadButtonProps extends Pick<ButtonProps, 'variant' | 'size'> {
+  url: string;
+  fileName: string;
+  label: string;
+}
+
+export function DownloadButton({
+  url,
+  fileName,
+  label,
+  variant = 'outlined',
+  size,
+}: DownloadButtonProps): ReactElement {
+  const notify = useNotify();
+  const download = useMutation({
+    mutationFn: () => downloadFile(url, fileName),
+    onError: error => notify(error.message, { type: 'error' }),
+  });
+  return (
+    <Button
+      variant={variant}
+      size={size}
+      startIcon={<Download />}
+      loading={download.isPending}
+      onClick={event => {
+        event.stopPropagation();
+        download.mutate();
+      }}
+    >
+      {label}
+    </Button>
+  );
+}

@@ -1,0 +1,31 @@
+import { Box, Stack, Typography } from '@mui/material';
+import type { LucideIcon } from 'lucide-react';
+import type { ReactElement, ReactNode } from 'react';
+import { ShopIllustration } from './ShopIllustration';
+
+export interface EmptyStateProps {
+  icon: LucideIcon;
+  title: string;
+  description: string;
+  action?: ReactNode;
+}
+
+export function EmptyState({
+  icon,
+  title,
+  description,
+  action,
+}: EmptyStateProps): ReactElement {
+  return (
+    <Stack alignItems="center" textAlign="center" px={2} py={6}>
+      <ShopIllustration icon={icon} />
+      <Typography variant="h3" component="h2" mt={2.5}>
+        {title}
+      </Typography>
+      <Typography color="textSecondary" maxWidth={440} mt={0.5}>
+        {description}
+      </Typography>
+      {action && <Box mt={2.5}>{action}</Box>}
+    </Stack>
+  );
+}

@@ -1,0 +1,64 @@
+import { Button, type ButtonProps } from '@mui/material';
+import { useMutation } from '@tanstack/react-query';
+import { Upload } from 'lucide-react';
+import { useRef, type ChangeEvent, type ReactElement } from 'react';
+import { useNotify } from 'react-admin';
+
+export const IMAGE_TYPES = 'image/jpeg,image/png,image/webp';
+
+interface UploadButtonProps extends Pick<ButtonProps, 'variant' | 'size'> {
+  label: string;
+  accept: string;
+  multiple?: boolean;
+  /** Called once per file, in order. A rejection is shown as a notification. */
+  onUpload: (file: File) => Promise<unknown>;
+}
+
+/** Opens the file chooser and uploads the choice at once. */
+export function UploadButton({
+  label,
+  accept,
+  multiple,
+  onUpload,
+  variant = 'outlined',
+  size,
+}: UploadButtonProps): ReactElement {
+  const inputRef = useRef<HTMLInputElement>(null);
+  const notify = useNotify();
+  const upload = useMutation({
+    mutationFn: async (files: File[]) => {
+      for (const file of files) {
+        await onUpload(file);
+      }
+    },
+    onError: error => notify(error.message, { type: 'error' }),
+  });
+
+  function uploadChosenFiles({ target }: ChangeEvent<HTMLInputElement>): void {
+    upload.mutate([...target.files!]);
+    // Choosing the same file again must fire another change event.
+    target.value = '';
+  }
+
+  return (
+    <>
+      <Button
+        variant={variant}
+        size={size}
+        startIcon={<Upload />}
+        loading={upload.isPending}
+        onClick={() => inputRef.current!.click()}
+      >
+        {label}
+      </Button>
+      <input
+        ref={inputRef}
+        hidden
+        type="file"
+        accept={accept}
+        multiple={multiple}
+        onChange={uploadChosenFiles}
+      />
+    </>
+  );
+}

@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { ListBase, type ListBaseProps } from 'react-admin';
+import { ListContent, type ListContentProps } from './ListContent';
+import { PageHeader, type PageHeaderProps } from './PageHeader';
+
+type ListQueryProps = Pick<
+  ListBaseProps,
+  'resource' | 'filter' | 'filterDefaultValues' | 'queryOptions'
+>;
+
+const PAGE_SIZE = 25;
+
+/** A section's table of records. Its filters are kept in the address. */
+export function ListPage({
+  title,
+  description,
+  backTo,
+  actions,
+  filters,
+  empty,
+  children,
+  ...query
+}: PageHeaderProps & ListContentProps & ListQueryProps): ReactElement {
+  return (
+    <ListBase perPage={PAGE_SIZE} storeKey={false} {...query}>
+      <PageHeader
+        title={title}
+        description={description}
+        backTo={backTo}
+        actions={actions}
+      />
+      <ListContent filters={filters} empty={empty}>
+        {children}
+      </ListContent>
+    </ListBase>
+  );
+}
+
+/** A table of records inside another page, such as a member tab. */
+export function EmbeddedList({
+  filters,
+  empty,
+  children,
+  ...query
+}: ListContentProps & ListQueryProps): ReactElement {
+  return (
+    <ListBase
+      perPage={PAGE_SIZE}
+      storeKey={false}
+      disableSyncWithLocation
+      {...query}
+    >
+      <ListContent filters={filters} empty={empty}>
+        {children}
+      </ListContent>
+    </ListBase>
+  );
+}

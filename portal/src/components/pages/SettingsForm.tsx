@@ -1,0 +1,47 @@
+import { useQuery } from '@tanstack/react-query';
+import type { ReactElement, ReactNode } from 'react';
+import { useNotify, useRefresh, type RaRecord } from 'react-admin';
+import { getFormErrors } from '../../api/api-error';
+import { QueryView } from '../feedback/QueryView';
+import { PageForm } from './PageForm';
+
+interface SettingsFormProps<Values> {
+  /** The cache key of the document. */
+  name: string;
+  load: () => Promise<Values>;
+  save: (values: Values) => Promise<unknown>;
+  children: ReactNode;
+}
+
+/** A form for a single document that has no id, such as a department's settings. */
+export function SettingsForm<Values extends object>({
+  name,
+  load,
+  save,
+  children,
+}: SettingsFormProps<Values>): ReactElement {
+  const query = useQuery({ queryKey: ['settings', name], queryFn: load });
+  const notify = useNotify();
+  const refresh = useRefresh();
+
+  async function submit(values: object): Promise<object | undefined> {
+    try {
+      await save(values as Values);
+    } catch (error) {
+      notify((error as Error).message, { type: 'error' });
+      return getFormErrors(error);
+    }
+    notify('ra.notification.updated');
+    refresh();
+  }
+
+  return (
+    <QueryView query={query}>
+      {values => (
+        <PageForm record={values as RaRecord} onSubmit={submit}>
+          {children}
+        </PageForm>
+      )}
+    </QueryView>
+  );
+}

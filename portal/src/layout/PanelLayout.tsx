@@ -1,0 +1,64 @@
+import {
+  Box,
+  CssBaseline,
+  Drawer,
+  IconButton,
+  Stack,
+  useMediaQuery,
+} from '@mui/material';
+import { Menu } from 'lucide-react';
+import { Suspense, useState, type ReactElement, type ReactNode } from 'react';
+import { SkipNavigationButton } from 'react-admin';
+import { LoadingSkeleton } from '../components/feedback/LoadingSkeleton';
+import { Sidebar } from './Sidebar';
+import { Wordmark } from './Wordmark';
+
+const SIDEBAR_WIDTH = 264;
+
+interface PanelLayoutProps {
+  children: ReactNode;
+}
+
+export function PanelLayout({ children }: PanelLayoutProps): ReactElement {
+  const isWide = useMediaQuery(theme => theme.breakpoints.up('md'), {
+    noSsr: true,
+  });
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const closeMenu = (): void => setIsMenuOpen(false);
+  return (
+    <Suspense>
+      <CssBaseline enableColorScheme />
+      <SkipNavigationButton />
+      <Drawer
+        variant={isWide ? 'permanent' : 'temporary'}
+        open={isMenuOpen}
+        onClose={closeMenu}
+        slotProps={{ paper: { sx: { width: SIDEBAR_WIDTH, border: 0 } } }}
+      >
+        <Sidebar onNavigate={closeMenu} />
+      </Drawer>
+      {!isWide && (
+        <Stack component="header" direction="row" gap={1} p={1}>
+          <IconButton
+            aria-label="Abrir menu"
+            size="large"
+            onClick={() => setIsMenuOpen(true)}
+          >
+            <Menu />
+          </IconButton>
+          <Wordmark />
+        </Stack>
+      )}
+      <Box
+        component="main"
+        id="main-content"
+        ml={isWide ? `${SIDEBAR_WIDTH}px` : 0}
+        sx={{ outline: 0 }}
+      >
+        <Box maxWidth={1320} mx="auto" p={{ xs: 2, md: 4 }}>
+          <Suspense fallback={<LoadingSkeleton />}>{children}</Suspense>
+        </Box>
+      </Box>
+    </Suspense>
+  );
+}

@@ -1,0 +1,69 @@
+import type { RaThemeOptions } from 'react-admin';
+import type { ThemeColors } from '../../../src/themes/colors';
+
+const fieldDefaults = {
+  variant: 'outlined',
+  margin: 'none',
+  size: 'small',
+  fullWidth: true,
+} as const;
+
+/** Filled inputs with the label above and the error below, as in the app. */
+export function createInputStyles(
+  colors: ThemeColors,
+): RaThemeOptions['components'] {
+  return {
+    MuiTextField: { defaultProps: fieldDefaults },
+    MuiFormControl: { defaultProps: fieldDefaults },
+    MuiAutocomplete: {
+      defaultProps: {
+        fullWidth: true,
+        noOptionsText: 'Nada encontrado',
+        loadingText: 'Buscando…',
+      },
+    },
+    MuiInputLabel: {
+      defaultProps: { shrink: true },
+      styleOverrides: {
+        root: {
+          position: 'static',
+          transform: 'none',
+          maxWidth: '100%',
+          marginBottom: 6,
+          fontSize: '0.8125rem',
+          fontWeight: 600,
+          color: colors.text,
+        },
+      },
+    },
+    MuiOutlinedInput: {
+      styleOverrides: {
+        root: { minHeight: 44, backgroundColor: colors.input },
+        input: {
+          '&::placeholder': { color: colors.textMuted, opacity: 1 },
+        },
+        notchedOutline: {
+          top: 0,
+          borderColor: colors.border,
+          '& legend': { display: 'none' },
+        },
+      },
+    },
+    MuiFormHelperText: {
+      styleOverrides: { root: { margin: '3px 0 2px' } },
+    },
+    RaSelectInput: { defaultProps: { variant: 'outlined', margin: 'none' } },
+    RaFileInput: {
+      styleOverrides: {
+        root: {
+          '& .RaFileInput-dropZone': {
+            padding: 24,
+            borderRadius: 16,
+            border: `2px dashed ${colors.border}`,
+            backgroundColor: colors.surface,
+          },
+        },
+      },
+    },
+  };
+}

@@ -1,0 +1,91 @@
+import type { RaThemeOptions } from 'react-admin';
+import type { ThemeColors } from '../../../src/themes/colors';
+
+/** The page, cards, tables, dialogs and notices. */
+export function createSurfaceStyles(
+  colors: ThemeColors,
+): RaThemeOptions['components'] {
+  const createAlertVariant = (
+    severity: 'success' | 'error' | 'warning' | 'info',
+    color: string,
+    backgroundColor: string,
+  ) => ({ props: { severity }, style: { color, backgroundColor } });
+  return {
+    MuiCssBaseline: {
+      styleOverrides: {
+        '@media (prefers-reduced-motion: reduce)': {
+          '*': { animation: 'none !important', transition: 'none !important' },
+        },
+      },
+    },
+    MuiPaper: { styleOverrides: { root: { backgroundImage: 'none' } } },
+    MuiCard: {
+      defaultProps: { variant: 'outlined' },
+      styleOverrides: { root: { borderRadius: 16 } },
+    },
+    MuiDialog: {
+      styleOverrides: {
+        paper: { borderRadius: 24, border: `1px solid ${colors.border}` },
+      },
+    },
+    MuiAlert: {
+      styleOverrides: {
+        root: {
+          variants: [
+            createAlertVariant('success', colors.success, colors.successTint),
+            createAlertVariant('error', colors.danger, colors.dangerTint),
+            createAlertVariant('warning', colors.warning, colors.warningTint),
+            createAlertVariant('info', colors.info, colors.infoTint),
+          ],
+        },
+      },
+    },
+    MuiTableCell: {
+      styleOverrides: {
+        root: {
+          borderColor: colors.border,
+          fontVariantNumeric: 'tabular-nums',
+        },
+        sizeSmall: { padding: '9px 16px' },
+        head: {
+          fontSize: '0.8125rem',
+          color: colors.textMuted,
+          whiteSpace: 'nowrap',
+        },
+        paddingCheckbox: { padding: '0 8px' },
+      },
+    },
+    MuiTableRow: {
+      styleOverrides: { root: { '&:last-child > td': { borderBottom: 0 } } },
+    },
+    RaDataTable: {
+      defaultProps: { bulkActionButtons: false },
+      styleOverrides: {
+        root: {
+          '& .RaDataTable-tableWrapper': { overflowX: 'auto' },
+          '& .RaDataTable-headerCell': { backgroundColor: colors.surface },
+        },
+      },
+    },
+    RaDataTableHeadCell: { defaultProps: { disableSort: true } },
+    RaBulkActionsToolbar: {
+      styleOverrides: {
+        root: {
+          '& .RaBulkActionsToolbar-toolbar': {
+            position: 'static',
+            transform: 'none',
+            color: colors.success,
+            backgroundColor: colors.successTint,
+          },
+        },
+      },
+    },
+    RaNotification: {
+      styleOverrides: {
+        root: {
+          '& .MuiSnackbarContent-root': { borderRadius: 16, fontWeight: 600 },
+        },
+      },
+    },
+  };
+}
