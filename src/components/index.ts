@@ -26,6 +26,7 @@ export {
 } from './illustrations/Illustration';
 export { default as Avatar } from './images/Avatar';
 export { default as CheckboxField } from './inputs/CheckboxField';
+export { default as DateField } from './inputs/DateField';
 export { default as FieldFrame } from './inputs/FieldFrame';
 export { default as FilledInput } from './inputs/FilledInput';
 export { default as SearchField } from './inputs/SearchField';

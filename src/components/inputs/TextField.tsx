@@ -6,21 +6,19 @@ import { useTranslation } from 'react-i18next';
 import IconButton from '../buttons/IconButton';
 import FieldFrame from './FieldFrame';
 import FilledInput, { type FilledInputProps } from './FilledInput';
-import { useFormField, type FormFieldProps } from './use-form-field';
+import { useFormField, type TypedFieldProps } from './use-form-field';
 
 interface TextFieldProps<
   Values extends FieldValues,
   Name extends FieldPath<Values>,
 >
   extends
-    FormFieldProps<Values, Name>,
+    TypedFieldProps<Values, Name>,
     Omit<FilledInputProps, 'value' | 'onBlur' | 'ref' | 'invalid'> {
   /** Formats typed or pasted text. The form stores the formatted text. */
   mask?: (text: string) => string;
   /** Hides the text and adds a button that reveals it. */
   secure?: boolean;
-  /** The field that the keyboard's Next key focuses. */
-  nextField?: FieldPath<Values>;
 }
 
 function TextField<Values extends FieldValues, Name extends FieldPath<Values>>({
@@ -33,13 +31,14 @@ function TextField<Values extends FieldValues, Name extends FieldPath<Values>>({
   secure = false,
   nextField,
   onChangeText,
-  ...inputProps
+  ...textInputProps
 }: TextFieldProps<Values, Name>): React.JSX.Element {
   const { t } = useTranslation();
-  const { field, error, frameRef, inputRef } = useFormField({
+  const { field, error, frameRef, inputProps } = useFormField({
     form,
     name,
     rules,
+    nextField,
   });
   const [isRevealed, setIsRevealed] = useState(false);
 
@@ -49,11 +48,6 @@ function TextField<Values extends FieldValues, Name extends FieldPath<Values>>({
     onChangeText?.(value);
   }
 
-  const nextKeyProps: FilledInputProps | undefined = nextField && {
-    returnKeyType: 'next',
-    submitBehavior: 'submit',
-    onSubmitEditing: () => form.setFocus(nextField),
-  };
   const secureProps: FilledInputProps = {
     secureTextEntry: !isRevealed,
     autoCapitalize: 'none',
@@ -72,14 +66,12 @@ function TextField<Values extends FieldValues, Name extends FieldPath<Values>>({
     <FieldFrame ref={frameRef} label={label} hint={hint} error={error}>
       <FilledInput
         aria-label={label}
-        {...nextKeyProps}
-        {...(secure && secureProps)}
         {...inputProps}
-        ref={inputRef}
+        {...(secure && secureProps)}
+        {...textInputProps}
         value={field.value ?? ''}
-        invalid={Boolean(error)}
+
         onChangeText={handleChangeText}
-        onBlur={field.onBlur}
       />
     </FieldFrame>
   );

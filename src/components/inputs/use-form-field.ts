@@ -9,6 +9,7 @@ import {
 } from 'react-hook-form';
 import type { TextInput, View } from 'react-native';
 import { ScrollToViewContext } from '../layout/scroll-context';
+import type { FilledInputProps } from './FilledInput';
 
 export interface FormFieldProps<
   Values extends FieldValues,
@@ -22,6 +23,14 @@ export interface FormFieldProps<
   hint?: string;
 }
 
+export interface TypedFieldProps<
+  Values extends FieldValues,
+  Name extends FieldPath<Values>,
+> extends FormFieldProps<Values, Name> {
+  /** The field that the keyboard's Next key focuses. */
+  nextField?: FieldPath<Values>;
+}
+
 interface FormField<
   Values extends FieldValues,
   Name extends FieldPath<Values>,
@@ -29,7 +38,8 @@ interface FormField<
   field: UseControllerReturn<Values, Name>['field'];
   error?: string;
   frameRef: RefObject<View | null>;
-  inputRef: RefObject<TextInput | null>;
+  /** Connects a FilledInput, for fields that are typed. */
+  inputProps: FilledInputProps;
 }
 
 /** Registers a field so that focusing it through the form also scrolls it into view. */
@@ -40,7 +50,8 @@ export function useFormField<
   form,
   name,
   rules,
-}: Pick<FormFieldProps<Values, Name>, 'form' | 'name' | 'rules'>): FormField<
+  nextField,
+}: Omit<TypedFieldProps<Values, Name>, 'label' | 'hint'>): FormField<
   Values,
   Name
 > {
@@ -62,5 +73,18 @@ export function useFormField<
     },
   }));
 
-  return { field, error: fieldState.error?.message, frameRef, inputRef };
+  const error = fieldState.error?.message;
+  const inputProps: FilledInputProps = {
+    ref: inputRef,
+    invalid: Boolean(error),
+    accessibilityHint: error,
+    onBlur: field.onBlur,
+    ...(nextField && {
+      returnKeyType: 'next',
+      submitBehavior: 'submit',
+      onSubmitEditing: () => form.setFocus(nextField),
+    }),
+  };
+
+  return { field, error, frameRef, inputProps };
 }

@@ -18,7 +18,11 @@ export const common: typeof portugueseCommon = {
   date: {
     placeholder: 'dd/mm/yyyy',
     openCalendar: 'Open calendar',
+    closeCalendar: 'Close calendar',
+    calendar: 'Calendar',
     invalid: 'Invalid date',
+    tooEarly: 'Use a date from {{date}} on',
+    tooLate: 'Use a date up to {{date}}',
   },
   discard: {
     title: 'Leave without saving?',

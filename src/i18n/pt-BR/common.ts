@@ -16,7 +16,11 @@ export const common = {
   date: {
     placeholder: 'dd/mm/aaaa',
     openCalendar: 'Abrir calendário',
+    closeCalendar: 'Fechar calendário',
+    calendar: 'Calendário',
     invalid: 'Data inválida',
+    tooEarly: 'Use uma data a partir de {{date}}',
+    tooLate: 'Use uma data até {{date}}',
   },
   discard: {
     title: 'Sair sem salvar?',
