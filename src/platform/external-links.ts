@@ -11,3 +11,9 @@ export interface ExternalLinks {
   openDirections(destination: Destination): Promise<void>;
   openSystemSettings(): Promise<void>;
 }
+
+export function formatDestination(destination: Destination): string {
+  return typeof destination === 'string'
+    ? destination
+    : `${destination.lat},${destination.lng}`;
+}

@@ -17,7 +17,7 @@ export type FileDescription = Omit<LocalFile, 'uri'>;
 /** URLs are absolute. Transfers reject with `FileTransferError`. */
 export interface Files {
   downloadFile(url: string, description: FileDescription): Promise<LocalFile>;
-  /** Returns the bytes as a data: URI, which outlives a signed URL. */
+  /** Returns a JPEG as a data: URI, which outlives a signed URL. */
   downloadDataUri(url: string): Promise<string>;
   /** Sends a JPEG by PUT, as the multipart field `file`. */
   uploadPhoto(url: string, uri: string): Promise<void>;

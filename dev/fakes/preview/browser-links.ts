@@ -1,4 +1,4 @@
-import type { ExternalLinks } from '../../../src/platform';
+import { formatDestination, type ExternalLinks } from '../../../src/platform';
 
 async function openTab(url: string): Promise<void> {
   window.open(url, '_blank', 'noopener');
@@ -8,13 +8,8 @@ export const browserLinks: ExternalLinks = {
   openUrl: openTab,
   openInAppBrowser: openTab,
   openDirections(destination) {
-    const query =
-      typeof destination === 'string'
-        ? destination
-        : `${destination.lat},${destination.lng}`;
-    return openTab(
-      `https://www.openstreetmap.org/directions?to=${encodeURIComponent(query)}`,
-    );
+    const query = encodeURIComponent(formatDestination(destination));
+    return openTab(`https://www.openstreetmap.org/directions?to=${query}`);
   },
   async openSystemSettings() {
     console.info('A phone would open the system settings of the app.');

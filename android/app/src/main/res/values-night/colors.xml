@@ -1,0 +1,3 @@
+<resources>
+    <color name="accent">#7BDB8D</color>
+</resources>

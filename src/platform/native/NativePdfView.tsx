@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import Pdf from 'react-native-pdf';
+
+import type { PdfViewProps } from '../pdf-view';
+
+const FIT_WIDTH = 0;
+
+export function NativePdfView({
+  uri,
+  style,
+  onLoad,
+  onError,
+}: PdfViewProps): ReactElement {
+  return (
+    <Pdf
+      source={{ uri }}
+      fitPolicy={FIT_WIDTH}
+      trustAllCerts={false}
+      style={style}
+      onLoadComplete={pageCount => onLoad(pageCount)}
+      onError={() => onError()}
+    />
+  );
+}
