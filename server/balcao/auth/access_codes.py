@@ -1,0 +1,82 @@
+"""Six-digit codes for "Forgot password" and "First access"."""
+
+import hmac
+import secrets
+from dataclasses import dataclass
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from sqlalchemy import delete, update
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from balcao.auth.errors import InvalidAccessCodeError
+from balcao.auth.models import AccessCode, CodeChannel
+from balcao.core.clock import get_now
+from balcao.core.settings import Settings
+from balcao.members.models import Member
+
+CODE_LIFETIMES = {
+    CodeChannel.EMAIL: timedelta(minutes=15),
+    CodeChannel.FRONT_DESK: timedelta(days=7),
+}
+MAX_CODE_ATTEMPTS = 5
+
+
+@dataclass(frozen=True)
+class IssuedCode:
+    code: str
+    expires_at: datetime
+
+
+def compute_code_digest(settings: Settings, cpf: str, code: str) -> bytes:
+    # Keyed, because a million plain hashes are trivial to enumerate.
+    key = settings.secret_key.get_secret_value().encode()
+    return hmac.digest(key, f"access_code:{cpf}:{code}".encode(), "sha256")
+
+
+async def issue_access_code(
+    session: AsyncSession, settings: Settings, member: Member, channel: CodeChannel
+) -> IssuedCode:
+    """Create a code, replacing the member's previous one on `channel`."""
+    issued = IssuedCode(f"{secrets.randbelow(10**6):06}", get_now() + CODE_LIFETIMES[channel])
+    values = {
+        "code_digest": compute_code_digest(settings, member.cpf, issued.code),
+        "attempt_count": 0,
+        "expires_at": issued.expires_at,
+    }
+    await session.execute(
+        insert(AccessCode)
+        .values(member_id=member.id, channel=channel, **values)
+        .on_conflict_do_update(constraint="access_codes_pkey", set_=values)
+    )
+    return issued
+
+
+async def consume_access_code(
+    session: AsyncSession, settings: Settings, cpf: str, code: str
+) -> UUID:
+    """Delete the matching code and return its member's id. A mismatch commits the attempt."""
+    live_codes = await session.execute(
+        update(AccessCode)
+        .where(
+            AccessCode.member_id == Member.id,
+            Member.cpf == cpf,
+            Member.erased_at.is_(None),
+            AccessCode.expires_at > get_now(),
+            AccessCode.attempt_count < MAX_CODE_ATTEMPTS,
+        )
+        .values(attempt_count=AccessCode.attempt_count + 1)
+        .returning(AccessCode.member_id, AccessCode.code_digest)
+    )
+    expected_digest = compute_code_digest(settings, cpf, code)
+    for member_id, code_digest in live_codes:
+        if hmac.compare_digest(code_digest, expected_digest):
+            await revoke_access_codes(session, member_id)
+            return member_id
+    await session.commit()
+    raise InvalidAccessCodeError
+
+
+async def revoke_access_codes(session: AsyncSession, member_id: UUID) -> None:
+    await session.execute(delete(AccessCode).where(AccessCode.member_id == member_id))

@@ -1,0 +1,66 @@
+from collections.abc import Iterator, Mapping
+from contextlib import contextmanager
+from typing import TypeVar
+from uuid import UUID
+
+from sqlalchemy.exc import IntegrityError
+from sqlalchemy.ext.asyncio import (
+    AsyncEngine,
+    AsyncSession,
+    async_sessionmaker,
+    create_async_engine,
+)
+
+from balcao.core.errors import ApiError, NotFoundError
+from balcao.core.models import Record
+from balcao.core.settings import DatabaseSettings
+
+RecordT = TypeVar("RecordT", bound=Record)
+
+
+def create_engine(settings: DatabaseSettings) -> AsyncEngine:
+    # asyncpg parses the address itself, so libpq's forms and the PG* variables apply.
+    return create_async_engine(
+        "postgresql+asyncpg://",
+        connect_args={"dsn": settings.database_url, "timeout": 5},
+        pool_size=settings.database_pool_size,
+        max_overflow=0,
+        hide_parameters=True,
+    )
+
+
+class Database:
+    def __init__(self, settings: DatabaseSettings) -> None:
+        self.engine = create_engine(settings)
+        self.create_session = async_sessionmaker(self.engine, expire_on_commit=False)
+        # Autocommit saves a read the round trips of BEGIN and ROLLBACK.
+        self.create_read_session = async_sessionmaker(
+            self.engine.execution_options(isolation_level="AUTOCOMMIT"), autoflush=False
+        )
+
+
+async def get_record(
+    session: AsyncSession, model: type[RecordT], record_id: UUID, *, for_update: bool = False
+) -> RecordT:
+    """Return the `model` row with `record_id`, or raise `NotFoundError`."""
+    record = await session.get(
+        model,
+        record_id,
+        with_for_update={"key_share": True, "of": model} if for_update else None,
+        populate_existing=for_update,
+    )
+    if record is None:
+        raise NotFoundError(f"No {model.__name__} has id {record_id}.")
+    return record
+
+
+@contextmanager
+def translate_constraint_errors(errors: Mapping[str, type[ApiError]]) -> Iterator[None]:
+    """Raise the error that `errors` maps to the name of a violated constraint."""
+    try:
+        yield
+    except IntegrityError as error:
+        constraint_name = getattr(error.driver_exception, "constraint_name", "")
+        if constraint_name in errors:
+            raise errors[constraint_name] from error
+        raise

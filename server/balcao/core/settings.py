@@ -1,0 +1,34 @@
+from pathlib import Path
+from typing import Literal
+
+from pydantic import Field, SecretStr
+from pydantic_settings import BaseSettings, SettingsConfigDict
+
+
+class DatabaseSettings(BaseSettings):
+    model_config = SettingsConfigDict(env_file=".env", extra="ignore", hide_input_in_errors=True)
+
+    database_url: str = Field(pattern=r"^postgres(ql)?://")
+    database_pool_size: int = Field(default=10, ge=2)
+
+
+class Settings(DatabaseSettings):
+    secret_key: SecretStr = Field(min_length=32)
+    card_signing_key: SecretStr = Field(
+        min_length=64, max_length=64, description="Ed25519 seed, in hexadecimal."
+    )
+    media_directory: Path
+    public_url: str = Field(pattern=r"^https?://[^/]+$")
+
+
+class SmtpSettings(BaseSettings):
+    model_config = SettingsConfigDict(
+        env_prefix="SMTP_", env_file=".env", extra="ignore", hide_input_in_errors=True
+    )
+
+    host: str
+    port: int = 587
+    security: Literal["starttls", "tls", "none"] = "starttls"
+    username: str | None = None
+    password: SecretStr = SecretStr("")
+    sender: str

@@ -1,0 +1,69 @@
+"""The outbox: e-mails commit with the request and are delivered, or retried, afterwards."""
+
+import asyncio
+from datetime import timedelta
+
+import structlog
+from nacl.secret import SecretBox
+from sqlalchemy import delete, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from balcao.core.clock import get_now
+from balcao.core.digests import compute_digest
+from balcao.core.runtime import Runtime, open_transaction, run_after_commit
+from balcao.mail.mailer import Email
+from balcao.mail.models import OutgoingEmail
+
+RETRY_INTERVAL = timedelta(minutes=2)
+
+logger = structlog.get_logger()
+
+
+def create_secret_box(runtime: Runtime) -> SecretBox:
+    return SecretBox(compute_digest(f"outbox:{runtime.settings.secret_key.get_secret_value()}"))
+
+
+def queue_email(
+    runtime: Runtime, session: AsyncSession, email: Email, lifetime: timedelta = timedelta(days=3)
+) -> None:
+    """Store `email` for delivery after the commit. Delivery is retried for `lifetime`."""
+    session.add(
+        OutgoingEmail(
+            recipient=email.recipient,
+            subject=email.subject,
+            encrypted_body=bytes(create_secret_box(runtime).encrypt(email.body.encode())),
+            expires_at=get_now() + lifetime,
+        )
+    )
+    run_after_commit(session, deliver_due_emails)
+
+
+async def claim_due_email(runtime: Runtime) -> OutgoingEmail | None:
+    """Postpone the next due e-mail's retry, so that no other process sends it meanwhile."""
+    now = get_now()
+    async with open_transaction(runtime) as session:
+        outgoing = await session.scalar(
+            select(OutgoingEmail)
+            .where(OutgoingEmail.next_attempt_at <= now, OutgoingEmail.expires_at > now)
+            .order_by(OutgoingEmail.next_attempt_at)
+            .limit(1)
+            .with_for_update(skip_locked=True)
+        )
+        if outgoing is not None:
+            outgoing.next_attempt_at = now + RETRY_INTERVAL
+        return outgoing
+
+
+async def deliver_due_emails(runtime: Runtime) -> None:
+    """Send due e-mails until none remains or one fails."""
+    while outgoing := await claim_due_email(runtime):
+        body = create_secret_box(runtime).decrypt(outgoing.encrypted_body).decode()
+        try:
+            await asyncio.to_thread(
+                runtime.mailer.send, Email(outgoing.recipient, outgoing.subject, body)
+            )
+        except OSError as error:
+            logger.warning("email_delivery_failed", error_type=type(error).__name__)
+            return
+        async with open_transaction(runtime) as session:
+            await session.execute(delete(OutgoingEmail).where(OutgoingEmail.id == outgoing.id))

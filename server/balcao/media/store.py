@@ -1,0 +1,59 @@
+import asyncio
+import os
+from pathlib import Path
+from typing import Literal
+from uuid import uuid4
+
+from balcao.media.errors import StorageUnavailableError
+from balcao.media.signing import UrlSigner
+
+DOWNLOAD_PURPOSE = "download"
+
+
+def write_atomically(path: Path, content: bytes) -> None:
+    path.parent.mkdir(parents=True, exist_ok=True)
+    temporary_path = path.with_suffix(".partial")
+    try:
+        with temporary_path.open("wb") as file:
+            file.write(content)
+            file.flush()
+            os.fsync(file.fileno())
+        temporary_path.replace(path)
+    finally:
+        temporary_path.unlink(missing_ok=True)
+
+
+def get_public_url(media_path: str) -> str:
+    """Return the immutable URL of a file saved with `visibility="public"`."""
+    return f"/media/{media_path}"
+
+
+class MediaStore:
+    """Files under the media directory. Records hold the `media_path` that `save` returns."""
+
+    def __init__(self, directory: Path, url_signer: UrlSigner) -> None:
+        self.directory = directory
+        self.url_signer = url_signer
+
+    def get_file_path(self, media_path: str) -> Path:
+        return self.directory / media_path
+
+    def get_signed_url(self, media_path: str) -> str:
+        return f"/files/{self.url_signer.create_token(DOWNLOAD_PURPOSE, media_path)}"
+
+    async def save(
+        self, content: bytes, suffix: str, visibility: Literal["private", "public"] = "private"
+    ) -> str:
+        name = uuid4().hex
+        media_path = f"{visibility}/{name[:2]}/{name}{suffix}"
+        try:
+            await asyncio.to_thread(write_atomically, self.get_file_path(media_path), content)
+        except OSError as error:
+            raise StorageUnavailableError from error
+        return media_path
+
+    async def read(self, media_path: str) -> bytes:
+        return await asyncio.to_thread(self.get_file_path(media_path).read_bytes)
+
+    async def delete(self, media_path: str) -> None:
+        await asyncio.to_thread(self.get_file_path(media_path).unlink, missing_ok=True)

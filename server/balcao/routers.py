@@ -1,0 +1,61 @@
+"""Every feature's routers. Requests are matched in this order, so the app's reads come first."""
+
+from fastapi import APIRouter, Depends
+from starlette.requests import HTTPConnection
+
+import balcao.auth.router
+import balcao.cards.router
+import balcao.health.router
+import balcao.media.router
+import balcao.staff.auth_router
+import balcao.union.router
+from balcao.core import errors
+from balcao.core.dependencies import get_app_runtime
+from balcao.staff.dependencies import refuse_cross_site_write
+from balcao.union.service import apply_union_zone
+
+APP_ROUTERS = [
+    balcao.cards.router.router,
+    balcao.union.router.router,
+    balcao.auth.router.router,
+]
+
+STAFF_ROUTERS = [
+    balcao.staff.auth_router.router,
+]
+
+WEB_ROUTERS: list[APIRouter] = []
+
+# These need neither the union's time zone nor, on their hot paths, the database.
+STANDALONE_ROUTERS = [balcao.health.router.router, balcao.media.router.router]
+
+COMMON_ERRORS = (errors.ValidationFailedError, errors.ServiceUnavailableError)
+STAFF_ERRORS = (*COMMON_ERRORS, errors.UnauthenticatedError, errors.ForbiddenError)
+
+
+async def apply_request_zone(connection: HTTPConnection) -> None:
+    await apply_union_zone(get_app_runtime(connection))
+
+
+def include_routers(root: APIRouter) -> None:
+    zone = Depends(apply_request_zone)
+    for router in STANDALONE_ROUTERS:
+        root.include_router(router)
+    for router in APP_ROUTERS:
+        root.include_router(
+            router, dependencies=[zone], responses=errors.declare_errors(*COMMON_ERRORS)
+        )
+    for router in STAFF_ROUTERS:
+        root.include_router(
+            router,
+            prefix="/staff",
+            dependencies=[Depends(refuse_cross_site_write), zone],
+            responses=errors.declare_errors(*STAFF_ERRORS),
+        )
+    for router in WEB_ROUTERS:
+        root.include_router(
+            router,
+            prefix="/web",
+            dependencies=[zone],
+            responses=errors.declare_errors(*COMMON_ERRORS),
+        )

@@ -1,0 +1,24 @@
+from uuid import UUID
+
+from balcao.core.passwords import EnteredPassword, NewPassword
+from balcao.core.schemas import ApiModel, Email, ShortText
+from balcao.staff.models import StaffRole
+
+
+class StaffCredentials(ApiModel):
+    email: Email
+    password: EnteredPassword
+
+
+class StaffProfile(ApiModel):
+    id: UUID
+    name: str
+    email: str
+    role: StaffRole
+
+
+class StaffAccountCreation(ApiModel):
+    name: ShortText
+    email: Email
+    role: StaffRole
+    password: NewPassword

@@ -1,0 +1,29 @@
+"""The development server: a migrated and seeded database, and fakes for outside services."""
+
+from typing import Annotated
+
+import typer
+import uvicorn
+
+from balcao.commands.support import run_with_runtime
+from balcao.core.logging import configure_logging
+from balcao.core.runtime import Runtime
+from dev.app import create_development_app
+from dev.database import prepare_database
+from dev.fakes import RecordingMailer
+from dev.seed import seed_demo_once
+from dev.settings import create_development_settings, get_api_port
+
+
+def run_server(
+    reset: Annotated[bool, typer.Option(help="Drop the database and seed it again.")] = False,
+) -> None:
+    configure_logging()
+    settings = create_development_settings()
+    prepare_database(settings, reset=reset)
+    run_with_runtime(Runtime(settings, RecordingMailer()), seed_demo_once)
+    uvicorn.run(create_development_app(settings), port=get_api_port(), access_log=False)
+
+
+if __name__ == "__main__":
+    typer.run(run_server)

@@ -1,0 +1,27 @@
+"""The demo: a fictional union in a fictional city, dated relative to the day of seeding."""
+
+import random
+
+from sqlalchemy import exists, select
+
+from balcao.core.runtime import Runtime, open_transaction
+from balcao.staff.models import StaffAccount
+from dev.seed.demo import Demo
+from dev.seed.members import seed_members
+from dev.seed.union import seed_staff, seed_union
+
+SEED_STEPS = [
+    seed_union,
+    seed_staff,
+    seed_members,
+]
+
+
+async def seed_demo_once(runtime: Runtime) -> None:
+    async with open_transaction(runtime) as session:
+        if await session.scalar(select(exists(StaffAccount))):
+            return
+        demo = Demo(runtime, session, random.Random(1))
+        for seed_step in SEED_STEPS:
+            await seed_step(demo)
+            await session.flush()

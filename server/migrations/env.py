@@ -1,0 +1,34 @@
+import asyncio
+import importlib
+import pkgutil
+
+from alembic import context
+from sqlalchemy import Connection
+
+import balcao
+from balcao.core.database import create_engine
+from balcao.core.models import Base
+from balcao.core.settings import DatabaseSettings
+
+
+def import_all_models() -> None:
+    for module in pkgutil.walk_packages(balcao.__path__, prefix="balcao."):
+        if module.name.endswith("models"):
+            importlib.import_module(module.name)
+
+
+def run_migrations(connection: Connection) -> None:
+    context.configure(connection=connection, target_metadata=Base.metadata)
+    with context.begin_transaction():
+        context.run_migrations()
+
+
+async def connect_and_migrate() -> None:
+    engine = create_engine(context.config.attributes.get("settings") or DatabaseSettings())
+    async with engine.connect() as connection:
+        await connection.run_sync(run_migrations)
+    await engine.dispose()
+
+
+import_all_models()
+asyncio.run(connect_and_migrate())
