@@ -1,7 +1,8 @@
 """The resources of one server process, and transactions on them."""
 
-from collections.abc import AsyncIterator, Awaitable, Callable
+from collections.abc import AsyncIterator, Awaitable, Callable, MutableMapping
 from contextlib import asynccontextmanager
+from typing import Any
 
 from cachetools import TTLCache
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -22,7 +23,7 @@ class Runtime:
         self.url_signer = UrlSigner(settings.secret_key.get_secret_value())
         self.media = MediaStore(settings.media_directory, self.url_signer)
         self.response_cache = create_response_cache()
-        self.settings_cache = TTLCache(maxsize=16, ttl=1)
+        self.settings_cache: MutableMapping[str, Any] = TTLCache(maxsize=16, ttl=1)
 
     def clear_caches(self) -> None:
         self.response_cache.clear()
