@@ -6,7 +6,9 @@ from starlette.requests import HTTPConnection
 import balcao.auth.router
 import balcao.cards.router
 import balcao.health.router
+import balcao.jobs.staff_router
 import balcao.media.router
+import balcao.postal_codes.router
 import balcao.staff.auth_router
 import balcao.union.router
 from balcao.core import errors
@@ -18,10 +20,12 @@ APP_ROUTERS = [
     balcao.cards.router.router,
     balcao.union.router.router,
     balcao.auth.router.router,
+    balcao.postal_codes.router.router,
 ]
 
 STAFF_ROUTERS = [
     balcao.staff.auth_router.router,
+    balcao.jobs.staff_router.router,
 ]
 
 WEB_ROUTERS: list[APIRouter] = []

@@ -11,6 +11,7 @@ from balcao.core.runtime import Runtime
 from dev.app import create_development_app
 from dev.database import prepare_database
 from dev.fakes import RecordingMailer
+from dev.jobs import start_job_process
 from dev.seed import seed_demo_once
 from dev.settings import create_development_settings, get_api_port
 
@@ -22,6 +23,7 @@ def run_server(
     settings = create_development_settings()
     prepare_database(settings, reset=reset)
     run_with_runtime(Runtime(settings, RecordingMailer()), seed_demo_once)
+    start_job_process(settings)
     uvicorn.run(create_development_app(settings), port=get_api_port(), access_log=False)
 
 

@@ -40,6 +40,10 @@ class Table:
     skipped_sheet_names: list[str]
     """Other worksheets with recognized headers, whose rows are not read."""
 
+    @property
+    def estimated_row_count(self) -> int:
+        return self.grid.estimated_row_count - self.header.number
+
     def read_rows(self) -> Iterator[Row]:
         """Yield the rows below the header, except blank ones and repeats of the header."""
         column_count = len(self.header.cells)

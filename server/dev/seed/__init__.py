@@ -8,12 +8,14 @@ from balcao.core.runtime import Runtime, open_transaction
 from balcao.staff.models import StaffAccount
 from dev.seed.demo import Demo
 from dev.seed.members import seed_members
+from dev.seed.postal_codes import seed_postal_codes
 from dev.seed.union import seed_staff, seed_union
 
 SEED_STEPS = [
     seed_union,
     seed_staff,
     seed_members,
+    seed_postal_codes,
 ]
 
 

@@ -9,6 +9,7 @@ from balcao.staff.models import StaffRole
 
 # Operations that need neither a member's token nor a staff session, one per line.
 PUBLIC_OPERATIONS = {
+    "GET /cep/{code}",
     "GET /health",
     "GET /health/ready",
     "GET /union",

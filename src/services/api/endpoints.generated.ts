@@ -1,5 +1,5 @@
 import { baseApi as api } from "./base-api";
-export const addTagTypes = ["Card", "Union", "Auth"] as const;
+export const addTagTypes = ["Card", "Union", "Auth", "postal_codes"] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
     addTagTypes,
@@ -63,6 +63,12 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["Auth"],
       }),
+      getPostalCode: build.query<GetPostalCodeApiResponse, GetPostalCodeApiArg>(
+        {
+          query: (queryArg) => ({ url: `/cep/${queryArg.code}` }),
+          providesTags: ["postal_codes"],
+        },
+      ),
     }),
     overrideExisting: false,
   });
@@ -95,6 +101,11 @@ export type RedeemAccessCodeApiResponse =
 export type RedeemAccessCodeApiArg = {
   accessCodeRedemption: AccessCodeRedemption;
 };
+export type GetPostalCodeApiResponse =
+  /** status 200 Successful Response */ PostalCodeAddress;
+export type GetPostalCodeApiArg = {
+  code: string;
+};
 export type MemberStatus = "active" | "suspended" | "cancelled";
 export type MemberSnapshot = {
   id: string;
@@ -126,6 +137,7 @@ export type ErrorCode =
   | "invalid_image"
   | "invalid_pdf"
   | "invalid_refresh_token"
+  | "job_refused"
   | "link_expired"
   | "method_not_allowed"
   | "not_found"
@@ -190,6 +202,12 @@ export type AccessCodeRedemption = {
   code: string;
   password: string;
 };
+export type PostalCodeAddress = {
+  street: string | null;
+  district: string | null;
+  city: string;
+  state: string;
+};
 export const {
   useGetCardQuery,
   useLazyGetCardQuery,
@@ -200,4 +218,6 @@ export const {
   useSignOutMutation,
   useRequestAccessCodeMutation,
   useRedeemAccessCodeMutation,
+  useGetPostalCodeQuery,
+  useLazyGetPostalCodeQuery,
 } = injectedRtkApi;

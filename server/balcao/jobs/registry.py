@@ -1,0 +1,16 @@
+"""Everything that the job process runs."""
+
+from datetime import timedelta
+
+from balcao.jobs.cleanup import delete_expired_rows
+from balcao.jobs.kinds import JobKind, PeriodicTask
+from balcao.mail.service import deliver_due_emails
+
+JOB_KINDS: list[JobKind] = []
+
+PERIODIC_TASKS = [
+    PeriodicTask(deliver_due_emails, timedelta(minutes=1)),
+    PeriodicTask(delete_expired_rows, timedelta(hours=1)),
+]
+
+JOB_KINDS_BY_NAME = {kind.name: kind for kind in JOB_KINDS}
