@@ -160,7 +160,7 @@ export function DependentsScene(): React.JSX.Element {
   return (
     <>
       <Path
-        d="M80 54C58 40 62 22 72 22q6 0 8 6 2-6 8-6c10 0 14 18-8 32z"
+        d="M80 54L66 40a9 9 0 0 1 14-12 9 9 0 0 1 14 12z"
         fill={paints.coral}
       />
       <Person x={50} y={122} scale={2} fill={paints.ink} />

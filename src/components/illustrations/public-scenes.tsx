@@ -102,7 +102,7 @@ export function MapScene(): React.JSX.Element {
 export function MailScene(): React.JSX.Element {
   return (
     <>
-      <Path d="M30 72l50-38 50 38v44H30z" fill={paints.ink} />
+      <Path d="M30 72l50-34 50 34-50 32z" fill={paints.ink} />
       <Rect x={43} y={36} width={74} height={70} rx={8} fill={paints.paper} />
       <Stroke
         d="M59 56h.1M73 56h.1M87 56h.1M101 56h.1"
@@ -114,7 +114,7 @@ export function MailScene(): React.JSX.Element {
         d="M30 72l50 30 50-30v46a10 10 0 0 1-10 10H40a10 10 0 0 1-10-10z"
         fill={paints.yellow}
       />
-      <Stroke d="M40 119l24-17" color={paints.paper} width={3} />
+      <Stroke d="M40 119l21-15M120 119l-21-15" color={paints.paper} width={3} />
       <GlyphBadge glyph="check" />
     </>
   );

@@ -1,7 +1,9 @@
 import React from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing, type ColorName } from '../../themes';
 import ThemedText from '../texts/ThemedText';
+
+const MINIMUM_TEXT_WIDTH = 108;
 
 interface RowContentProps {
   title: string;
@@ -17,9 +19,13 @@ function RowContent({
   titleColor,
   accessory,
 }: RowContentProps): React.JSX.Element {
+  const { fontScale } = useWindowDimensions();
+
   return (
     <View style={styles.content}>
-      <View style={styles.texts}>
+      <View
+        style={[styles.texts, { flexBasis: MINIMUM_TEXT_WIDTH * fontScale }]}
+      >
         <ThemedText variant="bodyStrong" color={titleColor}>
           {title}
         </ThemedText>
@@ -43,7 +49,7 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     rowGap: spacing.xs,
   },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+  texts: { flexGrow: 1, flexShrink: 1 },
 });
 
 export default RowContent;

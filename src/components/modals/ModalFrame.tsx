@@ -2,8 +2,8 @@ import React from 'react';
 import {
   KeyboardAvoidingView,
   Modal,
-  Pressable,
   StyleSheet,
+  View,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
@@ -40,10 +40,10 @@ function ModalFrame({
       onRequestClose={() => onClose()}
     >
       <KeyboardAvoidingView behavior="padding" style={[styles.backdrop, style]}>
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          onPress={() => onClose()}
+        {/* Not a Pressable, which would take the initial focus from the content. */}
+        <View
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={() => onClose()}
           style={StyleSheet.absoluteFill}
         />
         <ScrollToViewContext value={null}>{children}</ScrollToViewContext>
