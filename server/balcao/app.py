@@ -1,3 +1,4 @@
+import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -6,10 +7,12 @@ from fastapi import FastAPI
 from balcao.core.error_handlers import add_error_handlers
 from balcao.core.runtime import Runtime
 from balcao.core.settings import Settings
+from balcao.live.hub import LiveHub
 from balcao.mail.mailer import Mailer
 from balcao.middleware.body_limit import BodyLimitMiddleware
 from balcao.middleware.public_cache import PublicCacheMiddleware
 from balcao.middleware.request_log import RequestLogMiddleware
+from balcao.notifications.gateway import PushGateway
 from balcao.openapi import generate_operation_id
 from balcao.routers import include_routers
 
@@ -17,7 +20,11 @@ from balcao.routers import include_routers
 @asynccontextmanager
 async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
     runtime: Runtime = app.state.runtime
+    app.state.live_hub = hub = LiveHub(runtime.settings.database_url, runtime.clear_caches)
+    listener = asyncio.create_task(hub.listen_forever())
     yield
+    listener.cancel()
+    await asyncio.wait([listener])
     await runtime.database.engine.dispose()
 
 
@@ -35,9 +42,9 @@ def create_api() -> FastAPI:
     return api
 
 
-def create_app(settings: Settings, mailer: Mailer) -> FastAPI:
+def create_app(settings: Settings, mailer: Mailer, push_gateway: PushGateway) -> FastAPI:
     app = create_api()
-    app.state.runtime = runtime = Runtime(settings, mailer)
+    app.state.runtime = runtime = Runtime(settings, mailer, push_gateway)
     # The last middleware added is the first to see a request.
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(

@@ -7,7 +7,11 @@ import balcao.auth.router
 import balcao.cards.router
 import balcao.health.router
 import balcao.jobs.staff_router
+import balcao.live.router
 import balcao.media.router
+import balcao.notifications.device_router
+import balcao.notifications.router
+import balcao.notifications.staff_router
 import balcao.postal_codes.router
 import balcao.staff.auth_router
 import balcao.union.router
@@ -17,7 +21,9 @@ from balcao.staff.dependencies import refuse_cross_site_write
 from balcao.union.service import apply_union_zone
 
 APP_ROUTERS = [
+    balcao.notifications.device_router.router,
     balcao.cards.router.router,
+    balcao.notifications.router.router,
     balcao.union.router.router,
     balcao.auth.router.router,
     balcao.postal_codes.router.router,
@@ -26,12 +32,17 @@ APP_ROUTERS = [
 STAFF_ROUTERS = [
     balcao.staff.auth_router.router,
     balcao.jobs.staff_router.router,
+    balcao.notifications.staff_router.router,
 ]
 
 WEB_ROUTERS: list[APIRouter] = []
 
 # These need neither the union's time zone nor, on their hot paths, the database.
-STANDALONE_ROUTERS = [balcao.health.router.router, balcao.media.router.router]
+STANDALONE_ROUTERS = [
+    balcao.health.router.router,
+    balcao.media.router.router,
+    balcao.live.router.router,
+]
 
 COMMON_ERRORS = (errors.ValidationFailedError, errors.ServiceUnavailableError)
 STAFF_ERRORS = (*COMMON_ERRORS, errors.UnauthenticatedError, errors.ForbiddenError)

@@ -8,6 +8,7 @@ import uvicorn
 from balcao.commands.support import run_with_runtime
 from balcao.core.logging import configure_logging
 from balcao.core.runtime import Runtime
+from balcao.notifications.gateway import LivePushGateway
 from dev.app import create_development_app
 from dev.database import prepare_database
 from dev.fakes import RecordingMailer
@@ -22,7 +23,7 @@ def run_server(
     configure_logging()
     settings = create_development_settings()
     prepare_database(settings, reset=reset)
-    run_with_runtime(Runtime(settings, RecordingMailer()), seed_demo_once)
+    run_with_runtime(Runtime(settings, RecordingMailer(), LivePushGateway()), seed_demo_once)
     start_job_process(settings)
     uvicorn.run(create_development_app(settings), port=get_api_port(), access_log=False)
 

@@ -5,6 +5,7 @@ from fastapi.responses import RedirectResponse
 
 from balcao.app import create_app
 from balcao.core.settings import Settings
+from balcao.notifications.gateway import LivePushGateway
 from dev import routes
 from dev.fakes import RecordingMailer
 
@@ -15,7 +16,7 @@ async def redirect_to_portal(request: Request) -> RedirectResponse:
 
 
 def create_development_app(settings: Settings) -> FastAPI:
-    app = create_app(settings, RecordingMailer())
+    app = create_app(settings, RecordingMailer(), LivePushGateway())
     app.include_router(routes.router)
     app.add_api_route("/portal/{path:path}", redirect_to_portal)
     return app

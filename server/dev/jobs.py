@@ -10,6 +10,7 @@ from balcao.core.logging import configure_logging
 from balcao.core.runtime import Runtime
 from balcao.core.settings import Settings
 from balcao.jobs.process import run_job_process
+from balcao.notifications.gateway import LivePushGateway
 from dev.fakes import RecordingMailer
 
 
@@ -21,7 +22,7 @@ def start_job_process(settings: Settings) -> None:
 def run_jobs(settings: Settings) -> None:
     configure_logging()
     threading.Thread(target=terminate_with_parent, daemon=True).start()
-    run_with_runtime(Runtime(settings, RecordingMailer()), run_job_process)
+    run_with_runtime(Runtime(settings, RecordingMailer(), LivePushGateway()), run_job_process)
 
 
 def terminate_with_parent() -> None:

@@ -12,7 +12,7 @@ from balcao.staff.dependencies import SESSION_COOKIE_NAME
 from balcao.staff.sessions import start_staff_session
 from dev.database import drop_database, prepare_database
 from dev.factories import create_member, create_staff
-from dev.fakes import RecordingMailer
+from dev.fakes import RecordingMailer, RecordingPushGateway
 from dev.settings import create_development_settings
 from tests.support.database import create_reset_script, execute_script
 
@@ -30,7 +30,7 @@ def settings(tmp_path_factory):
 
 @pytest.fixture(scope="session")
 async def shared_app(settings):
-    app = create_app(settings, RecordingMailer())
+    app = create_app(settings, RecordingMailer(), RecordingPushGateway())
     async with app.router.lifespan_context(app):
         yield app
 
@@ -47,6 +47,7 @@ async def app(shared_app, reset_script):
     shutil.rmtree(runtime.settings.media_directory, ignore_errors=True)
     runtime.clear_caches()
     runtime.mailer = RecordingMailer()
+    runtime.push_gateway = RecordingPushGateway()
     return shared_app
 
 
@@ -58,6 +59,11 @@ def runtime(app):
 @pytest.fixture
 def mailer(runtime):
     return runtime.mailer
+
+
+@pytest.fixture
+def push_gateway(runtime):
+    return runtime.push_gateway
 
 
 @pytest.fixture

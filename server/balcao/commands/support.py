@@ -12,6 +12,7 @@ from balcao.core.errors import ApiError
 from balcao.core.runtime import Runtime
 from balcao.core.settings import Settings, SmtpSettings
 from balcao.mail.mailer import SmtpMailer
+from balcao.notifications.gateway import LivePushGateway
 from balcao.union.service import apply_union_zone
 
 SettingsT = TypeVar("SettingsT", bound=BaseSettings)
@@ -34,7 +35,9 @@ def load_settings(settings_class: type[SettingsT]) -> SettingsT:
 
 
 def create_runtime() -> Runtime:
-    return Runtime(load_settings(Settings), SmtpMailer(load_settings(SmtpSettings)))
+    return Runtime(
+        load_settings(Settings), SmtpMailer(load_settings(SmtpSettings)), LivePushGateway()
+    )
 
 
 def run_with_runtime(runtime: Runtime, work: Callable[[Runtime], Awaitable[ResultT]]) -> ResultT:

@@ -13,12 +13,14 @@ from balcao.mail.mailer import Mailer
 from balcao.media.signing import UrlSigner
 from balcao.media.store import MediaStore
 from balcao.middleware.public_cache import create_response_cache
+from balcao.notifications.gateway import PushGateway
 
 
 class Runtime:
-    def __init__(self, settings: Settings, mailer: Mailer) -> None:
+    def __init__(self, settings: Settings, mailer: Mailer, push_gateway: PushGateway) -> None:
         self.settings = settings
         self.mailer = mailer
+        self.push_gateway = push_gateway
         self.database = Database(settings)
         self.url_signer = UrlSigner(settings.secret_key.get_secret_value())
         self.media = MediaStore(settings.media_directory, self.url_signer)

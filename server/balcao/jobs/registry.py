@@ -5,11 +5,15 @@ from datetime import timedelta
 from balcao.jobs.cleanup import delete_expired_rows
 from balcao.jobs.kinds import JobKind, PeriodicTask
 from balcao.mail.service import deliver_due_emails
+from balcao.notifications.delivery import deliver_pending_notifications
+from balcao.notifications.devices import delete_idle_visitor_devices
 
 JOB_KINDS: list[JobKind] = []
 
 PERIODIC_TASKS = [
     PeriodicTask(deliver_due_emails, timedelta(minutes=1)),
+    PeriodicTask(deliver_pending_notifications, timedelta(seconds=10)),
+    PeriodicTask(delete_idle_visitor_devices, timedelta(days=1)),
     PeriodicTask(delete_expired_rows, timedelta(hours=1)),
 ]
 

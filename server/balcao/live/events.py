@@ -26,7 +26,8 @@ class LiveTopic(StrEnum):
 
 class LiveEvent(BaseModel):
     topic: LiveTopic
-    member_ids: Sequence[UUID]
+    member_ids: Sequence[UUID] | None
+    """`None` addresses every open app, a visitor's too."""
 
 
 async def publish_event(session: AsyncSession, topic: LiveTopic, *member_ids: UUID) -> None:
@@ -38,4 +39,10 @@ async def publish_event(session: AsyncSession, topic: LiveTopic, *member_ids: UU
         for start in range(0, len(member_ids), MEMBER_IDS_PER_EVENT)
     ]
     payload = func.unnest(literal(payloads, ARRAY(Text))).column_valued()
+    await session.execute(select(func.pg_notify(CHANNEL, payload)))
+
+
+async def broadcast_event(session: AsyncSession, topic: LiveTopic) -> None:
+    """Tell every open app that `topic` changed, if and when `session` commits."""
+    payload = LiveEvent(topic=topic, member_ids=None).model_dump_json()
     await session.execute(select(func.pg_notify(CHANNEL, payload)))

@@ -60,12 +60,11 @@ class Notification(Record):
 
 
 class NoticeReadMarker(Base):
-    """The creation time of the newest notice that a reader has seen."""
+    """The creation time of the newest notice that a member has seen."""
 
     __tablename__ = "notice_read_markers"
 
-    reader_id: Mapped[UUID] = mapped_column(primary_key=True)
-    """A member's id, or the id of a visitor's device."""
+    member_id: Mapped[UUID] = mapped_column(ForeignKey("members.id"), primary_key=True)
     read_until: Mapped[datetime]
 
 
@@ -86,5 +85,10 @@ class Device(Record):
         ForeignKey("member_sessions.id", ondelete="CASCADE"), unique=True
     )
     platform: Mapped[DevicePlatform]
-    enabled: Mapped[bool]
+    enabled_at: Mapped[datetime | None]
+    """Only later notifications are pushed to the device; `None` while they are turned off."""
     last_seen_at: Mapped[datetime]
+
+    @property
+    def enabled(self) -> bool:
+        return self.enabled_at is not None

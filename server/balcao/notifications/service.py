@@ -7,6 +7,8 @@ from sqlalchemy import ARRAY, Uuid, func, insert, literal, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from balcao.core.clock import get_now
+from balcao.core.runtime import run_after_commit
+from balcao.notifications.delivery import deliver_pending_notifications
 from balcao.notifications.models import Notification, NotificationKind
 
 
@@ -32,3 +34,4 @@ async def notify_members(
     )
     columns = ["id", "created_at", "kind", "member_id", "target_id"]
     await session.execute(insert(Notification).from_select(columns, rows))
+    run_after_commit(session, deliver_pending_notifications)

@@ -10,9 +10,12 @@ down_revision = "accounts"
 def upgrade() -> None:
     op.create_table(
         "notice_read_markers",
-        sa.Column("reader_id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
         sa.Column("read_until", sa.DateTime(timezone=True), nullable=False),
-        sa.PrimaryKeyConstraint("reader_id", name=op.f("notice_read_markers_pkey")),
+        sa.ForeignKeyConstraint(
+            ["member_id"], ["members.id"], name=op.f("notice_read_markers_member_id_fkey")
+        ),
+        sa.PrimaryKeyConstraint("member_id", name=op.f("notice_read_markers_pkey")),
     )
     op.create_table(
         "notifications",
@@ -79,7 +82,7 @@ def upgrade() -> None:
             sa.Enum("android", "ios", name="deviceplatform", native_enum=False, length=40),
             nullable=False,
         ),
-        sa.Column("enabled", sa.Boolean(), nullable=False),
+        sa.Column("enabled_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("last_seen_at", sa.DateTime(timezone=True), nullable=False),
         sa.CheckConstraint(
             "(member_id IS NULL) = (session_id IS NULL)", name=op.f("devices_owner_check")

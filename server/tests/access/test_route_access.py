@@ -12,6 +12,7 @@ PUBLIC_OPERATIONS = {
     "GET /cep/{code}",
     "GET /health",
     "GET /health/ready",
+    "GET /notices",
     "GET /union",
     "HEAD /health/reachability",
     "POST /auth/login",
@@ -19,6 +20,7 @@ PUBLIC_OPERATIONS = {
     "POST /auth/refresh",
     "POST /auth/reset",
     "POST /auth/reset/confirm",
+    "POST /devices",
     "POST /staff/auth/login",
     "POST /staff/auth/logout",
 }

@@ -1,14 +1,89 @@
 import { baseApi as api } from "./base-api";
-export const addTagTypes = ["Card", "Union", "Auth", "postal_codes"] as const;
+export const addTagTypes = [
+  "Devices",
+  "Card",
+  "Notifications",
+  "Union",
+  "Auth",
+  "postal_codes",
+] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
     addTagTypes,
   })
   .injectEndpoints({
     endpoints: (build) => ({
+      pollNotifications: build.query<
+        PollNotificationsApiResponse,
+        PollNotificationsApiArg
+      >({
+        query: () => ({ url: `/devices/current/notifications` }),
+        providesTags: ["Devices"],
+      }),
+      createDevice: build.mutation<CreateDeviceApiResponse, CreateDeviceApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/devices`,
+            method: "POST",
+            body: queryArg.deviceRegistration,
+          }),
+          invalidatesTags: ["Devices"],
+        },
+      ),
+      updateDevice: build.mutation<UpdateDeviceApiResponse, UpdateDeviceApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/devices/current`,
+            method: "PUT",
+            body: queryArg.devicePreferences,
+          }),
+          invalidatesTags: ["Devices"],
+        },
+      ),
+      deleteDevice: build.mutation<DeleteDeviceApiResponse, DeleteDeviceApiArg>(
+        {
+          query: () => ({ url: `/devices/current`, method: "DELETE" }),
+          invalidatesTags: ["Devices"],
+        },
+      ),
       getCard: build.query<GetCardApiResponse, GetCardApiArg>({
         query: () => ({ url: `/me/card` }),
         providesTags: ["Card"],
+      }),
+      listNotifications: build.query<
+        ListNotificationsApiResponse,
+        ListNotificationsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/notifications`,
+          params: {
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["Notifications"],
+      }),
+      listPublicNotices: build.query<
+        ListPublicNoticesApiResponse,
+        ListPublicNoticesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/notices`,
+          params: {
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["Notifications"],
+      }),
+      markNotificationsRead: build.mutation<
+        MarkNotificationsReadApiResponse,
+        MarkNotificationsReadApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/notifications/read-marker`,
+          method: "PUT",
+          body: queryArg.inboxReadInput,
+        }),
+        invalidatesTags: ["Notifications"],
       }),
       getUnion: build.query<GetUnionApiResponse, GetUnionApiArg>({
         query: () => ({ url: `/union` }),
@@ -73,9 +148,37 @@ const injectedRtkApi = api
     overrideExisting: false,
   });
 export { injectedRtkApi as generatedApi };
+export type PollNotificationsApiResponse =
+  /** status 200 Successful Response */ ItemListNotificationContent;
+export type PollNotificationsApiArg = void;
+export type CreateDeviceApiResponse =
+  /** status 201 Successful Response */ DeviceCredential;
+export type CreateDeviceApiArg = {
+  deviceRegistration: DeviceRegistration;
+};
+export type UpdateDeviceApiResponse = unknown;
+export type UpdateDeviceApiArg = {
+  devicePreferences: DevicePreferences;
+};
+export type DeleteDeviceApiResponse = unknown;
+export type DeleteDeviceApiArg = void;
 export type GetCardApiResponse =
   /** status 200 Successful Response */ MembershipCard;
 export type GetCardApiArg = void;
+export type ListNotificationsApiResponse =
+  /** status 200 Successful Response */ InboxPage;
+export type ListNotificationsApiArg = {
+  cursor?: string | null;
+};
+export type ListPublicNoticesApiResponse =
+  /** status 200 Successful Response */ InboxPage;
+export type ListPublicNoticesApiArg = {
+  cursor?: string | null;
+};
+export type MarkNotificationsReadApiResponse = unknown;
+export type MarkNotificationsReadApiArg = {
+  inboxReadInput: InboxReadInput;
+};
 export type GetUnionApiResponse =
   /** status 200 Successful Response */ UnionProfileRead;
 export type GetUnionApiArg = void;
@@ -106,24 +209,24 @@ export type GetPostalCodeApiResponse =
 export type GetPostalCodeApiArg = {
   code: string;
 };
-export type MemberStatus = "active" | "suspended" | "cancelled";
-export type MemberSnapshot = {
+export type NotificationKind =
+  | "appointment_cancelled"
+  | "declaration_ready"
+  | "declaration_rejected"
+  | "fee_slip_issued"
+  | "fee_paid"
+  | "notice";
+export type NotificationContent = {
   id: string;
-  name: string;
-  registrationNumber: string;
-  company: string | null;
-  jobTitle: string | null;
-  cardExpiry: string;
-  status: MemberStatus;
-  memberSince: string | null;
-  /** A data URI, so that a saved card keeps its photo. */
-  photoUrl: string | null;
+  createdAt: string;
+  kind: NotificationKind;
+  targetId: string | null;
+  /** Only a notice has text; clients translate other kinds. */
+  title: string | null;
+  body: string | null;
 };
-export type MembershipCard = {
-  member: MemberSnapshot;
-  qrPayload: string;
-  unionName: string;
-  utcOffsetMinutes: number;
+export type ItemListNotificationContent = {
+  items: NotificationContent[];
 };
 export type ErrorCode =
   | "account_locked"
@@ -155,6 +258,54 @@ export type ErrorResponse = {
   fieldErrors?: {
     [key: string]: string;
   } | null;
+};
+export type DeviceCredential = {
+  token: string;
+};
+export type DevicePlatform = "android" | "ios";
+export type DeviceRegistration = {
+  enabled: boolean;
+  platform: DevicePlatform;
+};
+export type DevicePreferences = {
+  enabled: boolean;
+};
+export type MemberStatus = "active" | "suspended" | "cancelled";
+export type MemberSnapshot = {
+  id: string;
+  name: string;
+  registrationNumber: string;
+  company: string | null;
+  jobTitle: string | null;
+  cardExpiry: string;
+  status: MemberStatus;
+  memberSince: string | null;
+  /** A data URI, so that a saved card keeps its photo. */
+  photoUrl: string | null;
+};
+export type MembershipCard = {
+  member: MemberSnapshot;
+  qrPayload: string;
+  unionName: string;
+  utcOffsetMinutes: number;
+};
+export type InboxItem = {
+  id: string;
+  createdAt: string;
+  kind: NotificationKind;
+  targetId: string | null;
+  /** Only a notice has text; clients translate other kinds. */
+  title: string | null;
+  body: string | null;
+  isRead: boolean;
+};
+export type InboxPage = {
+  items: InboxItem[];
+  nextCursor: string | null;
+};
+export type InboxReadInput = {
+  /** The newest notification that the member has seen. */
+  newestId: string;
 };
 export type UnionProfile = {
   name: string;
@@ -209,8 +360,18 @@ export type PostalCodeAddress = {
   state: string;
 };
 export const {
+  usePollNotificationsQuery,
+  useLazyPollNotificationsQuery,
+  useCreateDeviceMutation,
+  useUpdateDeviceMutation,
+  useDeleteDeviceMutation,
   useGetCardQuery,
   useLazyGetCardQuery,
+  useListNotificationsQuery,
+  useLazyListNotificationsQuery,
+  useListPublicNoticesQuery,
+  useLazyListPublicNoticesQuery,
+  useMarkNotificationsReadMutation,
   useGetUnionQuery,
   useLazyGetUnionQuery,
   useSignInMutation,
