@@ -16,7 +16,8 @@ from balcao.members.models import Member
 from balcao.staff.models import StaffAccount, StaffRole
 
 FACTORY_PASSWORD = "senha-de-teste"
-FACTORY_PASSWORD_HASH = hasher.hash(FACTORY_PASSWORD)
+# The lowest cost keeps tests fast; verification reads the cost from the hash.
+FACTORY_PASSWORD_HASH = hasher.using(memory_cost=8, time_cost=1).hash(FACTORY_PASSWORD)
 
 
 def generate_cpf() -> str:

@@ -1,6 +1,12 @@
 """Returns the test database to its freshly migrated state between tests."""
 
+from sqlalchemy import exists, select, text
+
 from balcao.core.models import Base
+
+SELECT_TABLES_WITH_TRIGGERS = text(
+    "SELECT DISTINCT tgrelid::regclass::text FROM pg_trigger WHERE NOT tgisinternal"
+)
 
 
 async def execute_script(engine, script):
@@ -9,21 +15,28 @@ async def execute_script(engine, script):
         await raw_connection.driver_connection.execute(script)
 
 
+def build_restore_statement(table):
+    columns = ", ".join(f'"{column.name}"' for column in table.columns if not column.computed)
+    return f"INSERT INTO {table} ({columns}) SELECT {columns} FROM baseline.{table}"
+
+
 async def create_reset_script(engine):
     """Copy the rows that migrations inserted, and return the SQL that restores only those."""
     tables = Base.metadata.sorted_tables
-    copies = [f"CREATE TABLE baseline.{table} AS TABLE {table}" for table in tables]
+    async with engine.connect() as connection:
+        append_only_tables = list(await connection.scalars(SELECT_TABLES_WITH_TRIGGERS))
+        seeded_tables = [
+            table for table in tables if await connection.scalar(select(exists(table)))
+        ]
+    copies = [f"CREATE TABLE baseline.{table} AS TABLE {table}" for table in seeded_tables]
     await execute_script(engine, ";".join(["CREATE SCHEMA baseline", *copies]))
-
-    # DELETE is much faster than TRUNCATE on small tables, but append-only tables refuse it.
-    statements = [f"ALTER TABLE {table} DISABLE TRIGGER USER" for table in tables]
-    statements += [f"DELETE FROM {table}" for table in reversed(tables)]
-    for table in tables:
-        columns = ", ".join(f'"{column.name}"' for column in table.columns if not column.computed)
-        statements.append(
-            f"INSERT INTO {table} ({columns}) OVERRIDING SYSTEM VALUE "
-            f"SELECT {columns} FROM baseline.{table}"
-        )
-    statements.append("SET CONSTRAINTS ALL IMMEDIATE")
-    statements += [f"ALTER TABLE {table} ENABLE TRIGGER USER" for table in tables]
-    return ";".join(statements)
+    # DELETE is much faster than TRUNCATE on small tables.
+    return ";".join(
+        [
+            *(f"ALTER TABLE {table} DISABLE TRIGGER USER" for table in append_only_tables),
+            *(f"DELETE FROM {table}" for table in reversed(tables)),
+            *map(build_restore_statement, seeded_tables),
+            "SET CONSTRAINTS ALL IMMEDIATE",
+            *(f"ALTER TABLE {table} ENABLE TRIGGER USER" for table in append_only_tables),
+        ]
+    )
