@@ -1,0 +1,1 @@
+"""Generates the fictional city of Vale Sereno and renders its map tiles."""
