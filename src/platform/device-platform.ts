@@ -8,6 +8,7 @@ import type { ExternalLinks } from './external-links';
 import type { Files } from './files';
 import type { Geolocation } from './geolocation';
 import type { KeyValueStorage } from './key-value-storage';
+import type { MapViewProps } from './map-view';
 import type { NetworkStatus } from './network-status';
 import type { PagerProps } from './pager';
 import type { PdfViewProps } from './pdf-view';
@@ -36,6 +37,7 @@ export interface DevicePlatform {
   geolocation: Geolocation;
   CameraView: ComponentType<CameraViewProps>;
   DatePicker: ComponentType<DatePickerProps>;
+  MapView: ComponentType<MapViewProps>;
   Pager: ComponentType<PagerProps>;
   PdfView: ComponentType<PdfViewProps>;
   WebView: ComponentType<WebViewProps>;

@@ -7,6 +7,7 @@ export * from './external-links';
 export * from './files';
 export * from './geolocation';
 export * from './key-value-storage';
+export * from './map-view';
 export * from './network-status';
 export * from './pager';
 export * from './pdf-view';

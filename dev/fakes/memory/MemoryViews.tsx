@@ -1,11 +1,17 @@
 // Tests trigger these views' callbacks with `fireEvent(view, 'load')`,
 // `fireEvent(view, 'error')` and `fireEvent(view, 'pageChange', 1)`.
-import { Children, useImperativeHandle, type ReactElement } from 'react';
-import { Text, TextInput, View } from 'react-native';
+import {
+  Children,
+  useImperativeHandle,
+  useState,
+  type ReactElement,
+} from 'react';
+import { Pressable, Text, TextInput, View } from 'react-native';
 
 import type {
   CameraViewProps,
   DatePickerProps,
+  MapViewProps,
   PagerProps,
   PdfViewProps,
   WebViewProps,
@@ -42,4 +48,23 @@ export function MemoryPdfView({ uri }: PdfViewProps): ReactElement {
 
 export function MemoryWebView({ url }: WebViewProps): ReactElement {
   return <Text testID="web-view">{url}</Text>;
+}
+
+/** Renders the camera's center as text, and the markers as in a list. */
+export function MemoryMapView(props: MapViewProps): ReactElement {
+  const [center, setCenter] = useState(props.initialCamera.center);
+  useImperativeHandle(props.ref, () => ({ moveTo: setCenter, zoomBy() {} }));
+  return (
+    <View testID="map-view">
+      <Text testID="map-center">{`${center.lat},${center.lng}`}</Text>
+      {props.markers.map(({ id, label, onPress }) => (
+        <Pressable
+          key={id}
+          role="button"
+          aria-label={label}
+          onPress={onPress}
+        />
+      ))}
+    </View>
+  );
 }

@@ -11,6 +11,7 @@ import { createMemoryStorage } from './memory-storage';
 import {
   MemoryCameraView,
   MemoryDatePicker,
+  MemoryMapView,
   MemoryPager,
   MemoryPdfView,
   MemoryWebView,
@@ -72,6 +73,7 @@ export function createMemoryPlatform(languageTag = 'en-US'): MemoryPlatform {
     },
     CameraView: MemoryCameraView,
     DatePicker: MemoryDatePicker,
+    MapView: MemoryMapView,
     Pager: MemoryPager,
     PdfView: MemoryPdfView,
     WebView: MemoryWebView,

@@ -10,6 +10,7 @@ import { browserPhotos } from './browser-photos';
 import { createBrowserStorage } from './browser-storage';
 import { BrowserCameraView } from './BrowserCameraView';
 import { BrowserDatePicker } from './BrowserDatePicker';
+import { BrowserMapView } from './BrowserMapView';
 import { BrowserPager } from './BrowserPager';
 import { BrowserPdfView } from './BrowserPdfView';
 import { BrowserWebView } from './BrowserWebView';
@@ -48,6 +49,7 @@ export function createPreviewPlatform(options: {
     geolocation: browserGeolocation,
     CameraView: BrowserCameraView,
     DatePicker: BrowserDatePicker,
+    MapView: BrowserMapView,
     Pager: BrowserPager,
     PdfView: BrowserPdfView,
     WebView: BrowserWebView,

@@ -10,6 +10,7 @@ import { keychainSecrets } from './keychain-secrets';
 import { openStorage } from './mmkv-storage';
 import { NativeCameraView } from './NativeCameraView';
 import { NativeDatePicker } from './NativeDatePicker';
+import { NativeMapView } from './NativeMapView';
 import { NativePager } from './NativePager';
 import { NativePdfView } from './NativePdfView';
 import { NativeWebView } from './NativeWebView';
@@ -42,6 +43,7 @@ export async function createNativePlatform(): Promise<DevicePlatform> {
     geolocation: deviceGeolocation,
     CameraView: NativeCameraView,
     DatePicker: NativeDatePicker,
+    MapView: NativeMapView,
     Pager: NativePager,
     PdfView: NativePdfView,
     WebView: NativeWebView,
