@@ -3,18 +3,26 @@
 from fastapi import APIRouter, Depends
 from starlette.requests import HTTPConnection
 
+import balcao.audit.staff_router
 import balcao.auth.router
 import balcao.cards.router
+import balcao.employers.staff_router
 import balcao.health.router
 import balcao.jobs.staff_router
 import balcao.live.router
 import balcao.media.router
+import balcao.members.front_desk_router
+import balcao.members.staff_router
 import balcao.notifications.device_router
 import balcao.notifications.router
 import balcao.notifications.staff_router
+import balcao.partners.staff_router
+import balcao.partners.web_router
 import balcao.postal_codes.router
+import balcao.staff.accounts_router
 import balcao.staff.auth_router
 import balcao.union.router
+import balcao.union.staff_router
 from balcao.core import errors
 from balcao.core.dependencies import get_app_runtime
 from balcao.staff.dependencies import refuse_cross_site_write
@@ -31,11 +39,20 @@ APP_ROUTERS = [
 
 STAFF_ROUTERS = [
     balcao.staff.auth_router.router,
+    balcao.members.staff_router.router,
+    balcao.members.front_desk_router.router,
+    balcao.employers.staff_router.router,
+    balcao.partners.staff_router.router,
+    balcao.staff.accounts_router.router,
+    balcao.audit.staff_router.router,
+    balcao.union.staff_router.router,
     balcao.jobs.staff_router.router,
     balcao.notifications.staff_router.router,
 ]
 
-WEB_ROUTERS: list[APIRouter] = []
+WEB_ROUTERS = [
+    balcao.partners.web_router.router,
+]
 
 # These need neither the union's time zone nor, on their hot paths, the database.
 STANDALONE_ROUTERS = [

@@ -12,11 +12,11 @@ export class ApiError extends Error {
   ) {
     super(getErrorText(details));
     this.code = details.code;
-    if (details.fieldErrors?.length) {
+    if (details.fieldErrors) {
       this.body.errors = Object.fromEntries(
-        details.fieldErrors.map(error => [
-          error.field,
-          getFieldErrorText(error.code),
+        Object.entries(details.fieldErrors).map(([path, code]) => [
+          path,
+          getFieldErrorText(code),
         ]),
       );
     }
@@ -37,7 +37,7 @@ export async function readApiError(response: Response): Promise<ApiError> {
 }
 
 export function isSessionExpired(error: unknown): boolean {
-  return error instanceof ApiError && error.status === 401;
+  return error instanceof ApiError && error.code === 'unauthenticated';
 }
 
 /** Returns the field errors of `error`, as a react-admin form's `onSubmit` resolves them. */

@@ -79,3 +79,9 @@ export const dataProvider: DataProvider = {
   deleteMany: resource =>
     Promise.reject(new Error(`deleteMany is not supported for ${resource}`)),
 };
+
+/**
+ * The `meta` of every list query. Without it react-admin caches each row as the complete record,
+ * and an edit form would open with only the list's fields.
+ */
+export const LIST_META = { isSummary: true };

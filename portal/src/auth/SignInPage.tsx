@@ -72,7 +72,7 @@ export function SignInPage(): ReactElement {
             Entre com o e-mail e a senha da equipe.
           </Typography>
           <Form
-            onSubmit={values => signIn.mutate(values)}
+            onSubmit={(values: FieldValues) => signIn.mutate(values)}
             noValidate
             disableInvalidFormNotification
           >

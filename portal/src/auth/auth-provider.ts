@@ -10,13 +10,7 @@ export const authProvider: AuthProvider = {
   },
 
   async logout() {
-    try {
-      await api.POST('/staff/auth/logout');
-    } catch (error) {
-      if (!isSessionExpired(error)) {
-        throw error;
-      }
-    }
+    await api.POST('/staff/auth/logout');
   },
 
   async checkAuth() {

@@ -1,5 +1,5 @@
 import { queryOptions, useSuspenseQuery } from '@tanstack/react-query';
-import { api, unwrapData } from '../api/client';
+import { api, unwrapData, type Schemas } from '../api/client';
 import { setUnionTimeZone } from '../utils/dates';
 import { isRoleAllowed, type StaffRole } from './roles';
 
@@ -19,15 +19,11 @@ export const unionQuery = queryOptions({
   staleTime: Infinity,
 });
 
-type QueryData<Query extends { queryFn?: unknown }> = Awaited<
-  ReturnType<Extract<Query['queryFn'], (...args: never[]) => unknown>>
->;
-
-export function useStaffAccount(): QueryData<typeof staffAccountQuery> {
+export function useStaffAccount(): Schemas['StaffProfile'] {
   return useSuspenseQuery(staffAccountQuery).data;
 }
 
-export function useUnion(): QueryData<typeof unionQuery> {
+export function useUnion(): Schemas['UnionProfile'] {
   return useSuspenseQuery(unionQuery).data;
 }
 

@@ -48,15 +48,10 @@ interface Contributions {
   memberListActions: MemberListAction;
 }
 
-type ContributionLists = {
+/** Everything that one feature adds to the panel. */
+export type Feature = {
   [Kind in keyof Contributions]?: Contributions[Kind][];
 };
-
-/** Everything that one feature adds to the panel. */
-export interface Feature extends ContributionLists {
-  /** Screen text for each audit action that the feature's routes record. */
-  auditActionLabels?: Record<string, string>;
-}
 
 export const FeaturesContext = createContext<Feature[]>([]);
 
@@ -65,8 +60,7 @@ export function useContributions<Kind extends keyof Contributions>(
   kind: Kind,
 ): Contributions[Kind][] {
   const { role } = useStaffAccount();
-  const lists: ContributionLists[] = use(FeaturesContext);
-  const entries = lists.flatMap(
+  const entries = use(FeaturesContext).flatMap(
     (feature): Contributions[Kind][] => feature[kind] ?? [],
   );
   return filterByRole(entries, role);

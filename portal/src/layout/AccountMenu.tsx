@@ -7,9 +7,10 @@ import {
   Typography,
   useTheme,
 } from '@mui/material';
-import { ChevronsUpDown, LogOut, Moon, Sun } from 'lucide-react';
+import { ChevronsUpDown, LockKeyhole, LogOut, Moon, Sun } from 'lucide-react';
 import { useState, type ReactElement } from 'react';
 import { useLogout, useNotify, useTheme as useThemeMode } from 'react-admin';
+import { OwnPasswordDialog } from '../auth/OwnPasswordDialog';
 import { ROLE_LABELS } from '../auth/roles';
 import { useStaffAccount } from '../auth/session';
 import { PersonAvatar } from '../components/fields/PersonAvatar';
@@ -21,6 +22,7 @@ export function AccountMenu(): ReactElement {
   const isDark = useTheme().palette.mode === 'dark';
   const [, setThemeMode] = useThemeMode();
   const [anchor, setAnchor] = useState<HTMLElement | null>(null);
+  const [isChangingPassword, setIsChangingPassword] = useState(false);
 
   function signOut(): void {
     logout({}, '/login', false).catch((error: Error) =>
@@ -66,6 +68,12 @@ export function AccountMenu(): ReactElement {
           </ListItemIcon>
           {isDark ? 'Usar tema claro' : 'Usar tema escuro'}
         </MenuItem>
+        <MenuItem onClick={() => setIsChangingPassword(true)}>
+          <ListItemIcon>
+            <LockKeyhole size={20} />
+          </ListItemIcon>
+          Trocar minha senha
+        </MenuItem>
         <MenuItem onClick={signOut}>
           <ListItemIcon>
             <LogOut size={20} />
@@ -73,6 +81,9 @@ export function AccountMenu(): ReactElement {
           Sair
         </MenuItem>
       </Menu>
+      {isChangingPassword && (
+        <OwnPasswordDialog onClose={() => setIsChangingPassword(false)} />
+      )}
     </Box>
   );
 }

@@ -66,3 +66,7 @@ class Member(AddressColumns, Record):
     erased_at: Mapped[datetime | None]
 
     employer: Mapped[Employer | None] = relationship(lazy="raise")
+
+    @property
+    def has_password(self) -> bool:
+        return self.password_hash is not None

@@ -17,3 +17,9 @@ async def set_member_photo(
     delete_file_after_commit(session, member.photo_path)
     member.photo_path = await media.save(photo, MEMBER_PHOTO_FORMAT.suffix)
     await publish_event(session, LiveTopic.CARD, member.id)
+
+
+async def remove_member_photo(session: AsyncSession, member: Member) -> None:
+    delete_file_after_commit(session, member.photo_path)
+    member.photo_path = None
+    await publish_event(session, LiveTopic.CARD, member.id)

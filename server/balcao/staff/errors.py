@@ -13,3 +13,16 @@ class StaffEmailTakenError(ApiError):
 
     code = "staff_email_taken"
     status_code = 409
+
+
+class LastAdministratorError(ApiError):
+    """The change would leave no active administrator."""
+
+    code = "last_administrator"
+    status_code = 409
+
+
+class WrongStaffPasswordError(ApiError):
+    """currentPassword is incorrect."""
+
+    code = "wrong_staff_password"

@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
-from balcao.core.models import Base, Record
+from balcao.core.models import Base, Record, compute_search_text
 
 
 class StaffRole(StrEnum):
@@ -21,6 +21,7 @@ class StaffAccount(Record):
 
     name: Mapped[str]
     email: Mapped[str] = mapped_column(unique=True)
+    search_text: Mapped[str] = mapped_column(compute_search_text("name || ' ' || email"))
     role: Mapped[StaffRole]
     password_hash: Mapped[str]
     is_active: Mapped[bool] = mapped_column(default=True)

@@ -22,3 +22,23 @@ class StaffAccountCreation(ApiModel):
     email: Email
     role: StaffRole
     password: NewPassword
+
+
+class StaffAccountUpdate(ApiModel):
+    name: ShortText
+    email: Email
+    role: StaffRole
+    is_active: bool
+
+
+class ManagedAccount(StaffProfile):
+    is_active: bool
+
+
+class StaffPasswordReset(ApiModel):
+    password: NewPassword
+
+
+class StaffPasswordChange(ApiModel):
+    current_password: EnteredPassword
+    new_password: NewPassword

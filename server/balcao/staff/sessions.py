@@ -66,3 +66,12 @@ async def end_staff_session(session: AsyncSession, token: str) -> None:
     await session.execute(
         delete(StaffSession).where(StaffSession.token_digest == compute_digest(token))
     )
+
+
+async def end_account_sessions(
+    session: AsyncSession, staff_id: UUID, kept_token: str | None = None
+) -> None:
+    statement = delete(StaffSession).where(StaffSession.staff_id == staff_id)
+    if kept_token is not None:
+        statement = statement.where(StaffSession.token_digest != compute_digest(kept_token))
+    await session.execute(statement)

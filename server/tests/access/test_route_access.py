@@ -14,6 +14,8 @@ PUBLIC_OPERATIONS = {
     "GET /health/ready",
     "GET /notices",
     "GET /union",
+    "GET /web/card-public-key",
+    "GET /web/partner",
     "HEAD /health/reachability",
     "POST /auth/login",
     "POST /auth/logout",
@@ -23,6 +25,7 @@ PUBLIC_OPERATIONS = {
     "POST /devices",
     "POST /staff/auth/login",
     "POST /staff/auth/logout",
+    "POST /web/card-checks",
 }
 
 

@@ -230,27 +230,39 @@ export type ItemListNotificationContent = {
 };
 export type ErrorCode =
   | "account_locked"
+  | "cnpj_taken"
   | "conflict"
+  | "cpf_taken"
   | "cross_site_request"
+  | "employer_in_use"
+  | "employer_not_found"
+  | "expiry_out_of_range"
   | "forbidden"
   | "image_too_large"
   | "internal_error"
   | "invalid_access_code"
   | "invalid_credentials"
   | "invalid_image"
+  | "invalid_partner_key"
   | "invalid_pdf"
   | "invalid_refresh_token"
   | "job_refused"
+  | "last_administrator"
   | "link_expired"
+  | "member_erased"
   | "method_not_allowed"
   | "not_found"
+  | "partner_key_required"
   | "payload_too_large"
   | "rate_limited"
+  | "registration_number_taken"
   | "service_unavailable"
   | "staff_email_taken"
+  | "status_unchanged"
   | "storage_unavailable"
   | "unauthenticated"
-  | "validation_failed";
+  | "validation_failed"
+  | "wrong_staff_password";
 export type ErrorResponse = {
   code: ErrorCode;
   message: string;

@@ -1,5 +1,5 @@
 import { Box, Stack, Typography } from '@mui/material';
-import type { ReactElement, ReactNode } from 'react';
+import type { MouseEvent, ReactElement, ReactNode } from 'react';
 import { Link } from 'react-admin';
 
 interface TitleCellProps {
@@ -28,7 +28,7 @@ export function TitleCell({
               to={to}
               color="inherit"
               underline="hover"
-              onClick={event => event.stopPropagation()}
+              onClick={(event: MouseEvent) => event.stopPropagation()}
             >
               {title}
             </Link>

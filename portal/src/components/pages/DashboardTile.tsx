@@ -8,6 +8,7 @@ import {
 import { ChevronRight, type LucideIcon } from 'lucide-react';
 import type { ReactElement } from 'react';
 import { LinkBase, useGetList } from 'react-admin';
+import { LIST_META } from '../../api/data-provider';
 import { formatCount } from '../../utils/formats';
 import { IconDisc } from '../feedback/IconDisc';
 import type { Tone } from '../feedback/tones';
@@ -73,6 +74,7 @@ export function ListCountTile({
 }: ListCountTileProps): ReactElement {
   const { total, isError } = useGetList(resource, {
     filter,
+    meta: LIST_META,
     pagination: { page: 1, perPage: 1 },
   });
   const count = total === undefined ? undefined : formatCount(total);

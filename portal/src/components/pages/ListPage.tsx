@@ -1,14 +1,19 @@
 import type { ReactElement } from 'react';
 import { ListBase, type ListBaseProps } from 'react-admin';
+import { LIST_META } from '../../api/data-provider';
 import { ListContent, type ListContentProps } from './ListContent';
 import { PageHeader, type PageHeaderProps } from './PageHeader';
 
 type ListQueryProps = Pick<
   ListBaseProps,
-  'resource' | 'filter' | 'filterDefaultValues' | 'queryOptions'
+  'resource' | 'filter' | 'filterDefaultValues'
 >;
 
-const PAGE_SIZE = 25;
+const listDefaults = {
+  perPage: 25,
+  storeKey: false,
+  queryOptions: { meta: LIST_META },
+} as const;
 
 /** A section's table of records. Its filters are kept in the address. */
 export function ListPage({
@@ -22,7 +27,7 @@ export function ListPage({
   ...query
 }: PageHeaderProps & ListContentProps & ListQueryProps): ReactElement {
   return (
-    <ListBase perPage={PAGE_SIZE} storeKey={false} {...query}>
+    <ListBase {...listDefaults} {...query}>
       <PageHeader
         title={title}
         description={description}
@@ -44,12 +49,7 @@ export function EmbeddedList({
   ...query
 }: ListContentProps & ListQueryProps): ReactElement {
   return (
-    <ListBase
-      perPage={PAGE_SIZE}
-      storeKey={false}
-      disableSyncWithLocation
-      {...query}
-    >
+    <ListBase {...listDefaults} disableSyncWithLocation {...query}>
       <ListContent filters={filters} empty={empty}>
         {children}
       </ListContent>

@@ -1,0 +1,50 @@
+import { Plus, Store } from 'lucide-react';
+import type { ReactElement } from 'react';
+import { DataTable } from 'react-admin';
+import type { Schemas } from '../../api/client';
+import { LinkButton } from '../../components/actions/LinkButton';
+import { CnpjField } from '../../components/fields/formatted-fields';
+import { TitleCell } from '../../components/fields/TitleCell';
+import { SearchFilter } from '../../components/inputs/SearchFilter';
+import { ListPage } from '../../components/pages/ListPage';
+
+const Column = DataTable.Col<Schemas['EmployerSummary']>;
+
+export function EmployerList(): ReactElement {
+  return (
+    <ListPage
+      title="Empresas"
+      description="Onde os sócios trabalham."
+      actions={
+        <LinkButton
+          to="/employers/create"
+          label="Nova empresa"
+          icon={Plus}
+          variant="contained"
+        />
+      }
+      filters={<SearchFilter placeholder="Nome ou CNPJ" />}
+      empty={{
+        icon: Store,
+        title: 'Nenhuma empresa ainda',
+        description:
+          'Cadastre a primeira em "Nova empresa" ou importe a planilha de sócios.',
+      }}
+    >
+      <DataTable rowClick="edit">
+        <Column
+          label="Empresa"
+          render={employer => (
+            <TitleCell title={employer.name} to={`/employers/${employer.id}`} />
+          )}
+        />
+        <Column source="cnpj" label="CNPJ" field={CnpjField} />
+        <DataTable.NumberCol
+          source="activeMemberCount"
+          label="Sócios ativos"
+          locales="pt-BR"
+        />
+      </DataTable>
+    </ListPage>
+  );
+}

@@ -1,0 +1,88 @@
+import { Box, Stack, Typography } from '@mui/material';
+import type { ReactElement } from 'react';
+import type { Schemas } from '../../api/client';
+import { DetailList } from '../../components/fields/DetailList';
+import { SectionCard } from '../../components/pages/SectionCard';
+import { formatDate } from '../../utils/dates';
+import {
+  formatAddress,
+  formatCpf,
+  formatMoney,
+  formatPhone,
+} from '../../utils/formats';
+import { MEMBER_STATUSES, PAYMENT_METHOD_LABELS } from './member-labels';
+import { MemberCardPreview } from './MemberCardPreview';
+import { PhotoButtons } from './PhotoButtons';
+import { RenewCardButton } from './RenewalButtons';
+import { StatusButtons } from './StatusButtons';
+
+interface MemberDetailsProps {
+  member: Schemas['StaffMember'];
+  canEdit: boolean;
+}
+
+export function MemberDetails({
+  member,
+  canEdit,
+}: MemberDetailsProps): ReactElement {
+  return (
+    <Box
+      display="grid"
+      gap={2}
+      alignItems="start"
+      gridTemplateColumns={{ xs: '1fr', lg: '360px 1fr' }}
+    >
+      <Stack gap={1}>
+        <MemberCardPreview member={member} />
+        {canEdit && member.status === 'active' && (
+          <RenewCardButton member={member} />
+        )}
+        {canEdit && <PhotoButtons member={member} />}
+      </Stack>
+      <Stack gap={2}>
+        <SectionCard title="Dados pessoais">
+          <DetailList
+            details={{
+              CPF: formatCpf(member.cpf),
+              Nascimento: member.birthDate && formatDate(member.birthDate),
+              Telefone: member.phone && formatPhone(member.phone),
+              'E-mail': member.email,
+              Aplicativo: member.hasPassword
+                ? 'Senha criada'
+                : 'Ainda não acessou',
+            }}
+          />
+          <Box mt={2}>
+            <DetailList details={{ Endereço: formatAddress(member.address) }} />
+          </Box>
+        </SectionCard>
+        <SectionCard title="Trabalho e mensalidade">
+          <DetailList
+            details={{
+              Empresa: member.employerName,
+              Cargo: member.jobTitle,
+              Admissão:
+                member.admissionDate && formatDate(member.admissionDate),
+              'Sócio desde':
+                member.memberSince && formatDate(member.memberSince),
+              'Forma de pagamento': PAYMENT_METHOD_LABELS[member.paymentMethod],
+              Mensalidade: member.feeAmount
+                ? formatMoney(member.feeAmount)
+                : 'Valor padrão',
+            }}
+          />
+        </SectionCard>
+        <SectionCard
+          title={`Situação: ${MEMBER_STATUSES[member.status].label}`}
+          actions={canEdit && <StatusButtons member={member} />}
+        >
+          <Typography color="textSecondary" sx={{ overflowWrap: 'anywhere' }}>
+            {member.statusReason
+              ? `Motivo: ${member.statusReason}`
+              : 'Nenhuma mudança de situação registrada.'}
+          </Typography>
+        </SectionCard>
+      </Stack>
+    </Box>
+  );
+}

@@ -1,0 +1,15 @@
+from balcao.core.errors import ApiError
+
+
+class CnpjTakenError(ApiError):
+    """Another employer has this CNPJ."""
+
+    code = "cnpj_taken"
+    status_code = 409
+
+
+class EmployerInUseError(ApiError):
+    """Members refer to this employer."""
+
+    code = "employer_in_use"
+    status_code = 409

@@ -1,0 +1,41 @@
+from balcao.core.errors import ApiError
+
+
+class CpfTakenError(ApiError):
+    """Another member has this CPF."""
+
+    code = "cpf_taken"
+    status_code = 409
+
+
+class RegistrationNumberTakenError(ApiError):
+    """Another member has this registration number."""
+
+    code = "registration_number_taken"
+    status_code = 409
+
+
+class EmployerNotFoundError(ApiError):
+    """No employer has this employerId."""
+
+    code = "employer_not_found"
+
+
+class MemberErasedError(ApiError):
+    """The member's account was erased, so the record cannot change."""
+
+    code = "member_erased"
+    status_code = 409
+
+
+class StatusUnchangedError(ApiError):
+    """The member already has this status."""
+
+    code = "status_unchanged"
+    status_code = 409
+
+
+class ExpiryOutOfRangeError(ApiError):
+    """cardExpiry must be between the union's current day and ten years later."""
+
+    code = "expiry_out_of_range"

@@ -1,0 +1,25 @@
+from fastapi import APIRouter
+
+from balcao.audit.service import record_audit
+from balcao.core.dependencies import TransactionSession
+from balcao.staff.dependencies import CurrentStaff, require_roles
+from balcao.union.schemas import EditableUnionSettings
+from balcao.union.service import get_union_settings
+
+router = APIRouter(prefix="/union", tags=["Union"], dependencies=[require_roles()])
+
+
+@router.get("")
+async def get_editable_union_settings(session: TransactionSession) -> EditableUnionSettings:
+    return EditableUnionSettings.model_validate(await get_union_settings(session))
+
+
+@router.put("", status_code=204)
+async def update_union_settings(
+    values: EditableUnionSettings, staff: CurrentStaff, session: TransactionSession
+) -> None:
+    union = await get_union_settings(session)
+    for name, value in values.model_dump(exclude={"address"}).items():
+        setattr(union, name, value)
+    union.set_address(values.address)
+    record_audit(session, staff, "Alterou os dados do sindicato")
