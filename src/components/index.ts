@@ -27,6 +27,7 @@ export {
 export { default as Avatar } from './images/Avatar';
 export { default as CheckboxField } from './inputs/CheckboxField';
 export { default as DateField } from './inputs/DateField';
+export { default as CpfField } from './inputs/CpfField';
 export { default as FieldFrame } from './inputs/FieldFrame';
 export { default as FilledInput } from './inputs/FilledInput';
 export { default as SearchField } from './inputs/SearchField';
@@ -48,4 +49,8 @@ export { useDiscardGuard } from './modals/use-discard-guard';
 export { default as ChipRow } from './selectors/ChipRow';
 export { default as SegmentedTabs } from './selectors/SegmentedTabs';
 export type { Option } from './selectors/option';
+export { default as FormErrorBanner } from './states/FormErrorBanner';
+export { default as OfflineBanner } from './states/OfflineBanner';
+export { default as QueryView } from './states/QueryView';
+export { default as WriteButton } from './states/WriteButton';
 export { default as ThemedText } from './texts/ThemedText';

@@ -1,0 +1,4 @@
+export * from './environment';
+export * from './fixtures';
+export * from './member-app';
+export * from './members';

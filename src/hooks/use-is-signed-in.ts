@@ -1,0 +1,5 @@
+import { selectIsSignedIn, useStoreSelector } from '../redux';
+
+export function useIsSignedIn(): boolean {
+  return useStoreSelector(selectIsSignedIn);
+}

@@ -1,0 +1,35 @@
+export const auth = {
+  signIn: 'Entrar',
+  signInTitle: 'Entre no Balcão',
+  signInMessage: 'Sua carteirinha, consultas e boletos em um só lugar.',
+  password: 'Senha',
+  passwordRequired: 'Digite sua senha',
+  forgotPassword: 'Esqueci minha senha',
+  firstAccess: 'Primeiro acesso',
+  lockedTitle: 'Muitas tentativas',
+  lockedMessage: 'Tente de novo em {{time}} ou crie uma nova senha.',
+  offlineMessage: 'Conecte-se para criar sua senha.',
+  codeIntroduction:
+    'Informe seu CPF. Enviamos um código por e-mail para você criar sua senha.',
+  sendCode: 'Enviar código',
+  haveCode: 'Já tenho um código',
+  frontDeskHint:
+    'Sem e-mail próprio no cadastro? A recepção do sindicato também entrega o código.',
+  newPasswordTitle: 'Crie sua senha',
+  codeSent:
+    'Se este CPF tem e-mail no cadastro, o código chega em instantes e vale por 15 minutos. Não chegou? Peça na recepção do sindicato.',
+  enterCode:
+    'Digite o código que você recebeu por e-mail ou na recepção do sindicato.',
+  code: 'Código de 6 dígitos',
+  codeIncomplete: 'Digite os 6 dígitos',
+  newPassword: 'Nova senha',
+  newPasswordHint: 'Pelo menos 8 caracteres',
+  savePassword: 'Salvar e entrar',
+  passwordSaved: 'Senha criada',
+  resendCode: 'Enviar outro código',
+  codeResent: 'Pedimos outro código. Veja seu e-mail.',
+  signOut: 'Sair',
+  signOutTitle: 'Sair da sua conta?',
+  signOutMessage: 'Sua carteirinha e seus dados serão apagados deste celular.',
+  signOutConfirm: 'Sim, sair',
+};

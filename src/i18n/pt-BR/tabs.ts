@@ -1,0 +1,7 @@
+export const tabs = {
+  Home: 'Início',
+  News: 'Notícias',
+  Benefits: 'Benefícios',
+  Services: 'Serviços',
+  More: 'Mais',
+};

@@ -1,0 +1,40 @@
+import type { StaticParamList } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import React from 'react';
+
+import AccessCodeScreen from '../screens/auth/AccessCodeScreen';
+import NewPasswordScreen from '../screens/auth/NewPasswordScreen';
+import SignInScreen from '../screens/auth/SignInScreen';
+import MembershipCardScreen from '../screens/card/MembershipCardScreen';
+import RestrictedAreaScreen from '../screens/menus/RestrictedAreaScreen';
+import { MainTabs } from './MainTabs';
+import MemberGate from './MemberGate';
+
+export const MainStack = createNativeStackNavigator({
+  screenOptions: { headerShown: false },
+  groups: {
+    Public: {
+      screens: {
+        Tabs: MainTabs,
+        AccessCode: AccessCodeScreen,
+        NewPassword: NewPasswordScreen,
+        SignIn: SignInScreen,
+      },
+    },
+    Restricted: {
+      screenLayout: ({ children }) => <MemberGate>{children}</MemberGate>,
+      screens: {
+        MembershipCard: MembershipCardScreen,
+        RestrictedArea: RestrictedAreaScreen,
+      },
+    },
+  },
+});
+
+type MainStackType = typeof MainStack;
+
+export type MainStackParamList = StaticParamList<MainStackType>;
+
+declare module '@react-navigation/core' {
+  interface RootNavigator extends MainStackType {}
+}

@@ -1,0 +1,4 @@
+export * from './hooks';
+export * from './session-slice';
+export * from './settings-slice';
+export type { AppStore, StoreDispatch, StoreState, StoreThunk } from './store';

@@ -1,0 +1,125 @@
+import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
+import React from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import {
+  Banner,
+  CpfField,
+  FormErrorBanner,
+  Logo,
+  OfflineBanner,
+  PillButton,
+  TextField,
+  TextLink,
+  WriteButton,
+} from '../../components';
+import { useStackNavigation } from '../../hooks';
+import { useStoreDispatch } from '../../redux';
+import {
+  readApiError,
+  setFormError,
+  useSignInMutation,
+} from '../../services/api';
+import { startSession } from '../../services/auth/session';
+import { spacing } from '../../themes';
+import { extractDigits, formatCountdown } from '../../utils';
+import AuthLayout from './AuthLayout';
+import { useLockout } from './use-lockout';
+
+interface SignInValues {
+  cpf: string;
+  password: string;
+}
+
+function SignInForm(): React.JSX.Element {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const dispatch = useStoreDispatch();
+  const [signIn] = useSignInMutation();
+  const form = useForm<SignInValues>({
+    defaultValues: { cpf: '', password: '' },
+  });
+  const cpf = form.watch('cpf');
+  const { remainingSeconds, startLockout } = useLockout(cpf);
+  const { isSubmitting } = form.formState;
+
+  const submitForm = form.handleSubmit(async values => {
+    const memberCredentials = { ...values, cpf: extractDigits(values.cpf) };
+    try {
+      const tokens = await signIn({ memberCredentials }).unwrap();
+      await dispatch(startSession(tokens));
+    } catch (error) {
+      const { code, retryAfter } = readApiError(error);
+      if (code === 'account_locked' && retryAfter) {
+        startLockout(values.cpf, retryAfter);
+      } else {
+        setFormError(form, error);
+      }
+    }
+  });
+
+  return (
+    <AuthLayout
+      artwork={<Logo />}
+      title={t('auth.signInTitle')}
+      message={t('auth.signInMessage')}
+    >
+      <OfflineBanner message={t('card.notSaved')} />
+      <CpfField
+        form={form}
+        name="cpf"
+        nextField="password"
+        autoComplete="username"
+      />
+      <TextField
+        form={form}
+        name="password"
+        label={t('auth.password')}
+        icon={LockKeyhole}
+        secure
+        rules={{ required: t('auth.passwordRequired') }}
+        autoComplete="current-password"
+        returnKeyType="go"
+        onSubmitEditing={isSubmitting ? undefined : () => submitForm()}
+      />
+      <TextLink
+        label={t('auth.forgotPassword')}
+        onPress={() =>
+          navigation.navigate('AccessCode', { purpose: 'forgotPassword', cpf })
+        }
+        style={styles.link}
+      />
+      <FormErrorBanner form={form} />
+      {remainingSeconds > 0 && (
+        <Banner
+          tone="warning"
+          title={t('auth.lockedTitle')}
+          message={t('auth.lockedMessage', {
+            time: formatCountdown(remainingSeconds),
+          })}
+        />
+      )}
+      <WriteButton
+        label={t('auth.signIn')}
+        pending={isSubmitting}
+        disabled={remainingSeconds > 0}
+        onPress={submitForm}
+      />
+      <PillButton
+        variant="outline"
+        label={t('auth.firstAccess')}
+        onPress={() =>
+          navigation.navigate('AccessCode', { purpose: 'firstAccess', cpf })
+        }
+      />
+    </AuthLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  link: { alignSelf: 'flex-end', marginVertical: -spacing.sm },
+});
+
+export default SignInForm;

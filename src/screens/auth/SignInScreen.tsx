@@ -1,0 +1,22 @@
+import { useIsFocused } from '@react-navigation/native';
+import React, { useEffect } from 'react';
+
+import { useIsSignedIn, useStackNavigation } from '../../hooks';
+import SignInForm from './SignInForm';
+
+/** Sign in as a route of its own: it returns to the previous screen once a session exists. */
+function SignInScreen(): React.JSX.Element {
+  const navigation = useStackNavigation();
+  const isSignedIn = useIsSignedIn();
+  const isFocused = useIsFocused();
+
+  useEffect(() => {
+    if (isSignedIn && isFocused) {
+      navigation.goBack();
+    }
+  }, [isFocused, isSignedIn, navigation]);
+
+  return <SignInForm />;
+}
+
+export default SignInScreen;

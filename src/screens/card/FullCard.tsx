@@ -1,0 +1,56 @@
+import React from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Banner } from '../../components';
+import type { MembershipCard } from '../../services/api';
+import { spacing } from '../../themes';
+import BrandSurface from './BrandSurface';
+import CardCodes from './CardCodes';
+import CardFootnotes from './CardFootnotes';
+import CardIdentity from './CardIdentity';
+import { useCardProblems } from './use-card-problems';
+import { useMaximumBrightness } from './use-maximum-brightness';
+
+interface FullCardProps {
+  card: MembershipCard;
+  savedAt?: number;
+}
+
+function FullCard({ card, savedAt }: FullCardProps): React.JSX.Element {
+  const { t } = useTranslation();
+  const problems = useCardProblems(card);
+  const isValid = problems.length === 0;
+  useMaximumBrightness();
+
+  return (
+    <>
+      {problems.map(problem => (
+        <Banner
+          key={problem}
+          tone="danger"
+          title={t(`card.${problem}.title`)}
+          message={t(`card.${problem}.message`)}
+        />
+      ))}
+      <BrandSurface active={isValid} style={styles.card}>
+        <CardIdentity card={card} />
+        <CardCodes
+          qrPayload={card.qrPayload}
+          registrationNumber={card.member.registrationNumber}
+          isValid={isValid}
+        />
+      </BrandSurface>
+      <CardFootnotes
+        utcOffsetMinutes={card.utcOffsetMinutes}
+        savedAt={savedAt}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: spacing.sm },
+});
+
+export default FullCard;

@@ -1,0 +1,30 @@
+import IdCard from 'lucide-react-native/icons/id-card';
+import React from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useStackNavigation } from '../../hooks';
+import { spacing } from '../../themes';
+import ShortcutTile from './ShortcutTile';
+
+function ShortcutRow(): React.JSX.Element {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+
+  return (
+    <View style={styles.row}>
+      <ShortcutTile
+        icon={IdCard}
+        tone="success"
+        label={t('card.shortcut')}
+        onPress={() => navigation.navigate('MembershipCard')}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.sm },
+});
+
+export default ShortcutRow;

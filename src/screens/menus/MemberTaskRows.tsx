@@ -1,0 +1,24 @@
+import IdCard from 'lucide-react-native/icons/id-card';
+import React from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { MenuRow } from '../../components';
+import { useStackNavigation } from '../../hooks';
+
+/** The rows that the Restricted Area and Services share. Visitors see them in Services. */
+function MemberTaskRows(): React.JSX.Element {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+
+  return (
+    <>
+      <MenuRow
+        icon={IdCard}
+        title={t('card.shortcut')}
+        onPress={() => navigation.navigate('MembershipCard')}
+      />
+    </>
+  );
+}
+
+export default MemberTaskRows;

@@ -1,0 +1,12 @@
+import type { AppServices } from '../app-services';
+
+type SignOutTask = (services: AppServices) => Promise<void>;
+
+/**
+ * Erases what a member leaves on the device outside `platform.memberStorage`.
+ * Tasks run concurrently on every sign-out, and must work offline.
+ */
+export const SIGN_OUT_TASKS: SignOutTask[] = [
+  ({ tokenStore }) => tokenStore.eraseTokens(),
+  ({ platform }) => platform.files.eraseAllFiles(),
+];
