@@ -5,22 +5,37 @@ from starlette.requests import HTTPConnection
 
 import balcao.audit.staff_router
 import balcao.auth.router
+import balcao.benefits.router
+import balcao.benefits.staff_router
 import balcao.cards.router
+import balcao.categories.router
+import balcao.categories.staff_router
+import balcao.content_files.staff_router
 import balcao.employers.staff_router
 import balcao.health.router
 import balcao.jobs.staff_router
+import balcao.leaders.staff_router
 import balcao.live.router
+import balcao.locations.router
+import balcao.locations.staff_router
 import balcao.media.router
 import balcao.members.front_desk_router
 import balcao.members.staff_router
+import balcao.news.router
+import balcao.news.staff_router
 import balcao.notifications.device_router
 import balcao.notifications.router
 import balcao.notifications.staff_router
+import balcao.pages.router
+import balcao.pages.staff_router
 import balcao.partners.staff_router
 import balcao.partners.web_router
 import balcao.postal_codes.router
+import balcao.rich_text.staff_router
 import balcao.staff.accounts_router
 import balcao.staff.auth_router
+import balcao.tour.router
+import balcao.tour.staff_router
 import balcao.union.router
 import balcao.union.staff_router
 from balcao.core import errors
@@ -33,6 +48,12 @@ APP_ROUTERS = [
     balcao.cards.router.router,
     balcao.notifications.router.router,
     balcao.union.router.router,
+    balcao.news.router.router,
+    balcao.benefits.router.router,
+    balcao.categories.router.router,
+    balcao.locations.router.router,
+    balcao.tour.router.router,
+    balcao.pages.router.router,
     balcao.auth.router.router,
     balcao.postal_codes.router.router,
 ]
@@ -48,6 +69,15 @@ STAFF_ROUTERS = [
     balcao.union.staff_router.router,
     balcao.jobs.staff_router.router,
     balcao.notifications.staff_router.router,
+    balcao.news.staff_router.router,
+    balcao.benefits.staff_router.router,
+    balcao.categories.staff_router.router,
+    balcao.locations.staff_router.router,
+    balcao.tour.staff_router.router,
+    balcao.pages.staff_router.router,
+    balcao.leaders.staff_router.router,
+    balcao.content_files.staff_router.router,
+    balcao.rich_text.staff_router.router,
 ]
 
 WEB_ROUTERS = [

@@ -6,6 +6,7 @@ from sqlalchemy import exists, select
 
 from balcao.core.runtime import Runtime, open_transaction
 from balcao.staff.models import StaffAccount
+from dev.seed.content import seed_content
 from dev.seed.demo import Demo
 from dev.seed.members import seed_members
 from dev.seed.postal_codes import seed_postal_codes
@@ -15,6 +16,7 @@ SEED_STEPS = [
     seed_union,
     seed_staff,
     seed_members,
+    seed_content,
     seed_postal_codes,
 ]
 

@@ -9,10 +9,19 @@ from balcao.staff.models import StaffRole
 
 # Operations that need neither a member's token nor a staff session, one per line.
 PUBLIC_OPERATIONS = {
+    "GET /benefits",
+    "GET /benefits/{benefit_id}",
+    "GET /categories",
     "GET /cep/{code}",
     "GET /health",
     "GET /health/ready",
+    "GET /locations",
+    "GET /news",
+    "GET /news/{article_id}",
     "GET /notices",
+    "GET /pages",
+    "GET /pages/{slug}",
+    "GET /tour-spaces",
     "GET /union",
     "GET /web/card-public-key",
     "GET /web/partner",

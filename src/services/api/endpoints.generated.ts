@@ -4,6 +4,12 @@ export const addTagTypes = [
   "Card",
   "Notifications",
   "Union",
+  "News",
+  "Benefits",
+  "Categories",
+  "Locations",
+  "Tour",
+  "Pages",
   "Auth",
   "postal_codes",
 ] as const;
@@ -88,6 +94,69 @@ const injectedRtkApi = api
       getUnion: build.query<GetUnionApiResponse, GetUnionApiArg>({
         query: () => ({ url: `/union` }),
         providesTags: ["Union"],
+      }),
+      listNews: build.query<ListNewsApiResponse, ListNewsApiArg>({
+        query: (queryArg) => ({
+          url: `/news`,
+          params: {
+            categoryId: queryArg.categoryId,
+            search: queryArg.search,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["News"],
+      }),
+      getNewsItem: build.query<GetNewsItemApiResponse, GetNewsItemApiArg>({
+        query: (queryArg) => ({ url: `/news/${queryArg.articleId}` }),
+        providesTags: ["News"],
+      }),
+      listBenefits: build.query<ListBenefitsApiResponse, ListBenefitsApiArg>({
+        query: (queryArg) => ({
+          url: `/benefits`,
+          params: {
+            categoryId: queryArg.categoryId,
+            search: queryArg.search,
+          },
+        }),
+        providesTags: ["Benefits"],
+      }),
+      getBenefit: build.query<GetBenefitApiResponse, GetBenefitApiArg>({
+        query: (queryArg) => ({ url: `/benefits/${queryArg.benefitId}` }),
+        providesTags: ["Benefits"],
+      }),
+      listCategories: build.query<
+        ListCategoriesApiResponse,
+        ListCategoriesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/categories`,
+          params: {
+            kind: queryArg.kind,
+          },
+        }),
+        providesTags: ["Categories"],
+      }),
+      listLocations: build.query<ListLocationsApiResponse, ListLocationsApiArg>(
+        {
+          query: () => ({ url: `/locations` }),
+          providesTags: ["Locations"],
+        },
+      ),
+      listTourSpaces: build.query<
+        ListTourSpacesApiResponse,
+        ListTourSpacesApiArg
+      >({
+        query: () => ({ url: `/tour-spaces` }),
+        providesTags: ["Tour"],
+      }),
+      listPages: build.query<ListPagesApiResponse, ListPagesApiArg>({
+        query: () => ({ url: `/pages` }),
+        providesTags: ["Pages"],
+      }),
+      getPage: build.query<GetPageApiResponse, GetPageApiArg>({
+        query: (queryArg) => ({ url: `/pages/${queryArg.slug}` }),
+        providesTags: ["Pages"],
       }),
       signIn: build.mutation<SignInApiResponse, SignInApiArg>({
         query: (queryArg) => ({
@@ -182,6 +251,49 @@ export type MarkNotificationsReadApiArg = {
 export type GetUnionApiResponse =
   /** status 200 Successful Response */ UnionProfileRead;
 export type GetUnionApiArg = void;
+export type ListNewsApiResponse =
+  /** status 200 Successful Response */ NewsFeed;
+export type ListNewsApiArg = {
+  categoryId?: string | null;
+  search?: string;
+  cursor?: string | null;
+  limit?: number;
+};
+export type GetNewsItemApiResponse =
+  /** status 200 Successful Response */ NewsItem;
+export type GetNewsItemApiArg = {
+  articleId: string;
+};
+export type ListBenefitsApiResponse =
+  /** status 200 Successful Response */ ItemListBenefitSummary;
+export type ListBenefitsApiArg = {
+  categoryId?: string | null;
+  search?: string;
+};
+export type GetBenefitApiResponse =
+  /** status 200 Successful Response */ BenefitDetail;
+export type GetBenefitApiArg = {
+  benefitId: string;
+};
+export type ListCategoriesApiResponse =
+  /** status 200 Successful Response */ ItemListCategoryChip;
+export type ListCategoriesApiArg = {
+  kind: CategoryKind;
+};
+export type ListLocationsApiResponse =
+  /** status 200 Successful Response */ ItemListUnionLocation;
+export type ListLocationsApiArg = void;
+export type ListTourSpacesApiResponse =
+  /** status 200 Successful Response */ ItemListTourSpaceSummary;
+export type ListTourSpacesApiArg = void;
+export type ListPagesApiResponse =
+  /** status 200 Successful Response */ ItemListPageSummary;
+export type ListPagesApiArg = void;
+export type GetPageApiResponse =
+  /** status 200 Successful Response */ PageDetail;
+export type GetPageApiArg = {
+  slug: PageSlug;
+};
 export type SignInApiResponse = /** status 200 Successful Response */ TokenPair;
 export type SignInApiArg = {
   memberCredentials: MemberCredentials;
@@ -230,10 +342,12 @@ export type ItemListNotificationContent = {
 };
 export type ErrorCode =
   | "account_locked"
+  | "category_in_use"
   | "cnpj_taken"
   | "conflict"
   | "cpf_taken"
   | "cross_site_request"
+  | "duplicate_category"
   | "employer_in_use"
   | "employer_not_found"
   | "expiry_out_of_range"
@@ -243,6 +357,7 @@ export type ErrorCode =
   | "invalid_access_code"
   | "invalid_credentials"
   | "invalid_image"
+  | "invalid_panorama"
   | "invalid_partner_key"
   | "invalid_pdf"
   | "invalid_refresh_token"
@@ -261,6 +376,8 @@ export type ErrorCode =
   | "status_unchanged"
   | "storage_unavailable"
   | "unauthenticated"
+  | "unknown_category"
+  | "unknown_file"
   | "validation_failed"
   | "wrong_staff_password";
 export type ErrorResponse = {
@@ -346,6 +463,140 @@ export type UnionProfileRead = {
   timeZone: string;
   utcOffsetMinutes: number;
 };
+export type NewsSummary = {
+  id: string;
+  categoryId: string;
+  category: string;
+  title: string;
+  summary: string | null;
+  thumbnailUrl: string | null;
+  coverUrl: string | null;
+  publishedAt: string;
+};
+export type NewsFeed = {
+  items: NewsSummary[];
+  nextCursor: string | null;
+};
+export type Span = {
+  text: string;
+  bold: boolean;
+  italic: boolean;
+  href: string | null;
+};
+export type TextBlock = {
+  type: "paragraph" | "heading" | "quote";
+  spans: Span[];
+};
+export type ListBlock = {
+  type: "list";
+  ordered: boolean;
+  items: Span[][];
+};
+export type NewsItem = {
+  id: string;
+  categoryId: string;
+  category: string;
+  title: string;
+  summary: string | null;
+  thumbnailUrl: string | null;
+  coverUrl: string | null;
+  publishedAt: string;
+  body: (TextBlock | ListBlock)[];
+  galleryUrls: string[];
+  galleryThumbnailUrls: string[];
+};
+export type BenefitSummary = {
+  id: string;
+  categoryId: string;
+  category: string;
+  partnerName: string;
+  discount: string;
+  logoUrl: string | null;
+};
+export type ItemListBenefitSummary = {
+  items: BenefitSummary[];
+};
+export type BenefitDetail = {
+  id: string;
+  categoryId: string;
+  category: string;
+  partnerName: string;
+  discount: string;
+  logoUrl: string | null;
+  description: string;
+  conditions: string | null;
+  address: string | null;
+  phone: string | null;
+};
+export type CategoryChip = {
+  id: string;
+  name: string;
+};
+export type ItemListCategoryChip = {
+  items: CategoryChip[];
+};
+export type CategoryKind = "news" | "benefit";
+export type LocationKind = "headquarters" | "branch" | "leisure";
+export type Address = {
+  postalCode: string | null;
+  street: string | null;
+  number: string | null;
+  complement: string | null;
+  district: string | null;
+  city: string | null;
+  state: string | null;
+};
+export type UnionLocation = {
+  id: string;
+  name: string;
+  kind: LocationKind;
+  address: Address;
+  lat: number;
+  lng: number;
+  phone: string;
+  hours: string;
+  tourUrl: string | null;
+};
+export type ItemListUnionLocation = {
+  items: UnionLocation[];
+};
+export type TourSpaceSummary = {
+  id: string;
+  name: string;
+  description: string | null;
+  tourUrl: string;
+  panoramaUrl: string | null;
+  thumbnailUrl: string | null;
+};
+export type ItemListTourSpaceSummary = {
+  items: TourSpaceSummary[];
+};
+export type PageSlug =
+  "leadership" | "history" | "headquarters" | "bylaws" | "privacy";
+export type PageSummary = {
+  id: string;
+  slug: PageSlug;
+  thumbnailUrl: string | null;
+  pdfUrl: string | null;
+};
+export type ItemListPageSummary = {
+  items: PageSummary[];
+};
+export type LeaderProfile = {
+  id: string;
+  name: string;
+  role: string;
+  photoUrl: string | null;
+};
+export type PageDetail = {
+  id: string;
+  slug: PageSlug;
+  thumbnailUrl: string | null;
+  pdfUrl: string | null;
+  imageUrl: string | null;
+  body: (TextBlock | ListBlock)[];
+  leaders: LeaderProfile[];
+};
 export type TokenPair = {
   accessToken: string;
   refreshToken: string;
@@ -386,6 +637,24 @@ export const {
   useMarkNotificationsReadMutation,
   useGetUnionQuery,
   useLazyGetUnionQuery,
+  useListNewsQuery,
+  useLazyListNewsQuery,
+  useGetNewsItemQuery,
+  useLazyGetNewsItemQuery,
+  useListBenefitsQuery,
+  useLazyListBenefitsQuery,
+  useGetBenefitQuery,
+  useLazyGetBenefitQuery,
+  useListCategoriesQuery,
+  useLazyListCategoriesQuery,
+  useListLocationsQuery,
+  useLazyListLocationsQuery,
+  useListTourSpacesQuery,
+  useLazyListTourSpacesQuery,
+  useListPagesQuery,
+  useLazyListPagesQuery,
+  useGetPageQuery,
+  useLazyGetPageQuery,
   useSignInMutation,
   useRefreshTokensMutation,
   useSignOutMutation,

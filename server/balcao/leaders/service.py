@@ -1,0 +1,21 @@
+from sqlalchemy import Select, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from balcao.content_files.models import FilePurpose
+from balcao.content_files.service import resolve_file
+from balcao.leaders.models import Leader
+from balcao.leaders.schemas import LeaderInput
+
+
+def select_leaders() -> Select[Leader]:
+    return select(Leader).order_by(Leader.position, Leader.created_at)
+
+
+async def save_leader(session: AsyncSession, leader: Leader, values: LeaderInput) -> Leader:
+    leader.name = values.name
+    leader.role = values.role
+    leader.position = values.position
+    leader.photo = await resolve_file(session, values.photo, FilePurpose.PORTRAIT)
+    session.add(leader)
+    await session.flush()
+    return leader

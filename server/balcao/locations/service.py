@@ -1,0 +1,28 @@
+from sqlalchemy import Select, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from balcao.locations.models import Location, LocationKind
+from balcao.locations.schemas import LocationInput
+
+
+def select_locations() -> Select[Location]:
+    """Select the headquarters first, then the branches, then the leisure spaces."""
+    return select(Location).order_by(
+        Location.kind != LocationKind.HEADQUARTERS, Location.kind, Location.name, Location.id
+    )
+
+
+async def save_location(
+    session: AsyncSession, location: Location, values: LocationInput
+) -> Location:
+    location.name = values.name
+    location.kind = values.kind
+    location.lat = values.lat
+    location.lng = values.lng
+    location.phone = values.phone
+    location.hours = values.hours
+    location.is_published = values.is_published
+    location.set_address(values.address)
+    session.add(location)
+    await session.flush()
+    return location
