@@ -3,6 +3,8 @@
 from fastapi import APIRouter, Depends
 from starlette.requests import HTTPConnection
 
+import balcao.appointments.router
+import balcao.appointments.staff_router
 import balcao.audit.staff_router
 import balcao.auth.router
 import balcao.benefits.router
@@ -10,6 +12,9 @@ import balcao.benefits.staff_router
 import balcao.cards.router
 import balcao.categories.router
 import balcao.categories.staff_router
+import balcao.clinic.catalog_router
+import balcao.clinic.router
+import balcao.clinic.schedule_router
 import balcao.content_files.staff_router
 import balcao.employers.staff_router
 import balcao.health.router
@@ -46,6 +51,8 @@ from balcao.union.service import apply_union_zone
 APP_ROUTERS = [
     balcao.notifications.device_router.router,
     balcao.cards.router.router,
+    balcao.appointments.router.router,
+    balcao.clinic.router.router,
     balcao.notifications.router.router,
     balcao.union.router.router,
     balcao.news.router.router,
@@ -68,6 +75,9 @@ STAFF_ROUTERS = [
     balcao.audit.staff_router.router,
     balcao.union.staff_router.router,
     balcao.jobs.staff_router.router,
+    balcao.appointments.staff_router.router,
+    balcao.clinic.catalog_router.router,
+    balcao.clinic.schedule_router.router,
     balcao.notifications.staff_router.router,
     balcao.news.staff_router.router,
     balcao.benefits.staff_router.router,

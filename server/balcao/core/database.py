@@ -39,6 +39,13 @@ class Database:
         )
 
 
+async def add_record(session: AsyncSession, record: RecordT) -> RecordT:
+    """Insert `record` now, so that its defaults are set and its constraints checked."""
+    session.add(record)
+    await session.flush()
+    return record
+
+
 async def get_record(
     session: AsyncSession, model: type[RecordT], record_id: UUID, *, for_update: bool = False
 ) -> RecordT:

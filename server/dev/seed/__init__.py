@@ -6,6 +6,7 @@ from sqlalchemy import exists, select
 
 from balcao.core.runtime import Runtime, open_transaction
 from balcao.staff.models import StaffAccount
+from dev.seed.clinic import seed_clinic
 from dev.seed.content import seed_content
 from dev.seed.demo import Demo
 from dev.seed.members import seed_members
@@ -18,6 +19,7 @@ SEED_STEPS = [
     seed_members,
     seed_content,
     seed_postal_codes,
+    seed_clinic,
 ]
 
 

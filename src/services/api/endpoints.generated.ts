@@ -2,6 +2,7 @@ import { baseApi as api } from "./base-api";
 export const addTagTypes = [
   "Devices",
   "Card",
+  "Appointments",
   "Notifications",
   "Union",
   "News",
@@ -55,6 +56,84 @@ const injectedRtkApi = api
       getCard: build.query<GetCardApiResponse, GetCardApiArg>({
         query: () => ({ url: `/me/card` }),
         providesTags: ["Card"],
+      }),
+      listAppointments: build.query<
+        ListAppointmentsApiResponse,
+        ListAppointmentsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/appointments`,
+          params: {
+            period: queryArg.period,
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["Appointments"],
+      }),
+      createAppointment: build.mutation<
+        CreateAppointmentApiResponse,
+        CreateAppointmentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/appointments`,
+          method: "POST",
+          body: queryArg.bookingInput,
+        }),
+        invalidatesTags: ["Appointments"],
+      }),
+      getAppointment: build.query<
+        GetAppointmentApiResponse,
+        GetAppointmentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/appointments/${queryArg.appointmentId}`,
+        }),
+        providesTags: ["Appointments"],
+      }),
+      cancelAppointment: build.mutation<
+        CancelAppointmentApiResponse,
+        CancelAppointmentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/appointments/${queryArg.appointmentId}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["Appointments"],
+      }),
+      listSlots: build.query<ListSlotsApiResponse, ListSlotsApiArg>({
+        query: (queryArg) => ({
+          url: `/slots`,
+          params: {
+            professionalId: queryArg.professionalId,
+            procedureId: queryArg.procedureId,
+          },
+        }),
+        providesTags: ["Appointments"],
+      }),
+      listProfessionals: build.query<
+        ListProfessionalsApiResponse,
+        ListProfessionalsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/professionals`,
+          params: {
+            specialty: queryArg.specialty,
+          },
+        }),
+        providesTags: ["Appointments"],
+      }),
+      listProcedures: build.query<
+        ListProceduresApiResponse,
+        ListProceduresApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/procedures`,
+          params: {
+            specialty: queryArg.specialty,
+            professionalId: queryArg.professionalId,
+          },
+        }),
+        providesTags: ["Appointments"],
       }),
       listNotifications: build.query<
         ListNotificationsApiResponse,
@@ -234,6 +313,43 @@ export type DeleteDeviceApiArg = void;
 export type GetCardApiResponse =
   /** status 200 Successful Response */ MembershipCard;
 export type GetCardApiArg = void;
+export type ListAppointmentsApiResponse =
+  /** status 200 Successful Response */ AppointmentListRead;
+export type ListAppointmentsApiArg = {
+  period?: AppointmentPeriod | null;
+  cursor?: string;
+};
+export type CreateAppointmentApiResponse =
+  /** status 201 Successful Response */ AppointmentDetailRead;
+export type CreateAppointmentApiArg = {
+  bookingInput: BookingInput;
+};
+export type GetAppointmentApiResponse =
+  /** status 200 Successful Response */ AppointmentDetailRead;
+export type GetAppointmentApiArg = {
+  appointmentId: string;
+};
+export type CancelAppointmentApiResponse = unknown;
+export type CancelAppointmentApiArg = {
+  appointmentId: string;
+};
+export type ListSlotsApiResponse =
+  /** status 200 Successful Response */ ItemListFreeSlot;
+export type ListSlotsApiArg = {
+  professionalId: string;
+  procedureId: string;
+};
+export type ListProfessionalsApiResponse =
+  /** status 200 Successful Response */ ItemListBookableProfessionalRead;
+export type ListProfessionalsApiArg = {
+  specialty?: Specialty | null;
+};
+export type ListProceduresApiResponse =
+  /** status 200 Successful Response */ ItemListProcedureDetail;
+export type ListProceduresApiArg = {
+  specialty?: Specialty | null;
+  professionalId?: string | null;
+};
 export type ListNotificationsApiResponse =
   /** status 200 Successful Response */ InboxPage;
 export type ListNotificationsApiArg = {
@@ -342,11 +458,17 @@ export type ItemListNotificationContent = {
 };
 export type ErrorCode =
   | "account_locked"
+  | "appointment_closed"
+  | "appointment_limit_reached"
+  | "appointment_overlap"
+  | "attendance_too_early"
+  | "cancellation_too_late"
   | "category_in_use"
   | "cnpj_taken"
   | "conflict"
   | "cpf_taken"
   | "cross_site_request"
+  | "dependent_not_found"
   | "duplicate_category"
   | "employer_in_use"
   | "employer_not_found"
@@ -365,13 +487,22 @@ export type ErrorCode =
   | "last_administrator"
   | "link_expired"
   | "member_erased"
+  | "member_not_active"
   | "method_not_allowed"
   | "not_found"
   | "partner_key_required"
   | "payload_too_large"
+  | "procedure_mismatch"
+  | "procedure_not_offered"
   | "rate_limited"
   | "registration_number_taken"
   | "service_unavailable"
+  | "slot_in_use"
+  | "slot_taken"
+  | "slot_too_short"
+  | "slot_too_soon"
+  | "slot_unavailable"
+  | "specialty_locked"
   | "staff_email_taken"
   | "status_unchanged"
   | "storage_unavailable"
@@ -417,6 +548,91 @@ export type MembershipCard = {
   qrPayload: string;
   unionName: string;
   utcOffsetMinutes: number;
+};
+export type AppointmentStatus =
+  "scheduled" | "cancelled" | "attended" | "missed";
+export type Specialty = "medical" | "dental";
+export type AppointmentDetail = {
+  id: string;
+  status: AppointmentStatus;
+  slotId: string;
+  startsAt: string;
+  endsAt: string;
+  specialty: Specialty;
+  professionalName: string;
+  procedureName: string;
+  patientDependentId: string | null;
+  patientName: string;
+  cancellationReason: string | null;
+};
+export type AppointmentDetailRead = {
+  id: string;
+  status: AppointmentStatus;
+  slotId: string;
+  startsAt: string;
+  endsAt: string;
+  specialty: Specialty;
+  professionalName: string;
+  procedureName: string;
+  patientDependentId: string | null;
+  patientName: string;
+  cancellationReason: string | null;
+  cancellableUntil: string;
+  professionalPhotoUrl: string | null;
+};
+export type AppointmentList = {
+  items: AppointmentDetail[];
+  nextCursor: string | null;
+};
+export type AppointmentListRead = {
+  items: AppointmentDetailRead[];
+  nextCursor: string | null;
+};
+export type AppointmentPeriod = "upcoming" | "past";
+export type BookingInput = {
+  slotId: string;
+  procedureId: string;
+  patientDependentId?: string | null;
+};
+export type FreeSlot = {
+  id: string;
+  startsAt: string;
+};
+export type ItemListFreeSlot = {
+  items: FreeSlot[];
+};
+export type BookableProfessional = {
+  id: string;
+  name: string;
+  specialty: Specialty;
+  practiceArea: string | null;
+  active: boolean;
+  nextFreeAt: string | null;
+};
+export type BookableProfessionalRead = {
+  id: string;
+  name: string;
+  specialty: Specialty;
+  practiceArea: string | null;
+  active: boolean;
+  nextFreeAt: string | null;
+  photoUrl: string | null;
+};
+export type ItemListBookableProfessional = {
+  items: BookableProfessional[];
+};
+export type ItemListBookableProfessionalRead = {
+  items: BookableProfessionalRead[];
+};
+export type ProcedureDetail = {
+  id: string;
+  name: string;
+  specialty: Specialty;
+  durationMin: number;
+  active: boolean;
+};
+export type ItemListProcedureDetail = {
+  items: ProcedureDetail[];
 };
 export type InboxItem = {
   id: string;
@@ -630,6 +846,18 @@ export const {
   useDeleteDeviceMutation,
   useGetCardQuery,
   useLazyGetCardQuery,
+  useListAppointmentsQuery,
+  useLazyListAppointmentsQuery,
+  useCreateAppointmentMutation,
+  useGetAppointmentQuery,
+  useLazyGetAppointmentQuery,
+  useCancelAppointmentMutation,
+  useListSlotsQuery,
+  useLazyListSlotsQuery,
+  useListProfessionalsQuery,
+  useLazyListProfessionalsQuery,
+  useListProceduresQuery,
+  useLazyListProceduresQuery,
   useListNotificationsQuery,
   useLazyListNotificationsQuery,
   useListPublicNoticesQuery,

@@ -1,0 +1,52 @@
+from uuid import UUID
+
+from pydantic import Field, computed_field
+
+from balcao.clinic.models import Specialty
+from balcao.core.schemas import ApiModel, ShortText, UnionDateTime
+from balcao.media.store import get_public_url
+
+
+class ProfessionalInput(ApiModel):
+    name: ShortText
+    specialty: Specialty
+    practice_area: ShortText | None = None
+    active: bool = True
+
+
+class ProfessionalProfile(ApiModel):
+    id: UUID
+    name: str
+    specialty: Specialty
+    practice_area: str | None
+    active: bool
+    photo_path: str | None = Field(exclude=True)
+
+    @computed_field  # type: ignore[prop-decorator]
+    @property
+    def photo_url(self) -> str | None:
+        return get_public_url(self.photo_path) if self.photo_path else None
+
+
+class BookableProfessional(ProfessionalProfile):
+    next_free_at: UnionDateTime | None
+
+
+class ProcedureInput(ApiModel):
+    name: ShortText
+    specialty: Specialty
+    duration_min: int = Field(ge=5, le=480)
+    active: bool = True
+
+
+class ProcedureDetail(ApiModel):
+    id: UUID
+    name: str
+    specialty: Specialty
+    duration_min: int
+    active: bool
+
+
+class FreeSlot(ApiModel):
+    id: UUID
+    starts_at: UnionDateTime
