@@ -18,12 +18,14 @@ import balcao.clinic.schedule_router
 import balcao.content_files.staff_router
 import balcao.employers.staff_router
 import balcao.health.router
+import balcao.imports.staff_router
 import balcao.jobs.staff_router
 import balcao.leaders.staff_router
 import balcao.live.router
 import balcao.locations.router
 import balcao.locations.staff_router
 import balcao.media.router
+import balcao.member_spreadsheets.staff_router
 import balcao.members.front_desk_router
 import balcao.members.staff_router
 import balcao.news.router
@@ -75,6 +77,8 @@ STAFF_ROUTERS = [
     balcao.audit.staff_router.router,
     balcao.union.staff_router.router,
     balcao.jobs.staff_router.router,
+    balcao.imports.staff_router.router,
+    balcao.member_spreadsheets.staff_router.router,
     balcao.appointments.staff_router.router,
     balcao.clinic.catalog_router.router,
     balcao.clinic.schedule_router.router,

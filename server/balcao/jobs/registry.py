@@ -2,19 +2,27 @@
 
 from datetime import timedelta
 
+from balcao.imports.jobs import IMPORT_STEP_JOB
+from balcao.imports.service import delete_expired_import_files
 from balcao.jobs.cleanup import delete_expired_rows
 from balcao.jobs.kinds import JobKind, PeriodicTask
 from balcao.mail.service import deliver_due_emails
+from balcao.member_spreadsheets.exporting import MEMBER_EXPORT_JOB, delete_expired_member_exports
 from balcao.notifications.delivery import deliver_pending_notifications
 from balcao.notifications.devices import delete_idle_visitor_devices
 
-JOB_KINDS: list[JobKind] = []
+JOB_KINDS: list[JobKind] = [
+    IMPORT_STEP_JOB,
+    MEMBER_EXPORT_JOB,
+]
 
 PERIODIC_TASKS = [
     PeriodicTask(deliver_due_emails, timedelta(minutes=1)),
     PeriodicTask(deliver_pending_notifications, timedelta(seconds=10)),
     PeriodicTask(delete_idle_visitor_devices, timedelta(days=1)),
     PeriodicTask(delete_expired_rows, timedelta(hours=1)),
+    PeriodicTask(delete_expired_import_files, timedelta(hours=1)),
+    PeriodicTask(delete_expired_member_exports, timedelta(hours=1)),
 ]
 
 JOB_KINDS_BY_NAME = {kind.name: kind for kind in JOB_KINDS}

@@ -10,7 +10,7 @@ from balcao.jobs.registry import JOB_KINDS_BY_NAME
 from balcao.jobs.schemas import JobDetail
 from balcao.staff.dependencies import CurrentStaff, check_role
 
-router = APIRouter(tags=["jobs"])
+router = APIRouter(tags=["Jobs"])
 
 
 @router.get("/jobs/{job_id}", responses=declare_errors(NotFoundError))

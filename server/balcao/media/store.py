@@ -1,7 +1,9 @@
 import asyncio
 import os
+import shutil
+from io import BytesIO
 from pathlib import Path
-from typing import Literal
+from typing import BinaryIO, Literal
 from uuid import uuid4
 
 from balcao.media.errors import StorageUnavailableError
@@ -10,12 +12,12 @@ from balcao.media.signing import UrlSigner
 DOWNLOAD_PURPOSE = "download"
 
 
-def write_atomically(path: Path, content: bytes) -> None:
+def write_atomically(path: Path, content: bytes | BinaryIO) -> None:
     path.parent.mkdir(parents=True, exist_ok=True)
     temporary_path = path.with_suffix(".partial")
     try:
         with temporary_path.open("wb") as file:
-            file.write(content)
+            shutil.copyfileobj(BytesIO(content) if isinstance(content, bytes) else content, file)
             file.flush()
             os.fsync(file.fileno())
         temporary_path.replace(path)
@@ -42,7 +44,10 @@ class MediaStore:
         return f"/files/{self.url_signer.create_token(DOWNLOAD_PURPOSE, media_path)}"
 
     async def save(
-        self, content: bytes, suffix: str, visibility: Literal["private", "public"] = "private"
+        self,
+        content: bytes | BinaryIO,
+        suffix: str,
+        visibility: Literal["private", "public"] = "private",
     ) -> str:
         name = uuid4().hex
         media_path = f"{visibility}/{name[:2]}/{name}{suffix}"

@@ -12,7 +12,7 @@ SELECT_ADDRESS = select(
     PostalCodeEntry.street, PostalCodeEntry.district, PostalCodeEntry.city, PostalCodeEntry.state
 ).where(PostalCodeEntry.code == bindparam("code"))
 
-router = APIRouter(tags=["postal_codes"], dependencies=[PUBLIC_READ])
+router = APIRouter(tags=["PostalCodes"], dependencies=[PUBLIC_READ])
 
 
 @router.get("/cep/{code}", responses=declare_errors(NotFoundError))

@@ -2,8 +2,9 @@
 
 import re
 from contextlib import suppress
-from datetime import UTC, date, datetime
+from datetime import date
 
+from balcao.core.clock import get_union_today
 from balcao.spreadsheets.errors import CellError, MonthFirstDateError
 
 MONTH_NAMES = ("jan", "fev", "mar", "abr", "mai", "jun", "jul", "ago", "set", "out", "nov", "dez")
@@ -34,9 +35,13 @@ def parse_date(text: str) -> date:
     return parse_date_near_today(text, years_back=80, years_ahead=10)
 
 
+def parse_past_date(text: str) -> date:
+    return reject_future_date(parse_date_near_today(text, years_back=80, years_ahead=0))
+
+
 def parse_birth_date(text: str) -> date:
     """Parse a date whose two-digit year is accepted only if it fits one century of a lifetime."""
-    return parse_date_near_today(text, years_back=MAX_AGE, years_ahead=0)
+    return reject_future_date(parse_date_near_today(text, years_back=MAX_AGE, years_ahead=0))
 
 
 def parse_month(text: str) -> date:
@@ -65,6 +70,12 @@ def parse_date_near_today(text: str, years_back: int, years_ahead: int) -> date:
         raise CellError("é uma data que não existe") from error
 
 
+def reject_future_date(value: date) -> date:
+    if value > get_union_today():
+        raise CellError("é uma data futura")
+    return value
+
+
 def match_any(patterns: tuple[re.Pattern[str], ...], text: str) -> re.Match[str] | None:
     return next((match for pattern in patterns if (match := pattern.fullmatch(text))), None)
 
@@ -82,7 +93,7 @@ def parse_year(digits: str, years_back: int, years_ahead: int) -> int:
         if not MIN_YEAR <= int(digits) <= MAX_YEAR:
             raise CellError(f"tem o ano fora do intervalo de {MIN_YEAR} a {MAX_YEAR}")
         return int(digits)
-    current_year = datetime.now(UTC).year
+    current_year = get_union_today().year
     years = [
         year
         for year in (1900 + int(digits), 2000 + int(digits))

@@ -12,7 +12,7 @@ export const addTagTypes = [
   "Tour",
   "Pages",
   "Auth",
-  "postal_codes",
+  "PostalCodes",
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -289,7 +289,7 @@ const injectedRtkApi = api
       getPostalCode: build.query<GetPostalCodeApiResponse, GetPostalCodeApiArg>(
         {
           query: (queryArg) => ({ url: `/cep/${queryArg.code}` }),
-          providesTags: ["postal_codes"],
+          providesTags: ["PostalCodes"],
         },
       ),
     }),
@@ -475,6 +475,8 @@ export type ErrorCode =
   | "expiry_out_of_range"
   | "forbidden"
   | "image_too_large"
+  | "import_expired"
+  | "import_step_conflict"
   | "internal_error"
   | "invalid_access_code"
   | "invalid_credentials"

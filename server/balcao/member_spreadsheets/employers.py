@@ -1,0 +1,78 @@
+from collections import defaultdict
+from dataclasses import asdict, dataclass
+from uuid import UUID, uuid4
+
+from sqlalchemy import select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from balcao.brazil.text import normalize_search_text
+from balcao.imports.rows import RowRejectedError
+from balcao.members.models import Employer
+
+
+@dataclass
+class EmployerEntry:
+    id: UUID
+    name: str
+    cnpj: str | None
+
+
+class EmployerIndex:
+    """Finds the employer that a row names, and collects those that have to be created."""
+
+    def __init__(self, entries: list[EmployerEntry]) -> None:
+        self.entries_by_cnpj = {entry.cnpj: entry for entry in entries if entry.cnpj}
+        self.entries_by_name: defaultdict[str, list[EmployerEntry]] = defaultdict(list)
+        for entry in entries:
+            self.entries_by_name[normalize_search_text(entry.name)].append(entry)
+        self.unsaved_entries: dict[UUID, EmployerEntry] = {}
+
+    @classmethod
+    async def load(cls, session: AsyncSession) -> "EmployerIndex":
+        rows = await session.execute(select(Employer.id, Employer.name, Employer.cnpj))
+        return cls([EmployerEntry(*row) for row in rows])
+
+    def resolve_id(
+        self, name: str | None, cnpj: str | None, current_id: UUID | None
+    ) -> UUID | None:
+        """Match by CNPJ, then by name. Without either, keep the member's `current_id`."""
+        if cnpj in self.entries_by_cnpj:
+            return self.entries_by_cnpj[cnpj].id
+        if name is None:
+            if cnpj:
+                raise RowRejectedError("Empresa: informe o nome, pois o CNPJ não está cadastrado.")
+            return current_id
+        namesakes = self.entries_by_name[normalize_search_text(name)]
+        if cnpj or not namesakes:
+            return self.add_entry(name, cnpj, namesakes).id
+        if len(namesakes) == 1:
+            return namesakes[0].id
+        if any(entry.id == current_id for entry in namesakes):
+            return current_id
+        raise RowRejectedError(f"Empresa: há mais de uma “{name}”; informe o CNPJ.")
+
+    def add_entry(
+        self, name: str, cnpj: str | None, namesakes: list[EmployerEntry]
+    ) -> EmployerEntry:
+        """Give `cnpj` to a namesake that has none, or else create an employer."""
+        entry = next((entry for entry in namesakes if entry.cnpj is None), None)
+        if entry is None:
+            entry = EmployerEntry(uuid4(), name, None)
+            namesakes.append(entry)
+        if cnpj:
+            entry.cnpj = cnpj
+            self.entries_by_cnpj[cnpj] = entry
+        self.unsaved_entries[entry.id] = entry
+        return entry
+
+    async def save_entries(self, session: AsyncSession) -> None:
+        if self.unsaved_entries:
+            statement = insert(Employer)
+            await session.execute(
+                statement.on_conflict_do_update(
+                    index_elements=[Employer.id], set_={"cnpj": statement.excluded.cnpj}
+                ),
+                [asdict(entry) for entry in self.unsaved_entries.values()],
+            )
+            self.unsaved_entries.clear()

@@ -1,0 +1,125 @@
+from collections.abc import Sequence
+
+from sqlalchemy import delete, insert, select, update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from balcao.auth.models import AccessCode, CodeChannel
+from balcao.imports.execution import BATCH_SIZE
+from balcao.imports.kinds import ImportContext, ImportKind
+from balcao.imports.rows import ImportRow
+from balcao.live.events import LiveTopic, publish_event
+from balcao.member_spreadsheets.columns import MEMBER_COLUMNS
+from balcao.member_spreadsheets.employers import EmployerIndex
+from balcao.member_spreadsheets.planning import (
+    FIELD_LABELS,
+    MemberPlan,
+    MemberValues,
+    StoredMember,
+)
+from balcao.members.models import Member
+from balcao.members.registration_numbers import allocate_registration_numbers
+from balcao.members.search import list_number_spellings
+from balcao.staff.models import StaffRole
+
+SELECT_STORED_MEMBERS = select(
+    Member.id,
+    Member.erased_at,
+    Member.password_hash.is_not(None).label("has_password"),
+    *(getattr(Member, name) for name in FIELD_LABELS),
+)
+
+
+async def import_members(context: ImportContext) -> None:
+    session = context.session
+    employers = await EmployerIndex.load(session)
+    unnumbered: list[MemberValues] = []
+    async for rows in context.read_batches():
+        plan = MemberPlan(
+            employers,
+            await load_stored_members(context, rows),
+            await find_taken_numbers(session, rows),
+        )
+        for row in rows:
+            plan.add_row(row)
+        if context.is_preview:
+            continue
+        await employers.save_entries(session)
+        await update_members(session, plan.updates)
+        await insert_members(session, [new for new in plan.creations if new["registration_number"]])
+        unnumbered += [new for new in plan.creations if not new["registration_number"]]
+        # When the file has numbers, a later row could bring one that was generated here.
+        if "registration_number" not in context.mapped_column_names:
+            await insert_with_generated_numbers(session, unnumbered)
+            unnumbered = []
+    await insert_with_generated_numbers(session, unnumbered)
+
+
+async def load_stored_members(
+    context: ImportContext, rows: list[ImportRow]
+) -> dict[str, StoredMember]:
+    cpfs = [row.values["cpf"] for row in rows]
+    statement = SELECT_STORED_MEMBERS.where(Member.cpf.in_(cpfs))
+    if not context.is_preview:
+        statement = statement.with_for_update(key_share=True)
+    result = await context.session.execute(statement)
+    return {member["cpf"]: member for member in result.mappings()}
+
+
+async def find_taken_numbers(session: AsyncSession, rows: list[ImportRow]) -> set[str]:
+    numbers = filter(None, (row.values.get("registration_number") for row in rows))
+    spellings = [spelling for number in numbers for spelling in list_number_spellings(number)]
+    taken_numbers = await session.scalars(
+        select(Member.registration_number).where(Member.registration_number.in_(spellings))
+    )
+    return {number.lstrip("0") for number in taken_numbers}
+
+
+async def update_members(session: AsyncSession, updates: list[MemberValues]) -> None:
+    if not updates:
+        return
+    # SQLAlchemy sends consecutive updates of the same columns as one statement.
+    await session.execute(update(Member), sorted(updates, key=list))
+    # A code sent to the previous address could be in someone else's inbox.
+    await session.execute(
+        delete(AccessCode).where(
+            AccessCode.channel == CodeChannel.EMAIL,
+            AccessCode.member_id.in_([values["id"] for values in updates if "email" in values]),
+        )
+    )
+    await publish_event(session, LiveTopic.CARD, *(values["id"] for values in updates))
+
+
+async def insert_members(session: AsyncSession, creations: Sequence[MemberValues]) -> None:
+    for start in range(0, len(creations), BATCH_SIZE):
+        await session.execute(
+            insert(Member).execution_options(render_nulls=True),
+            creations[start : start + BATCH_SIZE],
+        )
+
+
+async def insert_with_generated_numbers(
+    session: AsyncSession, creations: list[MemberValues]
+) -> None:
+    if creations:
+        numbers = await allocate_registration_numbers(session, len(creations))
+        for values, number in zip(creations, numbers, strict=True):
+            values["registration_number"] = number
+        await insert_members(session, creations)
+
+
+MEMBER_IMPORT = ImportKind(
+    name="members",
+    title="Sócios",
+    description="Cadastre sócios novos e atualize os que já existem.",
+    roles=(StaffRole.FRONT_DESK,),
+    columns=MEMBER_COLUMNS,
+    run=import_members,
+    summary_columns=("name", "cpf"),
+    unique_keys=[("cpf",), ("registration_number",)],
+    notes=(
+        "Cada sócio é reconhecido pelo CPF. Importar o mesmo arquivo de novo não duplica ninguém.",
+        "Uma célula em branco não apaga o que já está no cadastro.",
+        "A importação não muda a situação de um sócio nem encurta a validade da carteirinha.",
+        "Quem já tem senha no aplicativo mantém contato, endereço, nascimento e matrícula.",
+    ),
+)

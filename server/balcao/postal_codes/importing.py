@@ -1,0 +1,91 @@
+from contextlib import AbstractContextManager
+from pathlib import Path
+
+from sqlalchemy import ARRAY, Text, any_, bindparam, func, select
+from sqlalchemy.dialects.postgresql import insert
+
+from balcao.imports.columns import Column
+from balcao.imports.kinds import ImportContext, ImportKind
+from balcao.imports.rows import RowOutcome
+from balcao.postal_codes.edne import is_edne_archive, open_edne_table
+from balcao.postal_codes.models import PostalCodeEntry
+from balcao.spreadsheets.cells import parse_postal_code, parse_state
+from balcao.spreadsheets.limits import MEGABYTE, Limits
+from balcao.spreadsheets.reader import HeaderPredicate, Table, open_table
+from balcao.staff.models import StaffRole
+
+POSTAL_CODE_COLUMNS = (
+    Column("code", "CEP", parse_postal_code, ("Código postal",), is_required=True),
+    Column(
+        "street",
+        "Logradouro",
+        synonyms=("Rua", "Endereço"),
+        hint="Em branco nas cidades de CEP único.",
+    ),
+    Column("district", "Bairro"),
+    Column("city", "Cidade", synonyms=("Município", "Localidade"), is_required=True),
+    Column("state", "UF", parse_state, ("Estado",), is_required=True),
+)
+FIELD_NAMES = [column.name for column in POSTAL_CODE_COLUMNS]
+
+TABLE = PostalCodeEntry.metadata.tables[PostalCodeEntry.__tablename__]
+SELECT_ENTRIES = select(*TABLE.c[*FIELD_NAMES]).where(
+    TABLE.c.code == any_(bindparam("codes", type_=ARRAY(Text)))
+)
+# One array parameter per column, which loads several times faster than one statement per row.
+INSERT_ENTRIES = insert(TABLE).from_select(
+    FIELD_NAMES,
+    select(*(func.unnest(bindparam(f"{name}_array", type_=ARRAY(Text))) for name in FIELD_NAMES)),
+)
+UPSERT_ENTRIES = INSERT_ENTRIES.on_conflict_do_update(
+    index_elements=[TABLE.c.code],
+    set_={name: INSERT_ENTRIES.excluded[name] for name in FIELD_NAMES if name != "code"},
+)
+
+
+async def import_postal_codes(context: ImportContext) -> None:
+    async for rows in context.read_batches():
+        codes = [row.values["code"] for row in rows]
+        result = await context.session.execute(SELECT_ENTRIES, {"codes": codes})
+        stored_entries = {entry.code: entry._asdict() for entry in result}
+        changed_entries = []
+        for row in rows:
+            stored = stored_entries.get(row.values["code"], {})
+            entry = stored | row.values
+            if entry != stored:
+                row.mark(RowOutcome.UPDATED if stored else RowOutcome.CREATED)
+                changed_entries.append(entry)
+        if changed_entries and not context.is_preview:
+            arrays = {
+                f"{name}_array": [entry.get(name) for entry in changed_entries]
+                for name in FIELD_NAMES
+            }
+            await context.session.execute(UPSERT_ENTRIES, arrays)
+
+
+def open_postal_code_table(
+    path: Path, is_known_header: HeaderPredicate, limits: Limits
+) -> AbstractContextManager[Table]:
+    if is_edne_archive(path):
+        return open_edne_table(path, limits)
+    return open_table(path, is_known_header, limits)
+
+
+POSTAL_CODE_IMPORT = ImportKind(
+    name="postal-codes",
+    title="CEPs",
+    description="Carregue a tabela que preenche o endereço a partir do CEP.",
+    roles=(StaffRole.FRONT_DESK,),
+    columns=POSTAL_CODE_COLUMNS,
+    run=import_postal_codes,
+    summary_columns=("code", "street", "city"),
+    unique_keys=[("code",)],
+    notes=(
+        "Envie o ZIP do e-DNE Básico, como foi baixado dos Correios, ou uma planilha.",
+        "CEPs que já existem são atualizados. Nenhum CEP é apagado.",
+        "A base do país inteiro leva alguns minutos.",
+    ),
+    limits=Limits(max_file_size=190 * MEGABYTE, max_row_count=2_500_000),
+    extensions=(".zip", ".xlsx", ".csv", ".txt"),
+    table_opener=open_postal_code_table,
+)
