@@ -45,7 +45,7 @@ function BrandPane(): ReactElement {
         <Typography variant="h1" component="p" mt={3}>
           O sindicato mais perto do sócio
         </Typography>
-        <Typography maxWidth={400} color="tokens.onBrandMuted">
+        <Typography maxWidth={480} color="tokens.onBrandMuted">
           Cadastro, consultas, mensalidades e notícias no mesmo balcão.
         </Typography>
       </Stack>

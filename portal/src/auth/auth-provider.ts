@@ -9,9 +9,8 @@ export const authProvider: AuthProvider = {
     await api.POST('/staff/auth/login', { body: { email, password } });
   },
 
-  async logout() {
-    await api.POST('/staff/auth/logout');
-  },
+  // react-admin also calls this when the server is unreachable, so "Sair" ends the session itself.
+  logout: () => Promise.resolve(),
 
   async checkAuth() {
     await Promise.all([

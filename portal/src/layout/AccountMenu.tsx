@@ -10,6 +10,7 @@ import {
 import { ChevronsUpDown, LockKeyhole, LogOut, Moon, Sun } from 'lucide-react';
 import { useState, type ReactElement } from 'react';
 import { useLogout, useNotify, useTheme as useThemeMode } from 'react-admin';
+import { api } from '../api/client';
 import { OwnPasswordDialog } from '../auth/OwnPasswordDialog';
 import { ROLE_LABELS } from '../auth/roles';
 import { useStaffAccount } from '../auth/session';
@@ -25,8 +26,9 @@ export function AccountMenu(): ReactElement {
   const [isChangingPassword, setIsChangingPassword] = useState(false);
 
   function signOut(): void {
-    logout({}, '/login', false).catch((error: Error) =>
-      notify(error.message, { type: 'error' }),
+    api.POST('/staff/auth/logout').then(
+      () => logout({}, '/login', false),
+      (error: Error) => notify(error.message, { type: 'error' }),
     );
   }
 

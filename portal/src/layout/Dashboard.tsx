@@ -1,8 +1,9 @@
 import { Box, Typography } from '@mui/material';
 import dayjs from 'dayjs';
 import type { ReactElement } from 'react';
-import { useStaffAccount, useUnion } from '../auth/session';
+import { useHasRole, useStaffAccount, useUnion } from '../auth/session';
 import { useContributions } from '../features/feature';
+import { MemberQuickSearch } from '../features/members/MemberQuickSearch';
 import { Awning } from './Awning';
 
 function getGreeting(hour: number): string {
@@ -16,6 +17,7 @@ export function Dashboard(): ReactElement {
   const [firstName] = useStaffAccount().name.split(' ');
   const union = useUnion();
   const tiles = useContributions('dashboardTiles');
+  const canSearchMembers = useHasRole('front_desk', 'treasury');
   const now = dayjs().tz();
   return (
     <>
@@ -34,6 +36,7 @@ export function Dashboard(): ReactElement {
           <Typography variant="h1" mt={0.5}>
             {getGreeting(now.hour())}, {firstName}
           </Typography>
+          {canSearchMembers && <MemberQuickSearch />}
         </Box>
       </Box>
       <Typography variant="h3" component="h2" mt={4} mb={2}>

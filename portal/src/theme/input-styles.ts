@@ -52,6 +52,7 @@ export function createInputStyles(
     MuiFormHelperText: {
       styleOverrides: { root: { margin: '3px 0 2px' } },
     },
+    MuiSelect: { defaultProps: { displayEmpty: true } },
     RaSelectInput: { defaultProps: { variant: 'outlined', margin: 'none' } },
     RaFileInput: {
       styleOverrides: {

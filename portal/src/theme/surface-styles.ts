@@ -69,6 +69,7 @@ export function createSurfaceStyles(
     },
     RaDataTableHeadCell: { defaultProps: { disableSort: true } },
     RaBulkActionsToolbar: {
+      defaultProps: { selectAllButton: false },
       styleOverrides: {
         root: {
           '& .RaBulkActionsToolbar-toolbar': {

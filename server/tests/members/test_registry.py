@@ -163,7 +163,7 @@ async def test_printed_code_lets_the_member_set_a_password(clerk, client, sessio
     code = (await clerk.post(f"/staff/members/{member.id}/access-codes")).json()["code"]
 
     await client.post(
-        "/auth/reset/confirm", json={"cpf": member.cpf, "code": code, "newPassword": "nova-senha"}
+        "/auth/reset/confirm", json={"cpf": member.cpf, "code": code, "password": "nova-senha"}
     )
 
     response = await client.post("/auth/login", json={"cpf": member.cpf, "password": "nova-senha"})

@@ -1,12 +1,55 @@
-import type { ReactElement } from 'react';
+import { useMutation } from '@tanstack/react-query';
+import type { ChangeEvent, ReactElement } from 'react';
 import { required, SelectInput, TextInput } from 'react-admin';
+import { useFormContext } from 'react-hook-form';
+import { api, unwrapData } from '../../api/client';
+import { extractDigits } from '../../utils/formats';
 import { FieldRow } from './FieldRow';
 import { PostalCodeInput } from './masked-inputs';
 
+const POSTAL_CODE_LENGTH = 8;
+const LOOKED_UP_PARTS = ['street', 'district', 'city', 'state'] as const;
 const STATE_CHOICES =
   'AC AL AM AP BA CE DF ES GO MA MG MS MT PA PB PE PI PR RJ RN RO RR RS SC SE SP TO'
     .split(' ')
     .map(state => ({ id: state, name: state }));
+
+interface PostalCodeLookup {
+  hasFailed: boolean;
+  onChange: (event: ChangeEvent<HTMLInputElement>) => void;
+}
+
+/** Fills the address from a complete postal code, except the parts edited while it loaded. */
+function usePostalCodeLookup(source: string): PostalCodeLookup {
+  const { getValues, setValue } = useFormContext();
+  const lookup = useMutation({
+    mutationFn: (code: string) =>
+      unwrapData(api.GET('/cep/{code}', { params: { path: { code } } })),
+  });
+
+  function onChange({ target }: ChangeEvent<HTMLInputElement>): void {
+    const code = extractDigits(target.value);
+    lookup.reset();
+    if (code.length !== POSTAL_CODE_LENGTH) {
+      return;
+    }
+    const initialAddress = { ...getValues(source) };
+    lookup.mutate(code, {
+      onSuccess: address =>
+        LOOKED_UP_PARTS.filter(
+          part =>
+            address[part] && getValues(source)[part] === initialAddress[part],
+        ).forEach(part =>
+          setValue(`${source}.${part}`, address[part], {
+            shouldDirty: true,
+            shouldValidate: true,
+          }),
+        ),
+    });
+  }
+
+  return { hasFailed: lookup.isError, onChange };
+}
 
 interface AddressInputsProps {
   source?: string;
@@ -18,6 +61,7 @@ export function AddressInputs({
   isRequired = false,
 }: AddressInputsProps): ReactElement {
   const validate = isRequired ? required() : undefined;
+  const lookup = usePostalCodeLookup(source);
   return (
     <>
       <FieldRow columns="1fr 3fr 1fr">
@@ -25,11 +69,17 @@ export function AddressInputs({
           source={`${source}.postalCode`}
           label="CEP"
           validate={validate}
+          onChange={lookup.onChange}
         />
         <TextInput
           source={`${source}.street`}
           label="Rua"
           validate={validate}
+          helperText={
+            lookup.hasFailed
+              ? 'CEP não encontrado. Preencha o endereço à mão.'
+              : undefined
+          }
         />
         <TextInput
           source={`${source}.number`}

@@ -10,6 +10,7 @@ import type { ReactElement } from 'react';
 import { LinkBase, useGetList } from 'react-admin';
 import { LIST_META } from '../../api/data-provider';
 import { formatCount } from '../../utils/formats';
+import { getFilteredListPath } from '../../utils/paths';
 import { IconDisc } from '../feedback/IconDisc';
 import type { Tone } from '../feedback/tones';
 
@@ -82,7 +83,7 @@ export function ListCountTile({
     <DashboardTile
       {...appearance}
       value={isError ? '—' : count}
-      to={`/${resource}?filter=${encodeURIComponent(JSON.stringify(filter))}`}
+      to={getFilteredListPath(resource, filter)}
     />
   );
 }

@@ -28,7 +28,7 @@ export function ExpiredCardsTile(): ReactElement {
 export function ExpiringCardsTile(): ReactElement {
   return (
     <ListCountTile
-      label="Carteirinhas vencem em 30 dias"
+      label="Carteirinhas a vencer"
       icon={CalendarClock}
       tone="warning"
       resource="members"
