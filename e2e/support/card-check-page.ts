@@ -20,6 +20,23 @@ export class CardCheckPage {
     await this.page.keyboard.type(`${code}\n`);
   }
 
+  /** Reads with the page's camera button, with `png` in front of the camera. */
+  async scanWithCamera(png: Buffer): Promise<void> {
+    await this.page.evaluate(async base64 => {
+      const image = new Image();
+      image.src = `data:image/png;base64,${base64}`;
+      await image.decode();
+      navigator.mediaDevices.getUserMedia = async () => {
+        const canvas = document.createElement('canvas');
+        canvas.width = image.width;
+        canvas.height = image.height;
+        setInterval(() => canvas.getContext('2d')!.drawImage(image, 0, 0), 100);
+        return canvas.captureStream();
+      };
+    }, png.toString('base64'));
+    await this.page.getByRole('button', { name: 'Ler com a câmera' }).click();
+  }
+
   async saveKey(key: string): Promise<void> {
     await this.page.getByText('Chave do convênio', { exact: true }).click();
     await this.page.getByLabel('Chave de acesso').fill(key);

@@ -1,12 +1,25 @@
-import { test as base, expect, type BrowserContext } from '@playwright/test';
+import {
+  test as base,
+  expect,
+  type BrowserContext,
+  type BrowserContextOptions,
+  type Page,
+} from '@playwright/test';
 
+import { CardCheckPage } from './card-check-page';
 import { MemberApp } from './member-app';
 import { postToApi, type MemberOptions, type TestMember } from './members';
+import { PANEL_VIEWPORT, StaffPanel, type StaffRole } from './staff-panel';
 
 interface Fixtures {
   app: MemberApp;
   /** Opens the app in a separate browser context, as on a second phone. */
   createApp: () => Promise<MemberApp>;
+  /** Creates a desktop window for the staff panel, signed in if `role` is given. */
+  createPanel: (role?: StaffRole) => Promise<StaffPanel>;
+  cardCheck: CardCheckPage;
+  /** Creates a page in a separate, watched browser context. */
+  createPage: (options?: BrowserContextOptions) => Promise<Page>;
   /** A new active member, used by this test alone. */
   member: TestMember;
   createMember: (options?: MemberOptions) => Promise<TestMember>;
@@ -42,16 +55,33 @@ export const test = base.extend<Fixtures>({
 
   app: ({ page }, use) => use(new MemberApp(page)),
 
-  createApp: async ({ browser, watchConsole }, use) => {
+  createPage: async ({ browser, watchConsole }, use) => {
     const contexts: BrowserContext[] = [];
-    await use(async () => {
-      const context = await browser.newContext();
+    await use(async options => {
+      const context = await browser.newContext(options);
       contexts.push(context);
       watchConsole(context);
-      return new MemberApp(await context.newPage());
+      return context.newPage();
     });
     await Promise.all(contexts.map(context => context.close()));
   },
+
+  createApp: ({ createPage }, use) =>
+    use(async () => new MemberApp(await createPage())),
+
+  createPanel: ({ createPage }, use) =>
+    use(async role => {
+      const panel = new StaffPanel(
+        await createPage({ viewport: PANEL_VIEWPORT }),
+      );
+      if (role) {
+        await panel.signIn(role);
+      }
+      return panel;
+    }),
+
+  cardCheck: async ({ createPage }, use) =>
+    use(new CardCheckPage(await createPage())),
 
   createMember: ({ request }, use) =>
     use((options = {}) => postToApi(request, '/dev/members', options)),
