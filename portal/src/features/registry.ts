@@ -1,4 +1,5 @@
 import { administrationFeature } from './administration';
+import { contentFeature } from './content';
 import { employersFeature } from './employers';
 import type { Feature } from './feature';
 import { membersFeature } from './members';
@@ -9,5 +10,6 @@ export const features: Feature[] = [
   membersFeature,
   employersFeature,
   partnerKeysFeature,
+  contentFeature,
   administrationFeature,
 ];

@@ -38,7 +38,7 @@ class NewsArticle(CategoryColumns, Record):
     title: Mapped[str]
     summary: Mapped[str | None]
     body_html: Mapped[str]
-    body_text: Mapped[str]
+    body_text: Mapped[str] = mapped_column(deferred=True)
     search_text: Mapped[str] = mapped_column(
         compute_search_text("title || ' ' || coalesce(summary, '') || ' ' || body_text"),
         deferred=True,

@@ -40,14 +40,9 @@ def match_status(status: NewsStatus) -> ColumnElement[bool]:
 def select_articles(
     status: NewsStatus | None, category_id: UUID | None, search: str
 ) -> Select[NewsArticle]:
-    """Select articles without their bodies and galleries: drafts first, then the newest."""
+    """Select drafts first, then the newest articles."""
     statement = (
         select(NewsArticle)
-        .options(
-            defer(NewsArticle.body_html),
-            defer(NewsArticle.body_text),
-            raiseload(NewsArticle.gallery_entries),
-        )
         .where(match_words(NewsArticle.search_text, search))
         .order_by(NewsArticle.published_at.desc(), NewsArticle.id.desc())
     )
@@ -61,6 +56,9 @@ def select_articles(
 async def fetch_feed(
     session: AsyncSession, statement: Select[NewsArticle], cursor: str | None, limit: int
 ) -> NewsFeed:
+    statement = statement.options(
+        defer(NewsArticle.body_html), raiseload(NewsArticle.gallery_entries)
+    )
     if cursor:
         sort_key = tuple_(NewsArticle.published_at, NewsArticle.id)
         statement = statement.where(sort_key < decode_cursor(cursor))

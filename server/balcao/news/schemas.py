@@ -37,13 +37,12 @@ class NewsItem(NewsSummary):
     gallery_thumbnail_urls: list[str]
 
 
-class StaffNewsSummary(NewsHeadline):
+class StaffNewsArticle(NewsHeadline):
+    """Complete in lists too, because the panel opens its edit form on the listed record."""
+
     cover: UploadedFile | None
     status: NewsStatus
     published_at: UnionDateTime | None
-
-
-class StaffNewsArticle(StaffNewsSummary):
     body_html: str
     gallery: list[UploadedFile]
 

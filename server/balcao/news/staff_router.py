@@ -14,7 +14,7 @@ from balcao.core.search import SearchText
 from balcao.idempotency.dependencies import Idempotency
 from balcao.news.models import NewsArticle, NewsStatus
 from balcao.news.queries import select_articles
-from balcao.news.schemas import NewsArticleInput, StaffNewsArticle, StaffNewsSummary
+from balcao.news.schemas import NewsArticleInput, StaffNewsArticle
 from balcao.news.service import save_article
 from balcao.staff.dependencies import CurrentStaff, require_roles
 from balcao.staff.models import StaffRole
@@ -29,10 +29,8 @@ async def list_staff_news(
     status: NewsStatus | None = None,
     category_id: CategoryFilter = None,
     q: SearchText = "",
-) -> Page[StaffNewsSummary]:
-    return await fetch_page(
-        session, select_articles(status, category_id, q), page_range, StaffNewsSummary
-    )
+) -> Page[StaffNewsArticle]:
+    return await fetch_page(session, select_articles(status, category_id, q), page_range)
 
 
 @router.get("/news/{article_id}", responses=declare_errors(NotFoundError))

@@ -15,6 +15,8 @@ interface RecordFormPageProps
     PageHeaderProps,
     Pick<CreateBaseProps, 'redirect' | 'transform'>,
     Pick<FormProps, 'defaultValues'> {
+  /** Buttons beside "Salvar", inside the form's context. */
+  secondaryActions?: ReactNode;
   children: ReactNode;
 }
 
@@ -23,6 +25,7 @@ export function CreatePage({
   redirect = 'list',
   transform,
   defaultValues,
+  secondaryActions,
   children,
   ...header
 }: RecordFormPageProps): ReactElement {
@@ -30,7 +33,12 @@ export function CreatePage({
   return (
     <CreateBase redirect={redirect} transform={transform}>
       <PageHeader backTo={`/${resource}`} {...header} />
-      <PageForm defaultValues={defaultValues}>{children}</PageForm>
+      <PageForm
+        defaultValues={defaultValues}
+        secondaryActions={secondaryActions}
+      >
+        {children}
+      </PageForm>
     </CreateBase>
   );
 }
@@ -40,6 +48,7 @@ export function EditPage({
   redirect = 'list',
   transform,
   defaultValues,
+  secondaryActions,
   children,
   ...header
 }: RecordFormPageProps): ReactElement {
@@ -55,7 +64,12 @@ export function EditPage({
           {() => (
             <>
               <PageHeader backTo={`/${resource}`} {...header} />
-              <PageForm defaultValues={defaultValues}>{children}</PageForm>
+              <PageForm
+                defaultValues={defaultValues}
+                secondaryActions={secondaryActions}
+              >
+                {children}
+              </PageForm>
             </>
           )}
         </QueryView>

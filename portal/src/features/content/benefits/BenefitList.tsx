@@ -1,0 +1,59 @@
+import { BadgePercent, Plus } from 'lucide-react';
+import type { ReactElement } from 'react';
+import { DataTable } from 'react-admin';
+import type { Schemas } from '../../../api/client';
+import { LinkButton } from '../../../components/actions/LinkButton';
+import { TitleCell } from '../../../components/fields/TitleCell';
+import { ListPage } from '../../../components/pages/ListPage';
+import { SearchFilter } from '../../../components/inputs/SearchFilter';
+import { CategoryInput } from '../categories/CategoryInput';
+import { Thumbnail } from '../images/Thumbnail';
+import { VisibilityField } from '../publication/visibility';
+
+const Column = DataTable.Col<Schemas['StaffBenefit']>;
+
+export function BenefitList(): ReactElement {
+  const createButton = (
+    <LinkButton
+      to="/benefits/create"
+      label="Novo benefício"
+      icon={Plus}
+      variant="contained"
+    />
+  );
+  return (
+    <ListPage
+      title="Benefícios"
+      description="Convênios e descontos para quem mostra a carteirinha."
+      actions={createButton}
+      filters={
+        <>
+          <SearchFilter placeholder="Estabelecimento ou vantagem" />
+          <CategoryInput kind="benefit" emptyText="Todas" />
+        </>
+      }
+      empty={{
+        icon: BadgePercent,
+        title: 'Nenhum benefício ainda',
+        description: 'Cadastre o primeiro convênio do sindicato.',
+        action: createButton,
+      }}
+    >
+      <DataTable rowClick="edit">
+        <Column
+          label="Convênio"
+          render={benefit => (
+            <TitleCell
+              title={benefit.partnerName}
+              caption={benefit.category}
+              to={`/benefits/${benefit.id}`}
+              leading={<Thumbnail image={benefit.logo} width={44} />}
+            />
+          )}
+        />
+        <Column label="Desconto" source="discount" />
+        <Column label="Situação" field={VisibilityField} />
+      </DataTable>
+    </ListPage>
+  );
+}

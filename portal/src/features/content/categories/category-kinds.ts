@@ -1,0 +1,6 @@
+import type { Schemas } from '../../../api/client';
+
+export const CATEGORY_KIND_LABELS: Record<Schemas['CategoryKind'], string> = {
+  news: 'Notícias',
+  benefit: 'Benefícios',
+};

@@ -1,0 +1,11 @@
+div.pnlm-container {
+  background: var(--brand);
+  font-family: inherit;
+}
+.pnlm-container :is(.pnlm-load-box, .pnlm-info-box) {
+  border-radius: 16px;
+  font-size: 0.9375rem;
+}
+.pnlm-container .pnlm-load-box p {
+  margin: 20px 0;
+}
