@@ -16,6 +16,10 @@ import balcao.clinic.catalog_router
 import balcao.clinic.router
 import balcao.clinic.schedule_router
 import balcao.content_files.staff_router
+import balcao.declarations.router
+import balcao.declarations.staff_router
+import balcao.declarations.type_router
+import balcao.declarations.web_router
 import balcao.employers.staff_router
 import balcao.health.router
 import balcao.imports.staff_router
@@ -55,6 +59,7 @@ APP_ROUTERS = [
     balcao.cards.router.router,
     balcao.appointments.router.router,
     balcao.clinic.router.router,
+    balcao.declarations.router.router,
     balcao.notifications.router.router,
     balcao.union.router.router,
     balcao.news.router.router,
@@ -83,6 +88,8 @@ STAFF_ROUTERS = [
     balcao.clinic.catalog_router.router,
     balcao.clinic.schedule_router.router,
     balcao.notifications.staff_router.router,
+    balcao.declarations.staff_router.router,
+    balcao.declarations.type_router.router,
     balcao.news.staff_router.router,
     balcao.benefits.staff_router.router,
     balcao.categories.staff_router.router,
@@ -95,6 +102,7 @@ STAFF_ROUTERS = [
 ]
 
 WEB_ROUTERS = [
+    balcao.declarations.web_router.router,
     balcao.partners.web_router.router,
 ]
 

@@ -1,9 +1,13 @@
+from uuid import UUID
+
 from sqlalchemy import exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from balcao.audit.service import record_audit
+from balcao.core.errors import ValidationFailedError
 from balcao.core.runtime import run_after_commit
 from balcao.members.models import Member
+from balcao.news.models import NewsArticle, NewsStatus
 from balcao.notifications.delivery import deliver_pending_notifications
 from balcao.notifications.inbox import IS_IN_MEMBER_AUDIENCE
 from balcao.notifications.models import Device, NoticeAudience, Notification, NotificationKind
@@ -28,9 +32,17 @@ async def measure_audience(session: AsyncSession) -> AudienceSize:
     return AudienceSize.model_validate(result.one())
 
 
+async def check_news_published(session: AsyncSession, article_id: UUID) -> None:
+    article = await session.get(NewsArticle, article_id)
+    if article is None or article.status is not NewsStatus.PUBLISHED:
+        raise ValidationFailedError(field_errors={"newsItemId": "news_not_published"})
+
+
 async def send_notice(
     session: AsyncSession, staff: StaffAccount, notice_input: NoticeInput
 ) -> Notification:
+    if notice_input.news_item_id is not None:
+        await check_news_published(session, notice_input.news_item_id)
     audience_size = (await session.scalars(COUNT_MEMBERS)).one()
     if notice_input.audience is NoticeAudience.EVERYONE:
         audience_size += (await session.scalars(COUNT_VISITORS)).one()

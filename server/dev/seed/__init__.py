@@ -8,8 +8,10 @@ from balcao.core.runtime import Runtime, open_transaction
 from balcao.staff.models import StaffAccount
 from dev.seed.clinic import seed_clinic
 from dev.seed.content import seed_content
+from dev.seed.declarations import seed_declarations
 from dev.seed.demo import Demo
 from dev.seed.members import seed_members
+from dev.seed.notifications import seed_notices
 from dev.seed.postal_codes import seed_postal_codes
 from dev.seed.union import seed_staff, seed_union
 
@@ -20,6 +22,8 @@ SEED_STEPS = [
     seed_content,
     seed_postal_codes,
     seed_clinic,
+    seed_declarations,
+    seed_notices,
 ]
 
 

@@ -34,6 +34,7 @@ PUBLIC_OPERATIONS = {
     "POST /devices",
     "POST /staff/auth/login",
     "POST /staff/auth/logout",
+    "POST /web/declaration-checks",
     "POST /web/card-checks",
 }
 
