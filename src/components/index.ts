@@ -8,6 +8,7 @@ export { default as TextLink } from './buttons/TextLink';
 export { default as Touchable } from './buttons/Touchable';
 export { default as StripedCard } from './cards/StripedCard';
 export { default as SurfaceCard } from './cards/SurfaceCard';
+export { default as PdfViewer } from './documents/PdfViewer';
 export { default as Banner } from './feedback/Banner';
 export { default as Skeleton } from './feedback/Skeleton';
 export { default as SkeletonList } from './feedback/SkeletonList';

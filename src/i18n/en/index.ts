@@ -5,5 +5,6 @@ export * from './errors';
 export * from './field-errors';
 export * from './home';
 export * from './menus';
+export * from './pdf';
 export * from './states';
 export * from './tabs';

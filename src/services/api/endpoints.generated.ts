@@ -3,6 +3,7 @@ export const addTagTypes = [
   "Devices",
   "Card",
   "Appointments",
+  "Declarations",
   "Notifications",
   "Union",
   "News",
@@ -134,6 +135,40 @@ const injectedRtkApi = api
           },
         }),
         providesTags: ["Appointments"],
+      }),
+      listDeclarations: build.query<
+        ListDeclarationsApiResponse,
+        ListDeclarationsApiArg
+      >({
+        query: () => ({ url: `/declarations` }),
+        providesTags: ["Declarations"],
+      }),
+      createDeclaration: build.mutation<
+        CreateDeclarationApiResponse,
+        CreateDeclarationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/declarations`,
+          method: "POST",
+          body: queryArg.declarationInput,
+        }),
+        invalidatesTags: ["Declarations"],
+      }),
+      getDeclaration: build.query<
+        GetDeclarationApiResponse,
+        GetDeclarationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/declarations/${queryArg.declarationId}`,
+        }),
+        providesTags: ["Declarations"],
+      }),
+      listDeclarationTypes: build.query<
+        ListDeclarationTypesApiResponse,
+        ListDeclarationTypesApiArg
+      >({
+        query: () => ({ url: `/declaration-types` }),
+        providesTags: ["Declarations"],
       }),
       listNotifications: build.query<
         ListNotificationsApiResponse,
@@ -350,6 +385,22 @@ export type ListProceduresApiArg = {
   specialty?: Specialty | null;
   professionalId?: string | null;
 };
+export type ListDeclarationsApiResponse =
+  /** status 200 Successful Response */ ItemListDeclaration;
+export type ListDeclarationsApiArg = void;
+export type CreateDeclarationApiResponse =
+  /** status 201 Successful Response */ Declaration;
+export type CreateDeclarationApiArg = {
+  declarationInput: DeclarationInput;
+};
+export type GetDeclarationApiResponse =
+  /** status 200 Successful Response */ Declaration;
+export type GetDeclarationApiArg = {
+  declarationId: string;
+};
+export type ListDeclarationTypesApiResponse =
+  /** status 200 Successful Response */ ItemListDeclarationTypeOption;
+export type ListDeclarationTypesApiArg = void;
 export type ListNotificationsApiResponse =
   /** status 200 Successful Response */ InboxPage;
 export type ListNotificationsApiArg = {
@@ -468,6 +519,9 @@ export type ErrorCode =
   | "conflict"
   | "cpf_taken"
   | "cross_site_request"
+  | "declaration_status_changed"
+  | "declaration_type_name_taken"
+  | "declaration_type_unavailable"
   | "dependent_not_found"
   | "duplicate_category"
   | "employer_in_use"
@@ -508,6 +562,7 @@ export type ErrorCode =
   | "staff_email_taken"
   | "status_unchanged"
   | "storage_unavailable"
+  | "too_many_open_declarations"
   | "unauthenticated"
   | "unknown_category"
   | "unknown_file"
@@ -635,6 +690,39 @@ export type ProcedureDetail = {
 };
 export type ItemListProcedureDetail = {
   items: ProcedureDetail[];
+};
+export type DeclarationStatus =
+  "submitted" | "in_progress" | "ready" | "rejected";
+export type Declaration = {
+  id: string;
+  type: string;
+  notes: string | null;
+  status: DeclarationStatus;
+  rejectionReason: string | null;
+  createdAt: string;
+  startedAt: string | null;
+  /** When the status last changed. */
+  updatedAt: string;
+  dependentId: string | null;
+  dependentName: string | null;
+  /** Signed; valid for 15 minutes. */
+  fileUrl: string | null;
+};
+export type ItemListDeclaration = {
+  items: Declaration[];
+};
+export type DeclarationInput = {
+  typeId: string;
+  dependentId?: string | null;
+  notes?: string | null;
+};
+export type DeclarationTypeOption = {
+  id: string;
+  name: string;
+  description: string;
+};
+export type ItemListDeclarationTypeOption = {
+  items: DeclarationTypeOption[];
 };
 export type InboxItem = {
   id: string;
@@ -860,6 +948,13 @@ export const {
   useLazyListProfessionalsQuery,
   useListProceduresQuery,
   useLazyListProceduresQuery,
+  useListDeclarationsQuery,
+  useLazyListDeclarationsQuery,
+  useCreateDeclarationMutation,
+  useGetDeclarationQuery,
+  useLazyGetDeclarationQuery,
+  useListDeclarationTypesQuery,
+  useLazyListDeclarationTypesQuery,
   useListNotificationsQuery,
   useLazyListNotificationsQuery,
   useListPublicNoticesQuery,
