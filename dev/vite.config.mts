@@ -8,7 +8,16 @@ export default defineConfig({
   root: import.meta.dirname,
   publicDir: '../assets',
   cacheDir: `../node_modules/.vite/preview-${port}`,
-  plugins: [rnw({ babel: { plugins: ['react-native-worklets/plugin'] } })],
+  plugins: [
+    rnw({
+      // A browser has no UI thread, so only the app's worklets need compiling, for their dependencies.
+      babel: id => ({
+        plugins: id.includes('node_modules')
+          ? []
+          : ['react-native-worklets/plugin'],
+      }),
+    }),
+  ],
   // Imported lazily: discovering it at run time would reload the page.
   optimizeDeps: { include: ['pdfjs-dist'] },
   build: { chunkSizeWarningLimit: 4000, reportCompressedSize: false },
