@@ -30,7 +30,7 @@ async def list_staff_news(
     category_id: CategoryFilter = None,
     q: SearchText = "",
 ) -> Page[StaffNewsArticle]:
-    return await fetch_page(session, select_articles(status, category_id, q), page_range)
+    return await fetch_page(session, select_articles(status, category_id, q), page_range, StaffNewsArticle)
 
 
 @router.get("/news/{article_id}", responses=declare_errors(NotFoundError))
