@@ -1,0 +1,1 @@
+"""Brazilian banking formats. Pure functions: no database, no clock."""
