@@ -21,6 +21,8 @@ import balcao.declarations.staff_router
 import balcao.declarations.type_router
 import balcao.declarations.web_router
 import balcao.employers.staff_router
+import balcao.fees.router
+import balcao.fees.staff_router
 import balcao.health.router
 import balcao.imports.staff_router
 import balcao.jobs.staff_router
@@ -41,12 +43,16 @@ import balcao.pages.router
 import balcao.pages.staff_router
 import balcao.partners.staff_router
 import balcao.partners.web_router
+import balcao.payments.staff_router
 import balcao.postal_codes.router
 import balcao.rich_text.staff_router
+import balcao.slips.router
+import balcao.slips.staff_router
 import balcao.staff.accounts_router
 import balcao.staff.auth_router
 import balcao.tour.router
 import balcao.tour.staff_router
+import balcao.treasury.staff_router
 import balcao.union.router
 import balcao.union.staff_router
 from balcao.core import errors
@@ -57,6 +63,7 @@ from balcao.union.service import apply_union_zone
 APP_ROUTERS = [
     balcao.notifications.device_router.router,
     balcao.cards.router.router,
+    balcao.fees.router.router,
     balcao.appointments.router.router,
     balcao.clinic.router.router,
     balcao.declarations.router.router,
@@ -70,6 +77,7 @@ APP_ROUTERS = [
     balcao.pages.router.router,
     balcao.auth.router.router,
     balcao.postal_codes.router.router,
+    balcao.slips.router.router,
 ]
 
 STAFF_ROUTERS = [
@@ -99,6 +107,10 @@ STAFF_ROUTERS = [
     balcao.leaders.staff_router.router,
     balcao.content_files.staff_router.router,
     balcao.rich_text.staff_router.router,
+    balcao.fees.staff_router.router,
+    balcao.slips.staff_router.router,
+    balcao.payments.staff_router.router,
+    balcao.treasury.staff_router.router,
 ]
 
 WEB_ROUTERS = [

@@ -2,6 +2,7 @@
 
 from datetime import timedelta
 
+from balcao.fees.billing import BILLING_JOB
 from balcao.imports.jobs import IMPORT_STEP_JOB
 from balcao.imports.service import delete_expired_import_files
 from balcao.jobs.cleanup import delete_expired_rows
@@ -10,10 +11,15 @@ from balcao.mail.service import deliver_due_emails
 from balcao.member_spreadsheets.exporting import MEMBER_EXPORT_JOB, delete_expired_member_exports
 from balcao.notifications.delivery import deliver_pending_notifications
 from balcao.notifications.devices import delete_idle_visitor_devices
+from balcao.payments.return_imports import RETURN_IMPORT_JOB
+from balcao.slips.remittances import REMITTANCE_JOB
 
 JOB_KINDS: list[JobKind] = [
     IMPORT_STEP_JOB,
     MEMBER_EXPORT_JOB,
+    BILLING_JOB,
+    REMITTANCE_JOB,
+    RETURN_IMPORT_JOB,
 ]
 
 PERIODIC_TASKS = [

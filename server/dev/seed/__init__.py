@@ -10,6 +10,7 @@ from dev.seed.clinic import seed_clinic
 from dev.seed.content import seed_content
 from dev.seed.declarations import seed_declarations
 from dev.seed.demo import Demo
+from dev.seed.fees import seed_fees
 from dev.seed.members import seed_members
 from dev.seed.notifications import seed_notices
 from dev.seed.postal_codes import seed_postal_codes
@@ -24,6 +25,7 @@ SEED_STEPS = [
     seed_clinic,
     seed_declarations,
     seed_notices,
+    seed_fees,
 ]
 
 

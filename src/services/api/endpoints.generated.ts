@@ -2,6 +2,7 @@ import { baseApi as api } from "./base-api";
 export const addTagTypes = [
   "Devices",
   "Card",
+  "Fees",
   "Appointments",
   "Declarations",
   "Notifications",
@@ -14,6 +15,7 @@ export const addTagTypes = [
   "Pages",
   "Auth",
   "PostalCodes",
+  "Slips",
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -57,6 +59,41 @@ const injectedRtkApi = api
       getCard: build.query<GetCardApiResponse, GetCardApiArg>({
         query: () => ({ url: `/me/card` }),
         providesTags: ["Card"],
+      }),
+      listFees: build.query<ListFeesApiResponse, ListFeesApiArg>({
+        query: (queryArg) => ({
+          url: `/fees`,
+          params: {
+            year: queryArg.year,
+          },
+        }),
+        providesTags: ["Fees"],
+      }),
+      getFeeSummary: build.query<GetFeeSummaryApiResponse, GetFeeSummaryApiArg>(
+        {
+          query: () => ({ url: `/fees/summary` }),
+          providesTags: ["Fees"],
+        },
+      ),
+      getFee: build.query<GetFeeApiResponse, GetFeeApiArg>({
+        query: (queryArg) => ({ url: `/fees/${queryArg.feeId}` }),
+        providesTags: ["Fees"],
+      }),
+      requestSlip: build.mutation<RequestSlipApiResponse, RequestSlipApiArg>({
+        query: (queryArg) => ({
+          url: `/fees/${queryArg.feeId}/slip`,
+          method: "POST",
+        }),
+        invalidatesTags: ["Fees"],
+      }),
+      getStatement: build.query<GetStatementApiResponse, GetStatementApiArg>({
+        query: (queryArg) => ({
+          url: `/statement`,
+          params: {
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["Fees"],
       }),
       listAppointments: build.query<
         ListAppointmentsApiResponse,
@@ -327,6 +364,14 @@ const injectedRtkApi = api
           providesTags: ["PostalCodes"],
         },
       ),
+      verifySlip: build.mutation<VerifySlipApiResponse, VerifySlipApiArg>({
+        query: (queryArg) => ({
+          url: `/slips/verification`,
+          method: "POST",
+          body: queryArg.slipVerificationInput,
+        }),
+        invalidatesTags: ["Slips"],
+      }),
     }),
     overrideExisting: false,
   });
@@ -348,6 +393,29 @@ export type DeleteDeviceApiArg = void;
 export type GetCardApiResponse =
   /** status 200 Successful Response */ MembershipCard;
 export type GetCardApiArg = void;
+export type ListFeesApiResponse =
+  /** status 200 Successful Response */ MemberFeeList;
+export type ListFeesApiArg = {
+  year?: number | null;
+};
+export type GetFeeSummaryApiResponse =
+  /** status 200 Successful Response */ OutstandingFees;
+export type GetFeeSummaryApiArg = void;
+export type GetFeeApiResponse =
+  /** status 200 Successful Response */ MemberFeeDetail;
+export type GetFeeApiArg = {
+  feeId: string;
+};
+export type RequestSlipApiResponse =
+  /** status 200 Successful Response */ MemberFeeDetail;
+export type RequestSlipApiArg = {
+  feeId: string;
+};
+export type GetStatementApiResponse =
+  /** status 200 Successful Response */ StatementPageRead;
+export type GetStatementApiArg = {
+  cursor?: string | null;
+};
 export type ListAppointmentsApiResponse =
   /** status 200 Successful Response */ AppointmentListRead;
 export type ListAppointmentsApiArg = {
@@ -488,6 +556,11 @@ export type GetPostalCodeApiResponse =
 export type GetPostalCodeApiArg = {
   code: string;
 };
+export type VerifySlipApiResponse =
+  /** status 200 Successful Response */ SlipVerification;
+export type VerifySlipApiArg = {
+  slipVerificationInput: SlipVerificationInput;
+};
 export type NotificationKind =
   | "appointment_cancelled"
   | "declaration_ready"
@@ -509,10 +582,13 @@ export type ItemListNotificationContent = {
 };
 export type ErrorCode =
   | "account_locked"
+  | "adjustment_too_large"
+  | "amount_mismatch"
   | "appointment_closed"
   | "appointment_limit_reached"
   | "appointment_overlap"
   | "attendance_too_early"
+  | "bank_account_missing"
   | "cancellation_too_late"
   | "category_in_use"
   | "cnpj_taken"
@@ -527,6 +603,10 @@ export type ErrorCode =
   | "employer_in_use"
   | "employer_not_found"
   | "expiry_out_of_range"
+  | "fee_already_issued"
+  | "fee_amount_missing"
+  | "fee_not_cancelled"
+  | "fee_not_open"
   | "forbidden"
   | "image_too_large"
   | "import_expired"
@@ -546,13 +626,17 @@ export type ErrorCode =
   | "member_not_active"
   | "method_not_allowed"
   | "not_found"
+  | "nothing_to_remit"
   | "partner_key_required"
   | "payload_too_large"
+  | "payment_not_applied"
+  | "payment_not_in_review"
   | "procedure_mismatch"
   | "procedure_not_offered"
   | "rate_limited"
   | "registration_number_taken"
   | "service_unavailable"
+  | "slip_not_applicable"
   | "slot_in_use"
   | "slot_taken"
   | "slot_too_short"
@@ -563,7 +647,9 @@ export type ErrorCode =
   | "status_unchanged"
   | "storage_unavailable"
   | "too_many_open_declarations"
+  | "treasury_busy"
   | "unauthenticated"
+  | "union_details_missing"
   | "unknown_category"
   | "unknown_file"
   | "validation_failed"
@@ -605,6 +691,129 @@ export type MembershipCard = {
   qrPayload: string;
   unionName: string;
   utcOffsetMinutes: number;
+};
+export type FeeStatus = "open" | "overdue" | "paid" | "cancelled";
+export type PaymentMethod = "slip" | "payroll";
+export type SlipState =
+  "none" | "preparing" | "payable" | "unavailable" | "payment_in_review";
+export type MemberFee = {
+  id: string;
+  memberId: string;
+  referenceMonth: string;
+  /** As issued, before any interest or discount. */
+  amount: string;
+  outstandingAmount: string;
+  paidAmount: string;
+  dueDate: string;
+  status: FeeStatus;
+  paidAt: string | null;
+  paymentMethod: PaymentMethod;
+  slipState: SlipState;
+  /** 47 or 48 bare digits. */
+  slipDigitalLine: string | null;
+  /** Expires in 15 minutes. */
+  slipPdfUrl: string | null;
+  /** After `dueDate` for a replacement slip. */
+  slipDueDate: string | null;
+  /** Hide a saved line after this day. */
+  slipPayableUntil: string | null;
+};
+export type OutstandingFees = {
+  amount: string;
+  feeCount: number;
+  /** The part of `amount` that an employer must pass on. */
+  payrollAmount: string;
+  /** Fees that the member must pay: not payroll ones. */
+  payableCount: number;
+  /** The overdue ones among `payableCount`. */
+  overdueCount: number;
+};
+export type MemberFeeList = {
+  /** The fees of `year`, the latest first. */
+  items: MemberFee[];
+  year: number;
+  /** The years that have fees, the latest first. */
+  years: number[];
+  outstanding: OutstandingFees;
+};
+export type MemberFeeDetail = {
+  id: string;
+  memberId: string;
+  referenceMonth: string;
+  /** As issued, before any interest or discount. */
+  amount: string;
+  outstandingAmount: string;
+  paidAmount: string;
+  dueDate: string;
+  status: FeeStatus;
+  paidAt: string | null;
+  paymentMethod: PaymentMethod;
+  slipState: SlipState;
+  /** 47 or 48 bare digits. */
+  slipDigitalLine: string | null;
+  /** Expires in 15 minutes. */
+  slipPdfUrl: string | null;
+  /** After `dueDate` for a replacement slip. */
+  slipDueDate: string | null;
+  /** Hide a saved line after this day. */
+  slipPayableUntil: string | null;
+  slipFormattedLine: string | null;
+  pixPayload: string | null;
+  /** How long a payment takes to appear. */
+  confirmationBusinessDays: number;
+  employerName: string | null;
+  beneficiaryName: string;
+  beneficiaryCnpj: string | null;
+};
+export type EntryKind =
+  | "charge"
+  | "payment"
+  | "interest"
+  | "discount"
+  | "cancellation"
+  | "waiver"
+  | "payment_reversal"
+  | "adjustment_reversal"
+  | "reopening";
+export type StatementItem = {
+  id: string;
+  memberId: string;
+  feeId: string;
+  date: string;
+  kind: EntryKind;
+  referenceMonth: string;
+  reason: string | null;
+  /** Negative for a charge. */
+  amount: string;
+  /** The member's balance after this entry; negative is debt. */
+  balance: string;
+};
+export type StatementItemRead = {
+  id: string;
+  memberId: string;
+  feeId: string;
+  date: string;
+  kind: EntryKind;
+  referenceMonth: string;
+  reason: string | null;
+  /** Negative for a charge. */
+  amount: string;
+  /** The member's balance after this entry; negative is debt. */
+  balance: string;
+  /** In Portuguese. Other languages compose it from `kind` and `referenceMonth`. */
+  description: string;
+};
+export type StatementPage = {
+  /** The latest first. */
+  items: StatementItem[];
+  balance: string;
+  nextCursor: string | null;
+};
+export type StatementPageRead = {
+  /** The latest first. */
+  items: StatementItemRead[];
+  balance: string;
+  nextCursor: string | null;
 };
 export type AppointmentStatus =
   "scheduled" | "cancelled" | "attended" | "missed";
@@ -928,6 +1137,20 @@ export type PostalCodeAddress = {
   city: string;
   state: string;
 };
+export type SlipVerdict =
+  "payable" | "paid" | "inactive" | "not_issued" | "invalid";
+export type SlipVerification = {
+  verdict: SlipVerdict;
+  feeId?: string | null;
+  referenceMonth?: string | null;
+  /** As the line encodes it. */
+  amount?: string | null;
+  dueDate?: string | null;
+};
+export type SlipVerificationInput = {
+  /** With or without punctuation. */
+  digitalLine: string;
+};
 export const {
   usePollNotificationsQuery,
   useLazyPollNotificationsQuery,
@@ -936,6 +1159,15 @@ export const {
   useDeleteDeviceMutation,
   useGetCardQuery,
   useLazyGetCardQuery,
+  useListFeesQuery,
+  useLazyListFeesQuery,
+  useGetFeeSummaryQuery,
+  useLazyGetFeeSummaryQuery,
+  useGetFeeQuery,
+  useLazyGetFeeQuery,
+  useRequestSlipMutation,
+  useGetStatementQuery,
+  useLazyGetStatementQuery,
   useListAppointmentsQuery,
   useLazyListAppointmentsQuery,
   useCreateAppointmentMutation,
@@ -987,4 +1219,5 @@ export const {
   useRedeemAccessCodeMutation,
   useGetPostalCodeQuery,
   useLazyGetPostalCodeQuery,
+  useVerifySlipMutation,
 } = injectedRtkApi;

@@ -1,0 +1,90 @@
+"""Applies a return file's payments and reversals. Callers hold `lock_ledger`."""
+
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import select
+
+from balcao.banking.cnab.return_file import ReturnEvent, ReturnFile, ReturnMovement
+from balcao.fees.ledger import BALANCE_COLUMNS, FeeBalance
+from balcao.fees.models import Fee
+from balcao.payments.intake import IncomingPayment, PaymentIntake
+from balcao.payments.models import Payment, PaymentStatus
+from balcao.payments.settlement import undo_settlement
+from balcao.slips.bank_events import match_slips
+from balcao.slips.lifecycle import set_slip_status
+from balcao.slips.models import Slip, SlipStatus
+
+BANK_REVERSAL_REASON = "Pagamento estornado pelo banco"
+
+
+def get_slip_identity(file: ReturnFile, event: ReturnEvent) -> str:
+    """Without a nosso número, only the file distinguishes two payments of one amount and day."""
+    slip = event.nosso_numero or f"file{file.sequence_number}"
+    return f"{file.bank_code}:{file.beneficiary_code}:{slip}"
+
+
+def build_payment(file: ReturnFile, event: ReturnEvent, fee: FeeBalance | None) -> IncomingPayment:
+    paid_at = event.occurrence_date or file.generation_date
+    # Caixa reports an online payment (46) again in the daily file (06): they share an identity.
+    suffix = ":17" if event.movement == ReturnMovement.PAID_AFTER_WRITE_OFF else ""
+    return IncomingPayment(
+        identity=f"{get_slip_identity(file, event)}:{paid_at}:{event.paid_amount}{suffix}",
+        reference=f"Nosso número {event.nosso_numero or 'em branco'}",
+        fee=fee,
+        paid_at=paid_at,
+        amount=event.paid_amount,
+        interest=event.interest,
+        discount=event.discount,
+    )
+
+
+async def receive_bank_payments(
+    intake: PaymentIntake, account_id: UUID, file: ReturnFile, events: Sequence[ReturnEvent]
+) -> list[IncomingPayment]:
+    """Return the payments that were new."""
+    is_listed = match_slips(account_id, events)
+    rows = await intake.session.execute(
+        select(Slip.nosso_numero, *BALANCE_COLUMNS)
+        .join(Fee, Fee.id == Slip.fee_id)
+        .where(is_listed)
+    )
+    fees = {nosso_numero: FeeBalance(*balance) for nosso_numero, *balance in rows}
+    payments = [build_payment(file, event, fees.get(event.nosso_numero)) for event in events]
+    await intake.classify(payments, settled_fee_ids=set())
+    await set_slip_status(
+        intake.session, SlipStatus.PAID, is_listed, Slip.status != SlipStatus.PAID
+    )
+    await intake.store(payments)
+    return [payment for payment in payments if not payment.is_known]
+
+
+async def reverse_bank_payment(
+    intake: PaymentIntake, account_id: UUID, file: ReturnFile, event: ReturnEvent
+) -> bool:
+    """Reverse one payment of the event's slip, and return whether there was one."""
+    session = intake.session
+    key_prefix = f"{intake.source}:{get_slip_identity(file, event)}:"
+    payment = await session.scalar(
+        select(Payment)
+        .where(
+            Payment.import_key.between(key_prefix, f"{key_prefix}~"),
+            Payment.status.in_([PaymentStatus.APPLIED, PaymentStatus.IN_REVIEW]),
+            Payment.paid_at <= (event.occurrence_date or file.generation_date),
+        )
+        # Of a slip paid twice, the payment that settled the fee stays.
+        .order_by(Payment.amount != event.paid_amount, Payment.status == PaymentStatus.APPLIED)
+        .limit(1)
+    )
+    if payment is None:
+        return False
+    if payment.status == PaymentStatus.APPLIED:
+        await undo_settlement(session, payment, BANK_REVERSAL_REASON)
+        await set_slip_status(
+            session, SlipStatus.WRITE_OFF_PENDING, match_slips(account_id, [event])
+        )
+    payment.status = PaymentStatus.REVERSED
+    payment.note = BANK_REVERSAL_REASON
+    # The slip can be paid again on the same day, with the same key.
+    payment.import_key = None
+    return True

@@ -1,0 +1,62 @@
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from balcao.fees.locking import lock_ledger
+from balcao.treasury.errors import BankAccountMissingError, UnionDetailsMissingError
+from balcao.treasury.models import BankAccount, TreasurySettings
+from balcao.treasury.schemas import BankAccountFields, TreasurySettingsFields
+from balcao.union.models import UnionSettings
+from balcao.union.service import get_union_settings
+
+COUNTER_NAMES = ("next_slip_number", "next_remittance_number")
+
+
+async def get_treasury_settings(session: AsyncSession) -> TreasurySettings:
+    return await session.get_one(TreasurySettings, 1, populate_existing=True)
+
+
+async def get_bank_account(session: AsyncSession) -> BankAccount:
+    account = (await get_treasury_settings(session)).bank_account
+    if account is None:
+        raise BankAccountMissingError
+    return account
+
+
+async def get_beneficiary(session: AsyncSession) -> UnionSettings:
+    """Return the union's settings, provided that they can identify it to a bank."""
+    union = await get_union_settings(session)
+    if not (union.cnpj and union.city):
+        raise UnionDetailsMissingError
+    return union
+
+
+async def save_treasury_settings(
+    session: AsyncSession, fields: TreasurySettingsFields
+) -> TreasurySettings:
+    await lock_ledger(session)
+    if fields.bank_account or fields.pix_key:
+        await get_beneficiary(session)
+    account = await save_bank_account(session, fields.bank_account) if fields.bank_account else None
+    settings = await get_treasury_settings(session)
+    for name, value in fields.model_dump(exclude={"bank_account"}).items():
+        setattr(settings, name, value)
+    settings.bank_account = account
+    await session.flush()
+    return await get_treasury_settings(session)
+
+
+async def save_bank_account(session: AsyncSession, fields: BankAccountFields) -> BankAccount:
+    account = await session.scalar(
+        select(BankAccount).filter_by(
+            bank_code=fields.bank_code, beneficiary_code=fields.beneficiary_code
+        )
+    )
+    if account is None:
+        account = BankAccount(**fields.model_dump())
+        session.add(account)
+    for name, value in fields:
+        # A form opened before the last remittance must not make the bank see a number twice.
+        setattr(
+            account, name, max(value, getattr(account, name)) if name in COUNTER_NAMES else value
+        )
+    return account
