@@ -6,6 +6,7 @@ import AccessCodeScreen from '../screens/auth/AccessCodeScreen';
 import NewPasswordScreen from '../screens/auth/NewPasswordScreen';
 import SignInScreen from '../screens/auth/SignInScreen';
 import MembershipCardScreen from '../screens/card/MembershipCardScreen';
+import LocationsScreen from '../screens/locations/LocationsScreen';
 import RestrictedAreaScreen from '../screens/menus/RestrictedAreaScreen';
 import { MainTabs } from './MainTabs';
 import MemberGate from './MemberGate';
@@ -17,6 +18,7 @@ export const MainStack = createNativeStackNavigator({
       screens: {
         Tabs: MainTabs,
         AccessCode: AccessCodeScreen,
+        Locations: LocationsScreen,
         NewPassword: NewPasswordScreen,
         SignIn: SignInScreen,
       },

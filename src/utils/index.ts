@@ -1,3 +1,4 @@
+export * from './address';
 export * from './dates';
 export * from './masks';
 export * from './money';

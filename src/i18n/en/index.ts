@@ -4,6 +4,7 @@ export * from './common';
 export * from './errors';
 export * from './field-errors';
 export * from './home';
+export * from './locations';
 export * from './menus';
 export * from './pdf';
 export * from './states';

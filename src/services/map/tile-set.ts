@@ -10,6 +10,11 @@ const { west, south, east, north } = tileSet.bounds;
 export const NORTHWEST: Point = projectCoordinates({ lat: north, lng: west });
 export const SOUTHEAST: Point = projectCoordinates({ lat: south, lng: east });
 
+export const MAP_CENTER: Coordinates = {
+  lat: (south + north) / 2,
+  lng: (west + east) / 2,
+};
+
 const MAX_INITIAL_ZOOM = 15;
 
 export function isOnMap({ lat, lng }: Coordinates): boolean {
