@@ -69,6 +69,7 @@ class RowParser:
         }
         self.day_first_counts: Counter[str] = Counter()
         self.month_first_counts: Counter[str] = Counter()
+        self.transposable_counts: Counter[str] = Counter()
 
     def parse_row(self, source: Row) -> ImportRow:
         row = ImportRow(source.number, source.cells)
@@ -93,8 +94,9 @@ class RowParser:
                 causes.append(f"{column.label}: “{text[:MAX_QUOTED_LENGTH]}” {error}.")
                 self.month_first_counts[column.name] += isinstance(error, MonthFirstDateError)
             else:
-                if isinstance(value, date) and value.day > 12:
-                    self.day_first_counts[column.name] += 1
+                if isinstance(value, date):
+                    counts = self.day_first_counts if value.day > 12 else self.transposable_counts
+                    counts[column.name] += 1
         return causes
 
     def find_repeated_keys(self, row: ImportRow) -> list[str]:
@@ -109,7 +111,7 @@ class RowParser:
     def check_date_order(self) -> None:
         """Refuse a month-first column, whose dates up to day 12 were silently transposed."""
         for name, month_first_count in self.month_first_counts.items():
-            if month_first_count > max(self.day_first_counts[name], 1):
+            if month_first_count > self.day_first_counts[name] and self.transposable_counts[name]:
                 raise SpreadsheetError(
                     f"As datas de “{self.labels[name]}” estão com o mês antes do dia. "
                     "Mude a coluna para dia/mês/ano e envie o arquivo de novo."

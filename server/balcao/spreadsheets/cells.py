@@ -16,6 +16,7 @@ ChoiceT = TypeVar("ChoiceT")
 MAX_TEXT_LENGTH = 120
 SCIENTIFIC_NOTATION = re.compile(r"\d(?:[.,]\d+)?[eE]\+\d+")
 NUMBER_WITH_ZERO_DECIMALS = re.compile(r"(\d+)(?:\.0|,00?)")
+NUMBER_WITH_THOUSANDS_COMMAS = re.compile(r"\d{1,3}(?:,\d{3})+")
 FORMULA_ERROR = re.compile(r"#(?:[A-ZÚ/0]+[!?]|N/[AD]|#+)")
 
 
@@ -39,6 +40,8 @@ def parse_code(text: str) -> str:
     """Undo what a numeric cell does to an identifier, and keep its mask."""
     if SCIENTIFIC_NOTATION.fullmatch(text):
         raise CellError("foi abreviado pelo Excel; formate a coluna como texto e digite de novo")
+    if NUMBER_WITH_THOUSANDS_COMMAS.fullmatch(text):
+        return text.replace(",", "")
     match = NUMBER_WITH_ZERO_DECIMALS.fullmatch(text)
     return match[1] if match else text.removeprefix("'")
 

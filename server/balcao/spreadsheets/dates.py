@@ -7,7 +7,14 @@ from datetime import date
 from balcao.core.clock import get_union_today
 from balcao.spreadsheets.errors import CellError, MonthFirstDateError
 
-MONTH_NAMES = ("jan", "fev", "mar", "abr", "mai", "jun", "jul", "ago", "set", "out", "nov", "dez")
+MONTH_NUMBERS = {
+    abbreviation: number
+    for abbreviations in (
+        "jan fev mar abr mai jun jul ago set out nov dez",
+        "jan feb mar apr may jun jul aug sep oct nov dec",
+    )
+    for number, abbreviation in enumerate(abbreviations.split(), start=1)
+}
 MIN_YEAR = 1900
 MAX_YEAR = 2100
 MAX_AGE = 110
@@ -59,6 +66,9 @@ def parse_month(text: str) -> date:
 def parse_date_near_today(text: str, years_back: int, years_ahead: int) -> date:
     match = match_any(DATE_PATTERNS, text)
     if match is None:
+        # Either Excel's day count or a date without separators, such as 50390 for 5/03/90.
+        if text.isdecimal():
+            raise CellError("é um número; formate a coluna como data, em dia/mês/ano")
         raise CellError("não é uma data; use dia/mês/ano, como 25/03/1990")
     year = parse_year(match["year"], years_back, years_ahead)
     day, month = int(match["day"]), parse_month_number(match["month"])
@@ -82,10 +92,7 @@ def match_any(patterns: tuple[re.Pattern[str], ...], text: str) -> re.Match[str]
 
 def parse_month_number(text: str) -> int:
     """Return 0, which no date accepts, for an unknown month name."""
-    if text.isdecimal():
-        return int(text)
-    abbreviation = text[:3].lower()
-    return MONTH_NAMES.index(abbreviation) + 1 if abbreviation in MONTH_NAMES else 0
+    return int(text) if text.isdecimal() else MONTH_NUMBERS.get(text[:3].lower(), 0)
 
 
 def parse_year(digits: str, years_back: int, years_ahead: int) -> int:

@@ -129,10 +129,7 @@ async def test_row_with_an_extra_separator_is_rejected(driver):
 
 
 async def test_month_first_file_is_refused_whole(driver):
-    content = (
-        "Nome;CPF;Nascimento\nAna;52998224725;04/11/1991\n"
-        "Bia;11144477735;03/25/1980\nCris;01234567890;12/31/1975\n"
-    )
+    content = "Nome;CPF;Nascimento\nAna;52998224725;04/11/1991\nBia;11144477735;03/25/1980\n"
 
     previewed = await driver.preview("members", content)
 

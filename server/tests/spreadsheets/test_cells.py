@@ -18,7 +18,15 @@ def freeze_today():
 
 @pytest.mark.parametrize(
     "text",
-    ["05/03/1990", "5.3.90", "1990-03-05 00:00:00", "05-mar-90", "5 de março de 1990", "05031990"],
+    [
+        "05/03/1990",
+        "5.3.90",
+        "1990-03-05 00:00:00",
+        "05-mar-90",
+        "5 Mar 1990",
+        "5 de março de 1990",
+        "05031990",
+    ],
 )
 def test_dates_are_day_first(text):
     assert parse_birth_date(text) == date(1990, 3, 5)
@@ -42,6 +50,7 @@ def test_money_is_exact_in_either_notation(text):
         (cells.parse_cpf, "012.345.678-90", "01234567890"),
         (cells.parse_cpf, "1234567890", "01234567890"),
         (cells.parse_cpf, "1234567890.0", "01234567890"),
+        (cells.parse_cpf, "1,234,567,890", "01234567890"),
         (cells.parse_cnpj, "12.abc.345/01de-35", "12ABC34501DE35"),
         (cells.parse_phone, "+55 (19) 99876-5432", "19998765432"),
         (cells.parse_postal_code, "1310100", "01310100"),
@@ -60,7 +69,7 @@ def test_identifier_loses_its_mask_and_regains_its_zeros(parse, text, expected):
         (parse_money, "9" * 40, "alto demais"),
         (parse_date, "03/25/1990", "mês antes do dia"),
         (parse_date, "31/02/1990", "não existe"),
-        (parse_date, "32937", "não é uma data"),
+        (parse_date, "32937", "formate a coluna como data"),
         (parse_birth_date, "05/03/20", "quatro dígitos"),
         (parse_birth_date, "16/06/2027", "futura"),
         (parse_month, "13/2026", "não é um mês"),
