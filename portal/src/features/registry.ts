@@ -2,6 +2,7 @@ import { administrationFeature } from './administration';
 import { contentFeature } from './content';
 import { employersFeature } from './employers';
 import type { Feature } from './feature';
+import { importsFeature } from './imports';
 import { membersFeature } from './members';
 import { partnerKeysFeature } from './partner-keys';
 
@@ -9,6 +10,7 @@ import { partnerKeysFeature } from './partner-keys';
 export const features: Feature[] = [
   membersFeature,
   employersFeature,
+  importsFeature,
   partnerKeysFeature,
   contentFeature,
   administrationFeature,
