@@ -23,9 +23,9 @@ export function formatPostalCode(text: string): string {
   return applyMask(text, '00000-000');
 }
 
-/** Returns the area code and number. Autofill and pasted contacts often add `+55`. */
+/** Returns the area code and number. Autofill and pasted contacts often add the country code. */
 export function extractPhoneDigits(text: string): string {
-  return extractDigits(text.replace(/^\s*\+55/, ''));
+  return extractDigits(text.replace(/^\s*(\+55|55(?=\d{10,11}\s*$))/, ''));
 }
 
 export function formatPhone(text: string): string {
