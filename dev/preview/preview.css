@@ -56,7 +56,7 @@ textarea {
   }
 
   #root,
-  body > div > div {
+  [aria-modal] {
     border-radius: 44px;
     overflow: hidden;
   }

@@ -42,12 +42,15 @@ describe('sign in', () => {
   });
 
   test('counts a lockout down, then allows another attempt', async () => {
-    const lockout = createErrorReply(423, 'account_locked', { retryAfter: 900 });
+    const lockout = createErrorReply(423, 'account_locked', {
+      retryAfter: 900,
+    });
     await renderApp({ replies: { 'POST /auth/login': lockout } });
     await pressButton('Sign in');
     await submitCredentials();
-    expect(await screen.findByText(/Try again in 15:00/)).toBeVisible();
-    expect(screen.getByRole('button', { name: 'Sign in' })).toBeDisabled();
+    expect(
+      await screen.findByRole('button', { name: 'Try again in 15:00' }),
+    ).toBeDisabled();
 
     setClock('2027-01-10T09:57:00-03:00');
     await act(() => jest.advanceTimersByTimeAsync(1000));

@@ -1,4 +1,7 @@
-import { createErrorReply, TIMEOUT_REPLY } from '../../../dev/fakes/api/fake-api';
+import {
+  createErrorReply,
+  TIMEOUT_REPLY,
+} from '../../../dev/fakes/api/fake-api';
 import { loadStore } from '../../../src/redux/load-store';
 import { cursorPaging, generatedApi } from '../../../src/services/api';
 import { signOut } from '../../../src/services/auth/session';
@@ -14,10 +17,12 @@ const { endpoints } = generatedApi.injectEndpoints({
       query: () => ({ url: '/notes/1' }),
       extraOptions: { timeoutMs: 5000, saving: 'never' },
     }),
-    listNotes: build.infiniteQuery<{ nextCursor: string }, void, string | null>({
-      infiniteQueryOptions: cursorPaging,
-      query: ({ pageParam }) => ({ url: '/notes', params: { pageParam } }),
-    }),
+    listNotes: build.infiniteQuery<{ nextCursor: string }, void, string | null>(
+      {
+        infiniteQueryOptions: cursorPaging,
+        query: ({ pageParam }) => ({ url: '/notes', params: { pageParam } }),
+      },
+    ),
   }),
 });
 
@@ -81,7 +86,12 @@ describe('token refresh', () => {
 describe('Idempotency-Key', () => {
   test.each([
     ['repeats after a timeout', TIMEOUT_REPLY, 'first', 1],
-    ['repeats after a 500', createErrorReply(500, 'internal_error'), 'first', 1],
+    [
+      'repeats after a 500',
+      createErrorReply(500, 'internal_error'),
+      'first',
+      1,
+    ],
     ['changes with the body', TIMEOUT_REPLY, 'second', 2],
     ['changes after a refusal', createErrorReply(409, 'conflict'), 'first', 2],
     ['changes after a success', {}, 'first', 2],

@@ -9,7 +9,8 @@ export const auth: typeof portugueseAuth = {
   forgotPassword: 'Forgot password',
   firstAccess: 'First access',
   lockedTitle: 'Too many attempts',
-  lockedMessage: 'Try again in {{time}} or create a new password.',
+  lockedMessage: 'Wait a few minutes or create a new password.',
+  lockedCountdown: 'Try again in {{time}}',
   offlineMessage: 'Connect to create your password.',
   codeIntroduction:
     'Enter your CPF. We will e-mail you a code to create your password.',

@@ -7,7 +7,8 @@ export const auth = {
   forgotPassword: 'Esqueci minha senha',
   firstAccess: 'Primeiro acesso',
   lockedTitle: 'Muitas tentativas',
-  lockedMessage: 'Tente de novo em {{time}} ou crie uma nova senha.',
+  lockedMessage: 'Aguarde alguns minutos ou crie uma nova senha.',
+  lockedCountdown: 'Tente de novo em {{time}}',
   offlineMessage: 'Conecte-se para criar sua senha.',
   codeIntroduction:
     'Informe seu CPF. Enviamos um código por e-mail para você criar sua senha.',
@@ -19,7 +20,7 @@ export const auth = {
   codeSent:
     'Se este CPF tem e-mail no cadastro, o código chega em instantes e vale por 15 minutos. Não chegou? Peça na recepção do sindicato.',
   enterCode:
-    'Digite o código que você recebeu por e-mail ou na recepção do sindicato.',
+    'Use o código do seu e-mail ou o que a recepção do sindicato entregou.',
   code: 'Código de 6 dígitos',
   codeIncomplete: 'Digite os 6 dígitos',
   newPassword: 'Nova senha',

@@ -43,6 +43,7 @@ function SignInForm(): React.JSX.Element {
   });
   const cpf = form.watch('cpf');
   const { remainingSeconds, startLockout } = useLockout(cpf);
+  const isLocked = remainingSeconds > 0;
   const { isSubmitting } = form.formState;
 
   const submitForm = form.handleSubmit(async values => {
@@ -82,7 +83,9 @@ function SignInForm(): React.JSX.Element {
         rules={{ required: t('auth.passwordRequired') }}
         autoComplete="current-password"
         returnKeyType="go"
-        onSubmitEditing={isSubmitting ? undefined : () => submitForm()}
+        onSubmitEditing={
+          isSubmitting || isLocked ? undefined : () => submitForm()
+        }
       />
       <TextLink
         label={t('auth.forgotPassword')}
@@ -92,19 +95,23 @@ function SignInForm(): React.JSX.Element {
         style={styles.link}
       />
       <FormErrorBanner form={form} />
-      {remainingSeconds > 0 && (
+      {isLocked && (
         <Banner
           tone="warning"
           title={t('auth.lockedTitle')}
-          message={t('auth.lockedMessage', {
-            time: formatCountdown(remainingSeconds),
-          })}
+          message={t('auth.lockedMessage')}
         />
       )}
       <WriteButton
-        label={t('auth.signIn')}
+        label={
+          isLocked
+            ? t('auth.lockedCountdown', {
+                time: formatCountdown(remainingSeconds),
+              })
+            : t('auth.signIn')
+        }
         pending={isSubmitting}
-        disabled={remainingSeconds > 0}
+        disabled={isLocked}
         onPress={submitForm}
       />
       <PillButton
