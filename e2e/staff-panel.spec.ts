@@ -1,0 +1,86 @@
+import { generateCpf } from '@brazilian-utils/brazilian-utils';
+
+import { expect, getStaffCredentials, test } from './support';
+
+test('signing in shows only the departments of the role', async ({
+  createPanel,
+}) => {
+  const { email, password } = getStaffCredentials('communications');
+  const panel = await createPanel();
+  await panel.open('/');
+
+  await panel.fillField('E-mail', email);
+  await panel.fillField('Senha', password);
+  await panel.pressButton('Entrar');
+
+  await expect(panel.getLink('Início')).toBeVisible();
+  await expect(panel.getLink('Sócios')).toBeHidden();
+  await expect(panel.getLink('Equipe')).toBeHidden();
+});
+
+test('an ended session returns to the sign-in page', async ({
+  createPanel,
+}) => {
+  const panel = await createPanel('administrator');
+  await panel.open('/accounts');
+  await expect(panel.getLink('Sônia Barreto')).toBeVisible();
+
+  await panel.page.context().clearCookies();
+  await panel.getLink('Dados do sindicato').click();
+
+  await expect(panel.getButton('Entrar')).toBeVisible();
+});
+
+test('a clerk corrects a refused CPF without losing the form', async ({
+  createPanel,
+}) => {
+  const panel = await createPanel('front_desk');
+  await panel.open('/members/create');
+  await panel.fillField('Nome completo', 'Rute Prado');
+  await panel.fillField('CPF', '111.111.111-11');
+  await panel.fillField('Mensalidade individual', '2550');
+  await panel.fillField('CEP', '01310-100');
+  await expect(panel.getField('Rua')).toHaveValue('Avenida Paulista');
+  await panel.pressButton('Salvar');
+  await expect(panel.getText('CPF inválido.')).toBeVisible();
+
+  await panel.fillField('CPF', generateCpf());
+  await panel.pressButton('Salvar');
+
+  await expect(
+    panel.page.getByRole('heading', { name: 'Rute Prado' }),
+  ).toBeVisible();
+  await expect(panel.getText('R$ 25,50')).toBeVisible();
+});
+
+test('a partner looks up a number only while holding a live key', async ({
+  createPanel,
+  cardCheck,
+  member,
+}) => {
+  const partnerName = `Farmácia ${member.registrationNumber}`;
+  const panel = await createPanel('front_desk');
+  await panel.open('/partner-keys');
+  await panel.pressButton('Nova chave');
+  await panel.fillField('Nome do convênio', partnerName);
+  await panel.pressButton('Emitir chave');
+  const key = await panel.page
+    .getByRole('dialog')
+    .getByRole('code')
+    .innerText();
+  await panel.pressButton('Fechar');
+
+  await cardCheck.open();
+  await cardCheck.saveKey(key);
+  await cardCheck.scan(member.registrationNumber);
+  await expect(cardCheck.result).toContainText('Carteirinha válida');
+
+  await panel.page
+    .getByRole('row', { name: partnerName })
+    .getByRole('button')
+    .click();
+  await panel.pressButton('Revogar');
+  await expect(panel.getText('Chave revogada.')).toBeVisible();
+  await cardCheck.scan(member.registrationNumber);
+  await expect(cardCheck.result).toContainText('foi revogada');
+});
