@@ -12,6 +12,15 @@ const fieldDefaults = {
 export function createInputStyles(
   colors: ThemeColors,
 ): RaThemeOptions['components'] {
+  const labelStyle = {
+    position: 'static',
+    transform: 'none',
+    maxWidth: '100%',
+    marginBottom: 6,
+    fontSize: '0.8125rem',
+    fontWeight: 600,
+    color: colors.text,
+  } as const;
   return {
     MuiTextField: { defaultProps: fieldDefaults },
     MuiFormControl: { defaultProps: fieldDefaults },
@@ -25,15 +34,7 @@ export function createInputStyles(
     MuiInputLabel: {
       defaultProps: { shrink: true },
       styleOverrides: {
-        root: {
-          position: 'static',
-          transform: 'none',
-          maxWidth: '100%',
-          marginBottom: 6,
-          fontSize: '0.8125rem',
-          fontWeight: 600,
-          color: colors.text,
-        },
+        root: labelStyle,
       },
     },
     MuiOutlinedInput: {
@@ -50,10 +51,15 @@ export function createInputStyles(
       },
     },
     MuiFormHelperText: {
-      styleOverrides: { root: { margin: '3px 0 2px' } },
+      styleOverrides: { root: { margin: '3px 0 6px' } },
     },
     MuiSelect: { defaultProps: { displayEmpty: true } },
     RaSelectInput: { defaultProps: { variant: 'outlined', margin: 'none' } },
+    RaRadioButtonGroupInput: {
+      styleOverrides: {
+        root: { '& .RaRadioButtonGroupInput-label': labelStyle },
+      },
+    },
     RaFileInput: {
       styleOverrides: {
         root: {

@@ -13,6 +13,8 @@ export function createSurfaceStyles(
   return {
     MuiCssBaseline: {
       styleOverrides: {
+        // Keeps a focused input above a form's sticky save bar.
+        html: { scrollPaddingBottom: 96 },
         '@media (prefers-reduced-motion: reduce)': {
           '*': { animation: 'none !important', transition: 'none !important' },
         },
@@ -63,7 +65,10 @@ export function createSurfaceStyles(
       styleOverrides: {
         root: {
           '& .RaDataTable-tableWrapper': { overflowX: 'auto' },
-          '& .RaDataTable-headerCell': { backgroundColor: colors.surface },
+          '& .RaDataTable-headerCell': {
+            backgroundColor: colors.surface,
+            borderRadius: '0 !important',
+          },
         },
       },
     },

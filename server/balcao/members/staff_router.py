@@ -7,8 +7,7 @@ from fastapi import APIRouter, Depends, Query
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import selectinload
 
-from balcao.audit.models import AuditAction
-from balcao.audit.service import record_audit
+from balcao.audit.member_views import record_member_view
 from balcao.core.database import get_record
 from balcao.core.dependencies import CurrentRuntime, TransactionSession
 from balcao.core.errors import NotFoundError, declare_errors
@@ -79,7 +78,7 @@ async def get_member_record(
     member_id: UUID, staff: CurrentStaff, session: TransactionSession, runtime: CurrentRuntime
 ) -> StaffMember:
     member = await get_record(session, Member, member_id)
-    record_audit(session, staff, "Abriu a ficha", member_id=member.id, action=AuditAction.VIEW)
+    await record_member_view(session, staff, member.id)
     return await build_staff_member(session, runtime.media, member)
 
 

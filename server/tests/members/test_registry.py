@@ -177,6 +177,14 @@ async def test_opening_a_record_is_audited(clerk, session, member):
     assert (entry.action, entry.member_id) == (AuditAction.VIEW, member.id)
 
 
+async def test_reading_a_record_again_at_once_adds_no_entry(clerk, session, member):
+    await clerk.get(f"/staff/members/{member.id}")
+
+    await clerk.get(f"/staff/members/{member.id}")
+
+    assert len((await session.scalars(select(AuditEntry))).all()) == 1
+
+
 @pytest.mark.parametrize(
     ("role", "method", "path", "expected_status"),
     [

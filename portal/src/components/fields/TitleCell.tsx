@@ -21,7 +21,7 @@ export function TitleCell({
   return (
     <Stack direction="row" alignItems="center" gap={1.5}>
       {leading}
-      <Box minWidth={0}>
+      <Box minWidth={160}>
         <Typography variant="body2" fontWeight={600}>
           {to ? (
             <Link

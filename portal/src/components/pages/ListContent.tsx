@@ -48,10 +48,11 @@ export function ListContent({
   empty,
   children,
 }: ListContentProps): ReactElement {
+  const { error } = useListContext();
   return (
     <>
       {filters && (
-        <FilterLiveForm>
+        <FilterLiveForm debounce={250}>
           <Stack
             role="search"
             direction="row"
@@ -60,7 +61,7 @@ export function ListContent({
             gap={1.5}
             mb={2}
             sx={{
-              '& > *': { flex: '0 1 200px' },
+              '& > *': { flex: { xs: '1 1 160px', sm: '0 1 200px' } },
               '& > .search-filter': { flex: '1 1 280px' },
               '& .MuiFormHelperText-root': { display: 'none' },
             }}
@@ -72,7 +73,7 @@ export function ListContent({
       <Card>
         <ListRows empty={empty}>{children}</ListRows>
       </Card>
-      <Pagination rowsPerPageOptions={[25, 50, 100]} />
+      {!error && <Pagination rowsPerPageOptions={[25, 50, 100]} />}
     </>
   );
 }

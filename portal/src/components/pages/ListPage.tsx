@@ -12,7 +12,8 @@ type ListQueryProps = Pick<
 const listDefaults = {
   perPage: 25,
   storeKey: false,
-  queryOptions: { meta: LIST_META },
+  // `ListContent` shows a failure, so react-admin's notification would repeat it.
+  queryOptions: { meta: LIST_META, onError: (): void => {} },
 } as const;
 
 /** A section's table of records. Its filters are kept in the address. */

@@ -17,7 +17,7 @@ export function PageForm({
 }: PageFormProps): ReactElement {
   return (
     <Form noValidate warnWhenUnsavedChanges {...formProps}>
-      <Stack gap={2} maxWidth={920}>
+      <Stack gap={2}>
         {children}
         <Stack
           direction="row"
@@ -29,7 +29,7 @@ export function PageForm({
           zIndex={2}
           bgcolor="background.default"
         >
-          <SaveButton icon={<Check />} alwaysEnable />
+          <SaveButton icon={<Check size={18} />} sx={{ gap: 1 }} alwaysEnable />
           {secondaryActions}
         </Stack>
       </Stack>

@@ -46,15 +46,19 @@ export function MemberDetails({
               CPF: formatCpf(member.cpf),
               Nascimento: member.birthDate && formatDate(member.birthDate),
               Telefone: member.phone && formatPhone(member.phone),
-              'E-mail': member.email,
-              Aplicativo: member.hasPassword
-                ? 'Senha criada'
-                : 'Ainda não acessou',
             }}
           />
-          <Box mt={2}>
+          <Stack gap={2} mt={2}>
+            <DetailList
+              details={{
+                'E-mail': member.email,
+                Aplicativo: member.hasPassword
+                  ? 'Senha criada'
+                  : 'Ainda não acessou',
+              }}
+            />
             <DetailList details={{ Endereço: formatAddress(member.address) }} />
-          </Box>
+          </Stack>
         </SectionCard>
         <SectionCard title="Trabalho e mensalidade">
           <DetailList
