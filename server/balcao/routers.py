@@ -3,6 +3,8 @@
 from fastapi import APIRouter, Depends
 from starlette.requests import HTTPConnection
 
+import balcao.applications.router
+import balcao.applications.staff_router
 import balcao.appointments.router
 import balcao.appointments.staff_router
 import balcao.audit.staff_router
@@ -20,6 +22,8 @@ import balcao.declarations.router
 import balcao.declarations.staff_router
 import balcao.declarations.type_router
 import balcao.declarations.web_router
+import balcao.dependents.router
+import balcao.dependents.staff_router
 import balcao.employers.staff_router
 import balcao.fees.router
 import balcao.fees.staff_router
@@ -45,6 +49,10 @@ import balcao.partners.staff_router
 import balcao.partners.web_router
 import balcao.payments.staff_router
 import balcao.postal_codes.router
+import balcao.privacy.router
+import balcao.privacy.staff_router
+import balcao.privacy.web_router
+import balcao.profile.router
 import balcao.rich_text.staff_router
 import balcao.slips.router
 import balcao.slips.staff_router
@@ -76,6 +84,10 @@ APP_ROUTERS = [
     balcao.tour.router.router,
     balcao.pages.router.router,
     balcao.auth.router.router,
+    balcao.profile.router.router,
+    balcao.dependents.router.router,
+    balcao.applications.router.router,
+    balcao.privacy.router.router,
     balcao.postal_codes.router.router,
     balcao.slips.router.router,
 ]
@@ -85,6 +97,9 @@ STAFF_ROUTERS = [
     balcao.members.staff_router.router,
     balcao.members.front_desk_router.router,
     balcao.employers.staff_router.router,
+    balcao.dependents.staff_router.router,
+    balcao.applications.staff_router.router,
+    balcao.privacy.staff_router.router,
     balcao.partners.staff_router.router,
     balcao.staff.accounts_router.router,
     balcao.audit.staff_router.router,
@@ -114,6 +129,7 @@ STAFF_ROUTERS = [
 ]
 
 WEB_ROUTERS = [
+    balcao.privacy.web_router.router,
     balcao.declarations.web_router.router,
     balcao.partners.web_router.router,
 ]

@@ -18,7 +18,7 @@ from balcao.clinic.availability import BOOKING_NOTICE
 from balcao.core.clock import get_now
 from balcao.core.dependencies import ReadSession, TransactionSession
 from balcao.core.errors import NotFoundError, UnauthenticatedError, declare_errors
-from balcao.dependents.lookup import DependentNotFoundError
+from balcao.dependents.errors import DependentNotFoundError
 from balcao.idempotency.dependencies import Idempotency
 
 router = APIRouter(

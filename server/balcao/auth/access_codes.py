@@ -36,10 +36,15 @@ def compute_code_digest(settings: Settings, cpf: str, code: str) -> bytes:
 
 
 async def issue_access_code(
-    session: AsyncSession, settings: Settings, member: Member, channel: CodeChannel
+    session: AsyncSession,
+    settings: Settings,
+    member: Member,
+    channel: CodeChannel,
+    lifetime: timedelta | None = None,
 ) -> IssuedCode:
     """Create a code, replacing the member's previous one on `channel`."""
-    issued = IssuedCode(f"{secrets.randbelow(10**6):06}", get_now() + CODE_LIFETIMES[channel])
+    expires_at = get_now() + (lifetime or CODE_LIFETIMES[channel])
+    issued = IssuedCode(f"{secrets.randbelow(10**6):06}", expires_at)
     values = {
         "code_digest": compute_code_digest(settings, member.cpf, issued.code),
         "attempt_count": 0,

@@ -4,36 +4,29 @@ from sqlalchemy import exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
-from balcao.auth.access_codes import CODE_LIFETIMES, issue_access_code
+from balcao.auth.access_codes import CODE_LIFETIMES, issue_access_code, revoke_access_codes
 from balcao.auth.models import CodeChannel
 from balcao.auth.schemas import MemberCredentials
 from balcao.auth.sessions import end_all_sessions
 from balcao.core.passwords import hash_password
 from balcao.core.runtime import Runtime
-from balcao.mail.mailer import Email
 from balcao.mail.service import queue_email
 from balcao.members.models import Member
 from balcao.rate_limits.errors import InvalidCredentialsError
 from balcao.rate_limits.lockout import check_password_with_lockout, clear_lockout
 from balcao.rate_limits.service import RateLimit, enforce_rate_limit
-from balcao.union.service import get_union_settings
 
 CODE_REQUESTS_PER_CPF = RateLimit("code_cpf", max_attempts=3, window=timedelta(minutes=15))
 DAILY_CODE_REQUESTS_PER_CPF = RateLimit("code_cpf_daily", max_attempts=10, window=timedelta(days=1))
 # Carriers put many members behind one address.
 CODE_REQUESTS_PER_ADDRESS = RateLimit("code_address", max_attempts=300, window=timedelta(minutes=5))
 
-CODE_EMAIL_BODY = """Olá, {first_name}!
-
-Seu código para criar uma senha no aplicativo Balcão é:
+CODE_TEXT = """Seu código para criar uma senha no aplicativo Balcão é:
 
 {code}
 
 Ele vale por 15 minutos. Não passe este código a ninguém.
-Se você não pediu o código, ignore esta mensagem: sua senha continua a mesma.
-
-{union_name}
-"""
+Se você não pediu o código, ignore esta mensagem: sua senha continua a mesma."""
 
 
 async def authenticate_member(session: AsyncSession, credentials: MemberCredentials) -> Member:
@@ -56,6 +49,12 @@ async def set_member_password(session: AsyncSession, member: Member, password: s
     await end_all_sessions(session, member.id)
 
 
+async def remove_member_credentials(session: AsyncSession, member: Member) -> None:
+    member.password_hash = None
+    await revoke_access_codes(session, member.id)
+    await end_all_sessions(session, member.id)
+
+
 async def find_member_with_own_email(session: AsyncSession, cpf: str) -> Member | None:
     """Find the member with `cpf`, unless their address is missing or shared with another."""
     other = aliased(Member)
@@ -71,13 +70,9 @@ async def send_access_code(
     await enforce_rate_limit(session, CODE_REQUESTS_PER_ADDRESS, client_address)
     await enforce_rate_limit(session, CODE_REQUESTS_PER_CPF, cpf)
     await enforce_rate_limit(session, DAILY_CODE_REQUESTS_PER_CPF, cpf)
-    union = await get_union_settings(session)
     member = await find_member_with_own_email(session, cpf)
-    if member is None or member.email is None:
+    if member is None:
         return
     issued = await issue_access_code(session, runtime.settings, member, CodeChannel.EMAIL)
-    body = CODE_EMAIL_BODY.format(
-        first_name=member.name.split()[0], code=issued.code, union_name=union.name
-    )
-    email = Email(member.email, "Seu código de acesso ao Balcão", body)
-    queue_email(runtime, session, email, lifetime=CODE_LIFETIMES[CodeChannel.EMAIL])
+    subject, text = "Seu código de acesso ao Balcão", CODE_TEXT.format(code=issued.code)
+    await queue_email(runtime, session, member, subject, text, CODE_LIFETIMES[CodeChannel.EMAIL])

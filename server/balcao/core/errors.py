@@ -16,6 +16,8 @@ class ErrorResponse(ApiModel):
 class ApiError(Exception):
     code: ClassVar[str]
     status_code: ClassVar[int] = 422
+    field: ClassVar[str | None] = None
+    """The request field under which a form shows this error."""
 
     def __init__(
         self,
@@ -28,7 +30,7 @@ class ApiError(Exception):
             code=self.code,
             message=message or self.__doc__ or self.code,
             retry_after=retry_after,
-            field_errors=field_errors,
+            field_errors={self.field: self.code} if self.field else field_errors,
         )
         super().__init__(self.body.message)
 

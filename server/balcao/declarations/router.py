@@ -11,7 +11,7 @@ from balcao.declarations import service
 from balcao.declarations.errors import DeclarationTypeUnavailableError, TooManyOpenDeclarationsError
 from balcao.declarations.models import DeclarationRequest, DeclarationType
 from balcao.declarations.schemas import Declaration, DeclarationInput, DeclarationTypeOption
-from balcao.dependents.lookup import DependentNotFoundError
+from balcao.dependents.errors import DependentNotFoundError
 from balcao.idempotency.dependencies import Idempotency
 
 router = APIRouter(tags=["Declarations"], responses=declare_errors(UnauthenticatedError))

@@ -2,6 +2,7 @@
 
 import asyncio
 from datetime import timedelta
+from typing import Protocol
 
 import structlog
 from nacl.secret import SecretBox
@@ -13,25 +14,43 @@ from balcao.core.digests import compute_digest
 from balcao.core.runtime import Runtime, open_transaction, run_after_commit
 from balcao.mail.mailer import Email
 from balcao.mail.models import OutgoingEmail
+from balcao.union.service import get_union_settings
 
 RETRY_INTERVAL = timedelta(minutes=2)
 
 logger = structlog.get_logger()
 
 
+class Recipient(Protocol):
+    @property
+    def name(self) -> str: ...
+
+    @property
+    def email(self) -> str | None: ...
+
+
 def create_secret_box(runtime: Runtime) -> SecretBox:
     return SecretBox(compute_digest(f"outbox:{runtime.settings.secret_key.get_secret_value()}"))
 
 
-def queue_email(
-    runtime: Runtime, session: AsyncSession, email: Email, lifetime: timedelta = timedelta(days=3)
+async def queue_email(
+    runtime: Runtime,
+    session: AsyncSession,
+    recipient: Recipient,
+    subject: str,
+    text: str,
+    lifetime: timedelta = timedelta(days=3),
 ) -> None:
-    """Store `email` for delivery after the commit. Delivery is retried for `lifetime`."""
+    """Store `text`, greeted and signed, for delivery after the commit; retry for `lifetime`."""
+    if recipient.email is None:
+        return
+    union = await get_union_settings(session)
+    body = f"Olá, {recipient.name.split()[0]}!\n\n{text}\n\n{union.name}\n"
     session.add(
         OutgoingEmail(
-            recipient=email.recipient,
-            subject=email.subject,
-            encrypted_body=bytes(create_secret_box(runtime).encrypt(email.body.encode())),
+            recipient=recipient.email,
+            subject=subject,
+            encrypted_body=bytes(create_secret_box(runtime).encrypt(body.encode())),
             expires_at=get_now() + lifetime,
         )
     )

@@ -7,6 +7,7 @@ from pypdf import PdfReader
 from balcao.core.errors import PayloadTooLargeError
 from balcao.media.errors import InvalidPdfError
 
+MAX_PHONE_PHOTO_BYTES = 300 * 1024
 MAX_PDF_BYTES = 10 * 1024 * 1024
 
 

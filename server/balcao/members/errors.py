@@ -39,3 +39,9 @@ class ExpiryOutOfRangeError(ApiError):
     """cardExpiry must be between the union's current day and ten years later."""
 
     code = "expiry_out_of_range"
+
+
+class IdentityUnconfirmedError(ApiError):
+    """Staff must confirm the person's identity with identityConfirmed."""
+
+    code = "identity_unconfirmed"

@@ -30,7 +30,9 @@ async def list_staff_news(
     category_id: CategoryFilter = None,
     q: SearchText = "",
 ) -> Page[StaffNewsArticle]:
-    return await fetch_page(session, select_articles(status, category_id, q), page_range, StaffNewsArticle)
+    return await fetch_page(
+        session, select_articles(status, category_id, q), page_range, StaffNewsArticle
+    )
 
 
 @router.get("/news/{article_id}", responses=declare_errors(NotFoundError))

@@ -6,6 +6,7 @@ from sqlalchemy import exists, select
 
 from balcao.core.runtime import Runtime, open_transaction
 from balcao.staff.models import StaffAccount
+from dev.seed.applications import seed_applications, seed_deletion_request
 from dev.seed.clinic import seed_clinic
 from dev.seed.content import seed_content
 from dev.seed.declarations import seed_declarations
@@ -26,6 +27,8 @@ SEED_STEPS = [
     seed_declarations,
     seed_notices,
     seed_fees,
+    seed_applications,
+    seed_deletion_request,
 ]
 
 

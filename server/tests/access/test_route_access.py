@@ -9,6 +9,7 @@ from balcao.staff.models import StaffRole
 
 # Operations that need neither a member's token nor a staff session, one per line.
 PUBLIC_OPERATIONS = {
+    "GET /agreement",
     "GET /benefits",
     "GET /benefits/{benefit_id}",
     "GET /categories",
@@ -26,6 +27,7 @@ PUBLIC_OPERATIONS = {
     "GET /web/card-public-key",
     "GET /web/partner",
     "HEAD /health/reachability",
+    "POST /applications",
     "POST /auth/login",
     "POST /auth/logout",
     "POST /auth/refresh",
@@ -36,6 +38,7 @@ PUBLIC_OPERATIONS = {
     "POST /staff/auth/logout",
     "POST /web/declaration-checks",
     "POST /web/card-checks",
+    "POST /web/deletion-requests",
 }
 
 

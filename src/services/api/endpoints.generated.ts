@@ -14,6 +14,10 @@ export const addTagTypes = [
   "Tour",
   "Pages",
   "Auth",
+  "Profile",
+  "Dependents",
+  "Applications",
+  "Privacy",
   "PostalCodes",
   "Slips",
 ] as const;
@@ -358,6 +362,125 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["Auth"],
       }),
+      getMyData: build.query<GetMyDataApiResponse, GetMyDataApiArg>({
+        query: () => ({ url: `/me` }),
+        providesTags: ["Profile"],
+      }),
+      saveMyData: build.mutation<SaveMyDataApiResponse, SaveMyDataApiArg>({
+        query: (queryArg) => ({
+          url: `/me`,
+          method: "PUT",
+          body: queryArg.profileInput,
+        }),
+        invalidatesTags: ["Profile"],
+      }),
+      replacePassword: build.mutation<
+        ReplacePasswordApiResponse,
+        ReplacePasswordApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/password`,
+          method: "PUT",
+          body: queryArg.passwordReplacement,
+        }),
+        invalidatesTags: ["Profile"],
+      }),
+      startCardPhotoUpload: build.mutation<
+        StartCardPhotoUploadApiResponse,
+        StartCardPhotoUploadApiArg
+      >({
+        query: () => ({ url: `/me/photo-upload`, method: "POST" }),
+        invalidatesTags: ["Profile"],
+      }),
+      listDependents: build.query<
+        ListDependentsApiResponse,
+        ListDependentsApiArg
+      >({
+        query: () => ({ url: `/dependents` }),
+        providesTags: ["Dependents"],
+      }),
+      createDependent: build.mutation<
+        CreateDependentApiResponse,
+        CreateDependentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/dependents`,
+          method: "POST",
+          body: queryArg.dependentInput,
+        }),
+        invalidatesTags: ["Dependents"],
+      }),
+      updateDependent: build.mutation<
+        UpdateDependentApiResponse,
+        UpdateDependentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/dependents/${queryArg.dependentId}`,
+          method: "PUT",
+          body: queryArg.dependentInput,
+        }),
+        invalidatesTags: ["Dependents"],
+      }),
+      deleteDependent: build.mutation<
+        DeleteDependentApiResponse,
+        DeleteDependentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/dependents/${queryArg.dependentId}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["Dependents"],
+      }),
+      deleteDependentPhoto: build.mutation<
+        DeleteDependentPhotoApiResponse,
+        DeleteDependentPhotoApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/dependents/${queryArg.dependentId}/photo`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["Dependents"],
+      }),
+      getAgreement: build.query<GetAgreementApiResponse, GetAgreementApiArg>({
+        query: () => ({ url: `/agreement` }),
+        providesTags: ["Applications"],
+      }),
+      createApplication: build.mutation<
+        CreateApplicationApiResponse,
+        CreateApplicationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/applications`,
+          method: "POST",
+          body: queryArg.applicationInput,
+        }),
+        invalidatesTags: ["Applications"],
+      }),
+      exportMyData: build.query<ExportMyDataApiResponse, ExportMyDataApiArg>({
+        query: () => ({ url: `/me/data-export` }),
+        providesTags: ["Privacy"],
+      }),
+      getDeletionRequest: build.query<
+        GetDeletionRequestApiResponse,
+        GetDeletionRequestApiArg
+      >({
+        query: () => ({ url: `/me/deletion-request` }),
+        providesTags: ["Privacy"],
+      }),
+      requestAccountDeletion: build.mutation<
+        RequestAccountDeletionApiResponse,
+        RequestAccountDeletionApiArg
+      >({
+        query: () => ({ url: `/me/deletion-request`, method: "PUT" }),
+        invalidatesTags: ["Privacy"],
+      }),
+      withdrawDeletionRequest: build.mutation<
+        WithdrawDeletionRequestApiResponse,
+        WithdrawDeletionRequestApiArg
+      >({
+        query: () => ({ url: `/me/deletion-request`, method: "DELETE" }),
+        invalidatesTags: ["Privacy"],
+      }),
       getPostalCode: build.query<GetPostalCodeApiResponse, GetPostalCodeApiArg>(
         {
           query: (queryArg) => ({ url: `/cep/${queryArg.code}` }),
@@ -551,6 +674,63 @@ export type RedeemAccessCodeApiResponse =
 export type RedeemAccessCodeApiArg = {
   accessCodeRedemption: AccessCodeRedemption;
 };
+export type GetMyDataApiResponse =
+  /** status 200 Successful Response */ MemberProfileRead;
+export type GetMyDataApiArg = void;
+export type SaveMyDataApiResponse =
+  /** status 200 Successful Response */ MemberProfileRead;
+export type SaveMyDataApiArg = {
+  profileInput: ProfileInput;
+};
+export type ReplacePasswordApiResponse =
+  /** status 200 Successful Response */ TokenPair;
+export type ReplacePasswordApiArg = {
+  passwordReplacement: PasswordReplacement;
+};
+export type StartCardPhotoUploadApiResponse =
+  /** status 200 Successful Response */ PhotoUpload;
+export type StartCardPhotoUploadApiArg = void;
+export type ListDependentsApiResponse =
+  /** status 200 Successful Response */ ItemListDependentDetail;
+export type ListDependentsApiArg = void;
+export type CreateDependentApiResponse =
+  /** status 201 Successful Response */ SavedDependent;
+export type CreateDependentApiArg = {
+  dependentInput: DependentInput;
+};
+export type UpdateDependentApiResponse =
+  /** status 200 Successful Response */ SavedDependent;
+export type UpdateDependentApiArg = {
+  dependentId: string;
+  dependentInput: DependentInput;
+};
+export type DeleteDependentApiResponse = unknown;
+export type DeleteDependentApiArg = {
+  dependentId: string;
+};
+export type DeleteDependentPhotoApiResponse = unknown;
+export type DeleteDependentPhotoApiArg = {
+  dependentId: string;
+};
+export type GetAgreementApiResponse =
+  /** status 200 Successful Response */ AgreementDetail;
+export type GetAgreementApiArg = void;
+export type CreateApplicationApiResponse =
+  /** status 201 Successful Response */ ApplicationReceipt;
+export type CreateApplicationApiArg = {
+  applicationInput: ApplicationInput;
+};
+export type ExportMyDataApiResponse = /** status 200 Successful Response */ {
+  [key: string]: any;
+};
+export type ExportMyDataApiArg = void;
+export type GetDeletionRequestApiResponse =
+  /** status 200 Successful Response */ OwnDeletionRequest;
+export type GetDeletionRequestApiArg = void;
+export type RequestAccountDeletionApiResponse = unknown;
+export type RequestAccountDeletionApiArg = void;
+export type WithdrawDeletionRequestApiResponse = unknown;
+export type WithdrawDeletionRequestApiArg = void;
 export type GetPostalCodeApiResponse =
   /** status 200 Successful Response */ PostalCodeAddress;
 export type GetPostalCodeApiArg = {
@@ -583,7 +763,11 @@ export type ItemListNotificationContent = {
 export type ErrorCode =
   | "account_locked"
   | "adjustment_too_large"
+  | "agreement_outdated"
+  | "already_member"
   | "amount_mismatch"
+  | "application_decided"
+  | "application_pending"
   | "appointment_closed"
   | "appointment_limit_reached"
   | "appointment_overlap"
@@ -595,19 +779,25 @@ export type ErrorCode =
   | "conflict"
   | "cpf_taken"
   | "cross_site_request"
+  | "current_password_incorrect"
   | "declaration_status_changed"
   | "declaration_type_name_taken"
   | "declaration_type_unavailable"
+  | "deletion_request_closed"
+  | "dependent_cpf_required"
+  | "dependent_limit_reached"
   | "dependent_not_found"
   | "duplicate_category"
   | "employer_in_use"
   | "employer_not_found"
   | "expiry_out_of_range"
+  | "family_cpf_repeated"
   | "fee_already_issued"
   | "fee_amount_missing"
   | "fee_not_cancelled"
   | "fee_not_open"
   | "forbidden"
+  | "identity_unconfirmed"
   | "image_too_large"
   | "import_expired"
   | "import_step_conflict"
@@ -628,9 +818,11 @@ export type ErrorCode =
   | "not_found"
   | "nothing_to_remit"
   | "partner_key_required"
+  | "password_required"
   | "payload_too_large"
   | "payment_not_applied"
   | "payment_not_in_review"
+  | "photo_already_set"
   | "procedure_mismatch"
   | "procedure_not_offered"
   | "rate_limited"
@@ -1131,6 +1323,103 @@ export type AccessCodeRedemption = {
   code: string;
   password: string;
 };
+export type MemberProfile = {
+  name: string;
+  cpf: string;
+  birthDate: string | null;
+  phone: string | null;
+  email: string | null;
+  address: Address;
+};
+export type MemberProfileRead = {
+  name: string;
+  cpf: string;
+  birthDate: string | null;
+  phone: string | null;
+  email: string | null;
+  address: Address;
+  hasPhoto: boolean;
+};
+export type AddressInput = {
+  postalCode: string;
+  street: string;
+  number: string;
+  complement?: string | null;
+  district: string;
+  city: string;
+  state: string;
+};
+export type ProfileInput = {
+  birthDate: string;
+  phone: string;
+  email: string | null;
+  address: AddressInput;
+  /** Required when `email` changes. */
+  currentPassword?: string | null;
+};
+export type PasswordReplacement = {
+  currentPassword: string;
+  newPassword: string;
+};
+export type PhotoUpload = {
+  /** Takes a PUT with the multipart field `file`. */
+  uploadUrl: string;
+};
+export type Kinship = "spouse" | "child" | "stepchild" | "parent" | "other";
+export type DependentDetail = {
+  id: string;
+  name: string;
+  birthDate: string;
+  kinship: Kinship;
+  cpf: string | null;
+  photoUrl: string | null;
+};
+export type ItemListDependentDetail = {
+  items: DependentDetail[];
+};
+export type SavedDependent = {
+  id: string;
+  name: string;
+  birthDate: string;
+  kinship: Kinship;
+  cpf: string | null;
+  photoUrl: string | null;
+  /** Takes a PUT with the multipart field `file`. */
+  photoUploadUrl: string;
+};
+export type DependentInput = {
+  name: string;
+  birthDate: string;
+  kinship: Kinship;
+  cpf?: string | null;
+};
+export type AgreementDetail = {
+  version: string;
+  text: string;
+  publishedAt: string;
+};
+export type ApplicationStatus = "pending" | "approved" | "rejected";
+export type ApplicationReceipt = {
+  id: string;
+  status: ApplicationStatus;
+};
+export type ApplicationInput = {
+  cpf: string;
+  name: string;
+  birthDate: string;
+  email: string;
+  phone: string;
+  address: AddressInput;
+  employer: string;
+  jobTitle: string;
+  admissionDate: string;
+  /** The version that the applicant accepted. */
+  agreementVersion: string;
+};
+export type OwnDeletionRequest = {
+  /** Null without a pending request. */
+  requestedAt: string | null;
+};
 export type PostalCodeAddress = {
   street: string | null;
   district: string | null;
@@ -1217,6 +1506,26 @@ export const {
   useSignOutMutation,
   useRequestAccessCodeMutation,
   useRedeemAccessCodeMutation,
+  useGetMyDataQuery,
+  useLazyGetMyDataQuery,
+  useSaveMyDataMutation,
+  useReplacePasswordMutation,
+  useStartCardPhotoUploadMutation,
+  useListDependentsQuery,
+  useLazyListDependentsQuery,
+  useCreateDependentMutation,
+  useUpdateDependentMutation,
+  useDeleteDependentMutation,
+  useDeleteDependentPhotoMutation,
+  useGetAgreementQuery,
+  useLazyGetAgreementQuery,
+  useCreateApplicationMutation,
+  useExportMyDataQuery,
+  useLazyExportMyDataQuery,
+  useGetDeletionRequestQuery,
+  useLazyGetDeletionRequestQuery,
+  useRequestAccountDeletionMutation,
+  useWithdrawDeletionRequestMutation,
   useGetPostalCodeQuery,
   useLazyGetPostalCodeQuery,
   useVerifySlipMutation,
