@@ -19,7 +19,7 @@ export interface ResponseMeta {
 
 // Any other response that a member receives is encrypted, and erased at sign-out.
 const PUBLIC_PATH =
-  /^\/(benefits|categories|leaders|locations|news|pages|tours|union)\b/;
+  /^\/(benefits|categories|locations|news|notices|pages|tour-spaces|union)\b/;
 
 export const sendApiQuery: BaseQueryFn<
   ApiRequest,
