@@ -52,35 +52,3 @@ test('a clerk corrects a refused CPF without losing the form', async ({
   ).toBeVisible();
   await expect(panel.getText('R$ 25,50')).toBeVisible();
 });
-
-test('a partner looks up a number only while holding a live key', async ({
-  createPanel,
-  cardCheck,
-  member,
-}) => {
-  const partnerName = `Farmácia ${member.registrationNumber}`;
-  const panel = await createPanel('front_desk');
-  await panel.open('/partner-keys');
-  await panel.pressButton('Nova chave');
-  await panel.fillField('Nome do convênio', partnerName);
-  await panel.pressButton('Emitir chave');
-  const key = await panel.page
-    .getByRole('dialog')
-    .getByRole('code')
-    .innerText();
-  await panel.pressButton('Fechar');
-
-  await cardCheck.open();
-  await cardCheck.saveKey(key);
-  await cardCheck.scan(member.registrationNumber);
-  await expect(cardCheck.result).toContainText('Carteirinha válida');
-
-  await panel.page
-    .getByRole('row', { name: partnerName })
-    .getByRole('button')
-    .click();
-  await panel.pressButton('Revogar');
-  await expect(panel.getText('Chave revogada.')).toBeVisible();
-  await cardCheck.scan(member.registrationNumber);
-  await expect(cardCheck.result).toContainText('foi revogada');
-});

@@ -3,7 +3,7 @@ from datetime import timedelta
 
 from sqlalchemy import ColumnElement, Select, or_, select
 
-from balcao.brazil.text import remove_punctuation
+from balcao.brazil.text import normalize_search_text, remove_punctuation
 from balcao.core.clock import get_union_today
 from balcao.core.search import match_words
 from balcao.members.models import Member
@@ -11,6 +11,7 @@ from balcao.members.schemas import CardState, MemberFilter
 
 EXPIRY_NOTICE_PERIOD = timedelta(days=30)
 CPF_LENGTH = 11
+TRIGRAM_LENGTH = 3
 
 
 def is_number_search(text: str) -> bool:
@@ -37,6 +38,15 @@ def match_number(text: str) -> ColumnElement[bool]:
     )
 
 
+def match_name(text: str) -> ColumnElement[bool]:
+    """Match the words anywhere in the name, or the name's start if `text` has no trigram."""
+    if len(text) >= TRIGRAM_LENGTH:
+        return match_words(Member.search_name, text)
+    prefix = normalize_search_text(text)
+    index_range = Member.search_name.between(prefix, f"{prefix}zzz")
+    return index_range & Member.search_name.startswith(prefix, autoescape=True)
+
+
 def match_card_state(card_state: CardState) -> ColumnElement[bool]:
     today = get_union_today()
     if card_state is CardState.EXPIRED:
@@ -47,10 +57,7 @@ def match_card_state(card_state: CardState) -> ColumnElement[bool]:
 def build_member_conditions(member_filter: MemberFilter) -> list[ColumnElement[bool]]:
     conditions = []
     if text := member_filter.q:
-        is_number = is_number_search(text)
-        conditions.append(
-            match_number(text) if is_number else match_words(Member.search_name, text)
-        )
+        conditions.append(match_number(text) if is_number_search(text) else match_name(text))
     if member_filter.status:
         conditions.append(Member.status == member_filter.status)
     if member_filter.card_state:

@@ -14,7 +14,16 @@ async def search_names(clerk, **parameters):
 
 @pytest.mark.parametrize(
     "text",
-    ["JOAO", "conceição joão", " concei ", "012.345.678-90", "1234567890", "012.345", "48213"],
+    [
+        "JOAO",
+        "Jô",
+        "conceição joão",
+        " concei ",
+        "012.345.678-90",
+        "1234567890",
+        "012.345",
+        "48213",
+    ],
 )
 async def test_search_finds_the_member(clerk, session, text):
     await create_member(
@@ -25,7 +34,7 @@ async def test_search_finds_the_member(clerk, session, text):
     assert await search_names(clerk, q=text) == ["João da Conceição"]
 
 
-@pytest.mark.parametrize("text", ["%", "_", "\\", "'"])
+@pytest.mark.parametrize("text", ["%", "%%%", "___", "\\", "'"])
 async def test_wildcards_are_searched_as_text(clerk, member, text):
     assert await search_names(clerk, q=text) == []
 
