@@ -14,6 +14,7 @@ from dev.seed.demo import Demo
 from dev.seed.fees import seed_fees
 from dev.seed.members import seed_members
 from dev.seed.notifications import seed_notices
+from dev.seed.partners import seed_partner_keys
 from dev.seed.postal_codes import seed_postal_codes
 from dev.seed.union import seed_staff, seed_union
 
@@ -21,6 +22,7 @@ SEED_STEPS = [
     seed_union,
     seed_staff,
     seed_members,
+    seed_partner_keys,
     seed_content,
     seed_postal_codes,
     seed_clinic,
