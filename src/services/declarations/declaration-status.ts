@@ -1,0 +1,42 @@
+import type { Tone } from '../../themes';
+import { countDaysBetween } from '../../utils';
+import type {
+  Declaration,
+  DeclarationStatus,
+} from '../api/endpoints.generated';
+
+const RECENT_DAY_COUNT = 7;
+
+export const DECLARATION_TONES: Record<DeclarationStatus, Tone> = {
+  submitted: 'info',
+  in_progress: 'warning',
+  ready: 'success',
+  rejected: 'danger',
+};
+
+export interface TimelineStep {
+  status: DeclarationStatus;
+  /** Null for a step that the request has not reached. */
+  reachedAt: string | null;
+}
+
+export function listTimelineSteps(declaration: Declaration): TimelineStep[] {
+  const { status, createdAt, startedAt, updatedAt } = declaration;
+  const isFinished = status === 'ready' || status === 'rejected';
+  return [
+    { status: 'submitted', reachedAt: createdAt },
+    { status: 'in_progress', reachedAt: startedAt },
+    isFinished
+      ? { status, reachedAt: updatedAt }
+      : { status: 'ready', reachedAt: null },
+  ];
+}
+
+export function isRecentlyReady(
+  { status, updatedAt }: Declaration,
+  today: string,
+): boolean {
+  return (
+    status === 'ready' && countDaysBetween(updatedAt, today) <= RECENT_DAY_COUNT
+  );
+}
