@@ -40,13 +40,13 @@ router = APIRouter(
 async def list_declaration_requests(
     session: TransactionSession,
     page_range: Pagination,
-    status: DeclarationStatus | Literal["open"] | None = None,
+    status: DeclarationStatus | Literal["open", "all"] = "open",
     member_id: Annotated[UUID | None, Query(alias="memberId")] = None,
     q: SearchText | None = None,
 ) -> Page[StaffDeclaration]:
     """List unfinished requests oldest first, as a queue, and any other selection newest first."""
     statement = workflow.SELECT_REQUESTS
-    if status:
+    if status != "all":
         statuses = OPEN_STATUSES if status == "open" else [status]
         statement = statement.where(DeclarationRequest.status.in_(statuses))
     if member_id:
