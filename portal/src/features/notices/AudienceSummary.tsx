@@ -1,0 +1,37 @@
+import { Alert, AlertTitle } from '@mui/material';
+import { useQuery } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+
+import { api, unwrapData } from '../../api/client';
+import { QueryView } from '../../components/feedback/QueryView';
+import { formatCount } from '../../utils/formats';
+
+function describeCount(count: number, noun: string): string {
+  return `${formatCount(count)} ${noun}${count === 1 ? '' : 's'}`;
+}
+
+/** How many people the enclosing form's `audience` holds. */
+export function AudienceSummary(): ReactElement {
+  const includesVisitors = useWatch({ name: 'audience' }) === 'everyone';
+  const query = useQuery({
+    queryKey: ['notice-audience'],
+    queryFn: () => unwrapData(api.GET('/staff/notices/audience')),
+  });
+
+  return (
+    <QueryView query={query}>
+      {({ memberCount, reachableMemberCount, visitorCount }) => (
+        <Alert severity="info" sx={{ mb: 2 }}>
+          <AlertTitle>
+            Vai para {describeCount(memberCount, 'sócio')}
+            {includesVisitors &&
+              ` e ${describeCount(visitorCount, 'visitante')}`}
+          </AlertTitle>
+          Sócios com notificações ativadas: {formatCount(reachableMemberCount)}.
+          Os demais veem o aviso ao abrir o aplicativo.
+        </Alert>
+      )}
+    </QueryView>
+  );
+}

@@ -1,0 +1,4 @@
+import { mountPublicPage } from '../mount-public-page';
+import { DeclarationCheckPage } from './DeclarationCheckPage';
+
+mountPublicPage(<DeclarationCheckPage />);
