@@ -93,6 +93,7 @@ class LiveHub:
             self.database_url,
             timeout=DATABASE_TIMEOUT_SECONDS,
             command_timeout=DATABASE_TIMEOUT_SECONDS,
+            server_settings={"application_name": "balcao-live"},
         )
         try:
             await connection.add_listener(CHANNEL, self.handle_notify)

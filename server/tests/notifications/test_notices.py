@@ -1,3 +1,5 @@
+from uuid import uuid4
+
 from sqlalchemy import func, select
 
 from balcao.members.models import MemberStatus
@@ -38,6 +40,14 @@ async def test_repeated_request_sends_one_notice(session, editor_client):
         await editor_client.post("/staff/notices", json=NOTICE, headers={"Idempotency-Key": "1"})
 
     assert await count_notifications(session) == 1
+
+
+async def test_unpublished_news_cannot_be_announced(editor_client):
+    response = await editor_client.post(
+        "/staff/notices", json=NOTICE | {"newsItemId": str(uuid4())}
+    )
+
+    assert response.json()["fieldErrors"] == {"newsItemId": "news_not_published"}
 
 
 async def test_front_desk_cannot_send_a_notice(create_staff_client):
