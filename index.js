@@ -3,7 +3,9 @@ import { AppRegistry } from 'react-native';
 
 import App from './App';
 import { name as appName } from './app.json';
+import { registerBackgroundHandlers } from './src/platform/native/background-handlers';
 import { createNativePlatform } from './src/platform/native/create-native-platform';
+import { pollInBackground } from './src/services/notifications/poll-notifications';
 
 const platformPromise = createNativePlatform();
 
@@ -20,4 +22,5 @@ function PhoneRoot() {
   );
 }
 
+registerBackgroundHandlers(async () => pollInBackground(await platformPromise));
 AppRegistry.registerComponent(appName, () => PhoneRoot);

@@ -51,7 +51,11 @@ test('acceptance 8: a declaration that staff finish arrives as a push and opens 
   await expect(app.getText('In progress')).toBeVisible();
   await panel.page
     .locator('input[type=file]')
-    .setInputFiles({ name: 'assinada.pdf', mimeType: 'application/pdf', buffer });
+    .setInputFiles({
+      name: 'assinada.pdf',
+      mimeType: 'application/pdf',
+      buffer,
+    });
   await panel.pressButton('Entregar e avisar o sócio');
 
   await app.pressButton(/^Your declaration is ready/);

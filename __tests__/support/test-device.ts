@@ -28,6 +28,9 @@ export async function createDevice(options: DeviceOptions = {}) {
   registerPostalCodeRoutes(api);
   api.setReply('GET /union', SAMPLE_UNION);
   api.setReply('GET /me/card', buildCard());
+  api.setReply('POST /devices', { token: 'device-token' });
+  api.setReply('PUT /devices/current', null);
+  api.setReply('DELETE /devices/current', null);
   for (const [route, reply] of Object.entries(options.replies ?? {})) {
     api.setReply(route, reply);
   }

@@ -105,3 +105,20 @@ textarea {
   accent-color: #1b6e33;
   cursor: pointer;
 }
+
+.system-notification {
+  position: absolute;
+  inset: 12px 12px auto;
+  z-index: 10000;
+  display: grid;
+  gap: 2px;
+  padding: 14px 18px;
+  border: 0;
+  border-radius: 22px;
+  background: #f0f2f0;
+  box-shadow: 0 8px 32px #0b120d66;
+  color: #0b120d;
+  font: 14px NotoSans-Regular;
+  text-align: left;
+  cursor: pointer;
+}

@@ -8,10 +8,14 @@ import type { TestMember } from './members';
 export class MemberApp {
   constructor(readonly page: Page) {}
 
-  /** Opens the app for the first time, with the tutorial seen unless `settings` says otherwise. */
+  /** Opens the app for the first time, past the tutorial and the notification prompt unless `settings` says otherwise. */
   async launch(settings: Partial<Settings> = {}): Promise<void> {
     const storedSettings = JSON.stringify({
-      settings: JSON.stringify({ tutorialSeen: true, ...settings }),
+      settings: JSON.stringify({
+        tutorialSeen: true,
+        notificationPromptSeen: true,
+        ...settings,
+      }),
     });
     await this.page.addInitScript(value => {
       localStorage['balcao.public.persist:root'] ??= value;

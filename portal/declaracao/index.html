@@ -9,6 +9,9 @@
   </head>
   <body>
     <div id="root"></div>
-    <script type="module" src="/src/public-pages/declaration-check/main.tsx"></script>
+    <script
+      type="module"
+      src="/src/public-pages/declaration-check/main.tsx"
+    ></script>
   </body>
 </html>

@@ -1,5 +1,5 @@
 import { createStaticNavigation } from '@react-navigation/native';
-import React, { useEffect } from 'react';
+import React, { useEffect, useState } from 'react';
 import { StatusBar } from 'react-native';
 
 import { ToastHost } from '../components';
@@ -10,6 +10,7 @@ import {
   useThemeSetting,
 } from '../hooks/use-setting-effects';
 import { usePlatform } from '../platform';
+import NotificationHost from '../screens/notifications/NotificationHost';
 import { navigationThemes, ThemeProvider } from '../themes';
 import { MainStack } from './MainStack';
 import { rootNavigation } from './root-navigation';
@@ -20,6 +21,7 @@ const Navigation = createStaticNavigation(MainStack);
 function AppRoot(): React.JSX.Element {
   const { splash } = usePlatform();
   const scheme = useThemeSetting();
+  const [isNavigatorReady, setIsNavigatorReady] = useState(false);
   useLanguageSetting();
   useRefetchTriggers();
 
@@ -36,9 +38,11 @@ function AppRoot(): React.JSX.Element {
         <Navigation
           ref={rootNavigation}
           theme={navigationThemes[scheme]}
+          onReady={() => setIsNavigatorReady(true)}
           documentTitle={{ enabled: false }}
         />
       </RenderErrorGuard>
+      {isNavigatorReady && <NotificationHost />}
       <ToastHost />
     </ThemeProvider>
   );

@@ -6,8 +6,13 @@ import AccessCodeScreen from '../screens/auth/AccessCodeScreen';
 import NewPasswordScreen from '../screens/auth/NewPasswordScreen';
 import SignInScreen from '../screens/auth/SignInScreen';
 import MembershipCardScreen from '../screens/card/MembershipCardScreen';
+import DeclarationDetailScreen from '../screens/declarations/DeclarationDetailScreen';
+import DeclarationPdfScreen from '../screens/declarations/DeclarationPdfScreen';
+import DeclarationsScreen from '../screens/declarations/DeclarationsScreen';
+import NewDeclarationScreen from '../screens/declarations/NewDeclarationScreen';
 import LocationsScreen from '../screens/locations/LocationsScreen';
 import RestrictedAreaScreen from '../screens/menus/RestrictedAreaScreen';
+import InboxScreen from '../screens/notifications/InboxScreen';
 import { MainTabs } from './MainTabs';
 import MemberGate from './MemberGate';
 
@@ -19,6 +24,7 @@ export const MainStack = createNativeStackNavigator({
         Tabs: MainTabs,
         AccessCode: AccessCodeScreen,
         Locations: LocationsScreen,
+        Inbox: InboxScreen,
         NewPassword: NewPasswordScreen,
         SignIn: SignInScreen,
       },
@@ -26,7 +32,11 @@ export const MainStack = createNativeStackNavigator({
     Restricted: {
       screenLayout: ({ children }) => <MemberGate>{children}</MemberGate>,
       screens: {
+        DeclarationDetail: DeclarationDetailScreen,
+        DeclarationPdf: DeclarationPdfScreen,
+        Declarations: DeclarationsScreen,
         MembershipCard: MembershipCardScreen,
+        NewDeclaration: NewDeclarationScreen,
         RestrictedArea: RestrictedAreaScreen,
       },
     },

@@ -13,6 +13,7 @@ import type { NetworkStatus } from './network-status';
 import type { PagerProps } from './pager';
 import type { PdfViewProps } from './pdf-view';
 import type { CameraViewProps, Photos } from './photos';
+import type { PushGateway } from './push-gateway';
 import type { ScreenBrightness } from './screen-brightness';
 import type { SecretStorage } from './secret-storage';
 import type { SplashScreen } from './splash-screen';
@@ -35,6 +36,7 @@ export interface DevicePlatform {
   photos: Photos;
   files: Files;
   geolocation: Geolocation;
+  push: PushGateway;
   CameraView: ComponentType<CameraViewProps>;
   DatePicker: ComponentType<DatePickerProps>;
   MapView: ComponentType<MapViewProps>;

@@ -13,6 +13,7 @@ export * from './pager';
 export * from './pdf-view';
 export * from './photos';
 export * from './PlatformProvider';
+export * from './push-gateway';
 export * from './screen-brightness';
 export * from './secret-storage';
 export * from './splash-screen';

@@ -10,8 +10,7 @@ export interface SystemNotification {
 }
 
 export type LiveMessage =
-  | { type: 'ready' | 'heartbeat' }
-  | { type: 'changed'; topic: string };
+  { type: 'ready' | 'heartbeat' } | { type: 'changed'; topic: string };
 
 export interface LiveListener {
   onMessage(message: LiveMessage): void;

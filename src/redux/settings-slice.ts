@@ -10,12 +10,19 @@ export interface Settings {
   theme: ThemeSetting;
   language: LanguageSetting;
   tutorialSeen: boolean;
+  notificationsEnabled: boolean;
+  notificationPromptSeen: boolean;
+  /** The time of the newest notice read as a visitor, in milliseconds since the epoch. */
+  noticesReadUntil: number;
 }
 
 const initialState: Settings = {
   theme: 'system',
   language: 'system',
   tutorialSeen: false,
+  notificationsEnabled: true,
+  notificationPromptSeen: false,
+  noticesReadUntil: 0,
 };
 
 export const settingsSlice = createSlice({

@@ -13,11 +13,13 @@ import type { KeyValueStorage } from '../platform';
 import { baseApi } from '../services/api/base-api';
 import type { AppServices } from '../services/app-services';
 import { createOfflineMiddleware } from '../services/offline/offline-middleware';
+import { permissionSlice } from './permission-slice';
 import { sessionSlice } from './session-slice';
 import { settingsSlice } from './settings-slice';
 
 const rootReducer = combineReducers({
   api: baseApi.reducer,
+  permission: permissionSlice.reducer,
   session: sessionSlice.reducer,
   settings: settingsSlice.reducer,
 });

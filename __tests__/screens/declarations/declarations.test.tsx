@@ -11,10 +11,7 @@ import {
   setAirplaneMode,
   type DeviceOptions,
 } from '../../support';
-import {
-  buildDeclaration,
-  sendLiveMessage,
-} from '../../support/notifications';
+import { buildDeclaration, sendLiveMessage } from '../../support/notifications';
 
 const READY = buildDeclaration({ status: 'ready', fileUrl: '/files/expired' });
 
@@ -59,9 +56,9 @@ test('submits a request for a dependent', async () => {
   await fillField('Notes (optional)', ' Para a escola ');
   await pressButton('Submit request');
 
-  expect(api.getRequests('POST /declarations').map(({ body }) => body)).toEqual([
-    { typeId: 'type-1', dependentId: 'lucas', notes: 'Para a escola' },
-  ]);
+  expect(api.getRequests('POST /declarations').map(({ body }) => body)).toEqual(
+    [{ typeId: 'type-1', dependentId: 'lucas', notes: 'Para a escola' }],
+  );
 });
 
 test('keeps the notes when the server refuses the request', async () => {

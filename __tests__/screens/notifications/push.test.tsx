@@ -145,7 +145,10 @@ test('leaves nothing of a member who signed out offline to the next one', async 
 test('discards a background poll that answers after sign-out', async () => {
   const { platform, api } = await renderConnectedApp();
   let resolvePoll = (_body: object) => {};
-  api.setReply(POLL_ROUTE, () => new Promise(resolve => (resolvePoll = resolve)));
+  api.setReply(
+    POLL_ROUTE,
+    () => new Promise(resolve => (resolvePoll = resolve)),
+  );
   const poll = pollInBackground(platform, api.adapter);
 
   await signOut();

@@ -7,6 +7,10 @@ import { createFakeNetwork, type FakeNetwork } from '../shared/fake-network';
 import { createFakeSecretStorage } from '../shared/fake-secret-storage';
 import { createMemoryFiles, type MemoryFiles } from './memory-files';
 import { createMemoryLinks, type MemoryLinks } from './memory-links';
+import {
+  createMemoryPushGateway,
+  type MemoryPushGateway,
+} from './memory-push-gateway';
 import { createMemoryStorage } from './memory-storage';
 import {
   MemoryCameraView,
@@ -28,6 +32,7 @@ export interface MemoryPlatform extends DevicePlatform {
   clipboard: MemoryClipboard;
   links: MemoryLinks;
   files: MemoryFiles;
+  push: MemoryPushGateway;
 }
 
 function createMemoryClipboard(): MemoryClipboard {
@@ -71,6 +76,7 @@ export function createMemoryPlatform(languageTag = 'en-US'): MemoryPlatform {
         coordinates: { lat: -22.204, lng: -47.396 },
       }),
     },
+    push: createMemoryPushGateway(),
     CameraView: MemoryCameraView,
     DatePicker: MemoryDatePicker,
     MapView: MemoryMapView,

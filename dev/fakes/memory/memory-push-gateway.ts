@@ -13,7 +13,9 @@ export interface MemoryPushGateway extends PushGateway {
   connection?: LiveListener & { deviceToken: string };
   displayed: SystemNotification[];
   scheduled: Map<string, SystemNotification & { epochMs: number }>;
-  tapNotification(notification: Pick<SystemNotification, 'id' | 'target'>): void;
+  tapNotification(
+    notification: Pick<SystemNotification, 'id' | 'target'>,
+  ): void;
 }
 
 export function createMemoryPushGateway(): MemoryPushGateway {

@@ -7,6 +7,7 @@ import { createBrowserFiles } from './browser-files';
 import { browserGeolocation } from './browser-geolocation';
 import { browserLinks } from './browser-links';
 import { browserPhotos } from './browser-photos';
+import { createBrowserPushGateway } from './browser-push-gateway';
 import { createBrowserStorage } from './browser-storage';
 import { BrowserCameraView } from './BrowserCameraView';
 import { BrowserDatePicker } from './BrowserDatePicker';
@@ -47,6 +48,7 @@ export function createPreviewPlatform(options: {
     photos: browserPhotos,
     files: createBrowserFiles(),
     geolocation: browserGeolocation,
+    push: createBrowserPushGateway(options.apiUrl),
     CameraView: BrowserCameraView,
     DatePicker: BrowserDatePicker,
     MapView: BrowserMapView,

@@ -1,17 +1,21 @@
 import { administrationFeature } from './administration';
 import { contentFeature } from './content';
+import { declarationsFeature } from './declarations';
 import { employersFeature } from './employers';
 import type { Feature } from './feature';
 import { importsFeature } from './imports';
 import { membersFeature } from './members';
+import { noticesFeature } from './notices';
 import { partnerKeysFeature } from './partner-keys';
 
 /** Menu entries, dashboard tiles and member tabs appear in this order. */
 export const features: Feature[] = [
   membersFeature,
+  declarationsFeature,
   employersFeature,
   importsFeature,
   partnerKeysFeature,
+  noticesFeature,
   contentFeature,
   administrationFeature,
 ];

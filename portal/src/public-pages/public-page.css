@@ -127,3 +127,38 @@ a {
 .button:disabled {
   opacity: 0.7;
 }
+
+.card.result {
+  overflow: hidden;
+  padding: 0;
+  border-radius: 24px;
+}
+.verdict {
+  padding: 28px 16px;
+  text-align: center;
+}
+.verdict h2 {
+  font-size: 1.75rem;
+}
+.holder {
+  display: flex;
+  align-items: center;
+  gap: 16px;
+  padding: 16px 16px 0;
+}
+.holder-photo {
+  display: grid;
+  flex: none;
+  place-content: center;
+  justify-items: center;
+  width: 128px;
+  height: 128px;
+  border-radius: 16px;
+  background: var(--input);
+  object-fit: cover;
+  text-align: center;
+}
+.checked-at {
+  padding: 12px;
+  text-align: center;
+}

@@ -57,7 +57,8 @@ export const notifications: typeof portugueseNotifications = {
   },
   blocked: {
     title: 'Your phone blocked notifications',
-    message: "To get them, allow Balcão's notifications in the phone's settings.",
+    message:
+      "To get them, allow Balcão's notifications in the phone's settings.",
     confirm: 'Open settings',
   },
 };

@@ -25,7 +25,9 @@ export function registerBackgroundHandlers(poll: () => Promise<void>): void {
     timeout ? BackgroundFetch.finish(taskId) : runTask(taskId),
   );
   // It rejects when the user has turned background refresh off.
-  BackgroundFetch.configure(FETCH_CONFIG, runTask, BackgroundFetch.finish).catch(
-    () => undefined,
-  );
+  BackgroundFetch.configure(
+    FETCH_CONFIG,
+    runTask,
+    BackgroundFetch.finish,
+  ).catch(() => undefined);
 }

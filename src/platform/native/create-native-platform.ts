@@ -15,6 +15,7 @@ import { NativePager } from './NativePager';
 import { NativePdfView } from './NativePdfView';
 import { NativeWebView } from './NativeWebView';
 import { createNetworkStatus } from './netinfo-status';
+import { createNotifeeGateway } from './notifee-gateway';
 import { readAppConfig } from './read-app-config';
 import { systemLinks } from './system-links';
 import { createScreenBrightness } from './window-brightness';
@@ -41,6 +42,7 @@ export async function createNativePlatform(): Promise<DevicePlatform> {
     photos: devicePhotos,
     files: deviceFiles,
     geolocation: deviceGeolocation,
+    push: createNotifeeGateway(config.apiUrl),
     CameraView: NativeCameraView,
     DatePicker: NativeDatePicker,
     MapView: NativeMapView,

@@ -21,7 +21,10 @@ interface ChoiceFieldProps<
 }
 
 /** A radio group whose choices all stay visible. */
-function ChoiceField<Values extends FieldValues, Name extends FieldPath<Values>>({
+function ChoiceField<
+  Values extends FieldValues,
+  Name extends FieldPath<Values>,
+>({
   label,
   hint,
   choices,

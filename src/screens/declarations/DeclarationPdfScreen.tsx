@@ -18,7 +18,9 @@ function DeclarationPdfScreen({
     <PdfViewer
       title={t('declarations.pdfTitle')}
       fileName={`declaracao-${fileId}.pdf`}
-      loadUrl={async () => (await getDeclaration(route.params).unwrap()).fileUrl}
+      loadUrl={async () =>
+        (await getDeclaration(route.params).unwrap()).fileUrl
+      }
     />
   );
 }

@@ -47,7 +47,9 @@ function DeclarationsScreen(): React.JSX.Element {
         }
       >
         {({ items }) =>
-          items.map(item => <DeclarationCard key={item.id} declaration={item} />)
+          items.map(item => (
+            <DeclarationCard key={item.id} declaration={item} />
+          ))
         }
       </QueryView>
     </ScreenLayout>

@@ -6,6 +6,7 @@ import { Avatar, Logo, ThemedText, Touchable } from '../../components';
 import { useCurrentTime, useMemberCard, useStackNavigation } from '../../hooks';
 import { sizes, spacing } from '../../themes';
 import { getFirstName } from '../../utils';
+import InboxBell from '../notifications/InboxBell';
 
 const CLOCK_INTERVAL_MS = 60_000;
 
@@ -43,6 +44,7 @@ function GreetingBar(): React.JSX.Element {
           {card ? getFirstName(card.member.name) : t('home.welcome')}
         </ThemedText>
       </View>
+      <InboxBell />
     </View>
   );
 }

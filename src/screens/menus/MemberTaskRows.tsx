@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { MenuRow } from '../../components';
 import { useStackNavigation } from '../../hooks';
+import DeclarationsMenuRow from '../declarations/DeclarationsMenuRow';
 
 /** The rows that the Restricted Area and Services share. Visitors see them in Services. */
 function MemberTaskRows(): React.JSX.Element {
@@ -17,6 +18,7 @@ function MemberTaskRows(): React.JSX.Element {
         title={t('card.shortcut')}
         onPress={() => navigation.navigate('MembershipCard')}
       />
+      <DeclarationsMenuRow />
     </>
   );
 }

@@ -73,7 +73,9 @@ function InboxRow({ item, isNew }: InboxRowProps): React.JSX.Element {
             : t(`notifications.kinds.${kind}.title`)}
         </ThemedText>
         <ThemedText color="textMuted">
-          {kind === 'notice' ? item.body : t(`notifications.kinds.${kind}.body`)}
+          {kind === 'notice'
+            ? item.body
+            : t(`notifications.kinds.${kind}.body`)}
         </ThemedText>
       </View>
       {targetId ? (

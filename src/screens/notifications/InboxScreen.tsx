@@ -41,7 +41,11 @@ function InboxScreen(): React.JSX.Element {
       >
         {() =>
           items.map(item => (
-            <InboxRow key={item.id} item={item} isNew={newIds.includes(item.id)} />
+            <InboxRow
+              key={item.id}
+              item={item}
+              isNew={newIds.includes(item.id)}
+            />
           ))
         }
       </QueryView>

@@ -1,3 +1,5 @@
+import { CommonActions } from '@react-navigation/native';
+
 import { rootNavigation } from '../../navigation/root-navigation';
 
 /** Opens a notification's screen. A restricted screen shows Sign in first. */
@@ -10,10 +12,14 @@ export function openNotificationTarget(
   } else if (kind.startsWith('declaration_')) {
     rootNavigation.navigate('DeclarationDetail', { declarationId: targetId });
   } else if (kind.startsWith('appointment_')) {
-    rootNavigation.navigate('Appointments');
+    rootNavigation.dispatch(CommonActions.navigate('Appointments'));
   } else if (kind.startsWith('fee_')) {
-    rootNavigation.navigate('PaymentSlip', { feeId: targetId });
+    rootNavigation.dispatch(
+      CommonActions.navigate('PaymentSlip', { feeId: targetId }),
+    );
   } else if (kind === 'notice') {
-    rootNavigation.navigate('NewsArticle', { articleId: targetId });
+    rootNavigation.dispatch(
+      CommonActions.navigate('NewsArticle', { articleId: targetId }),
+    );
   }
 }

@@ -46,5 +46,13 @@ export function useLiveUpdates(): void {
     return isForeground && !isOffline
       ? dispatch(startLiveUpdates({ isMember, enabled, language }))
       : undefined;
-  }, [dispatch, platform, isMember, enabled, language, isForeground, isOffline]);
+  }, [
+    dispatch,
+    platform,
+    isMember,
+    enabled,
+    language,
+    isForeground,
+    isOffline,
+  ]);
 }

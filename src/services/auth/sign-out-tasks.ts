@@ -1,4 +1,5 @@
 import type { AppServices } from '../app-services';
+import { eraseDevice } from '../notifications/device-store';
 
 type SignOutTask = (services: AppServices) => Promise<void>;
 
@@ -9,4 +10,6 @@ type SignOutTask = (services: AppServices) => Promise<void>;
 export const SIGN_OUT_TASKS: SignOutTask[] = [
   ({ tokenStore }) => tokenStore.eraseTokens(),
   ({ platform }) => platform.files.eraseAllFiles(),
+  ({ platform }) => eraseDevice(platform),
+  ({ platform }) => platform.push.cancelAllNotifications(),
 ];

@@ -90,7 +90,10 @@ export async function syncDevice(
   if (isStale || device.syncedEnabled !== enabled) {
     const request = { url, method: 'PUT', body: { enabled } };
     await sendDeviceRequest(services, device, request);
-    updateDeviceState(platform, { syncedEnabled: enabled, syncedAt: Date.now() });
+    updateDeviceState(platform, {
+      syncedEnabled: enabled,
+      syncedAt: Date.now(),
+    });
   }
   return device.token;
 }

@@ -46,7 +46,9 @@ function DeclarationTable({
       <Column label="Pedido em" source="createdAt" field={UnionDateTimeField} />
       <Column
         label="Situação"
-        render={({ status }) => <StatusChip {...DECLARATION_STATUSES[status]} />}
+        render={({ status }) => (
+          <StatusChip {...DECLARATION_STATUSES[status]} />
+        )}
       />
       <Column label="Atendente" render={({ clerkName }) => clerkName ?? '—'} />
     </DataTable>

@@ -1,3 +1,4 @@
+import { Stack } from '@mui/material';
 import { Newspaper, Plus } from 'lucide-react';
 import type { ReactElement } from 'react';
 import { DataTable, SelectInput } from 'react-admin';
@@ -9,6 +10,7 @@ import { StatusChip } from '../../../components/feedback/StatusChip';
 import { UnionDateTimeField } from '../../../components/fields/formatted-fields';
 import { createChoices } from '../../../components/inputs/choices';
 import { SearchFilter } from '../../../components/inputs/SearchFilter';
+import { SendNoticeButton } from '../../notices/SendNoticeButton';
 import { CategoryInput } from '../categories/CategoryInput';
 import { Thumbnail } from '../images/Thumbnail';
 import { NEWS_STATUSES } from './news-statuses';
@@ -75,7 +77,10 @@ export function NewsList(): ReactElement {
           align="right"
           render={article =>
             article.status === 'published' && (
-              <UnpublishButton articleId={article.id} />
+              <Stack direction="row" justifyContent="flex-end" gap={1}>
+                <SendNoticeButton article={article} />
+                <UnpublishButton articleId={article.id} />
+              </Stack>
             )
           }
         />
