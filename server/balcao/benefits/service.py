@@ -9,6 +9,7 @@ from balcao.categories.models import CategoryKind
 from balcao.categories.service import resolve_category
 from balcao.content_files.models import FilePurpose
 from balcao.content_files.service import resolve_file
+from balcao.core.database import add_record
 from balcao.core.search import match_words
 
 
@@ -34,6 +35,4 @@ async def save_benefit(session: AsyncSession, benefit: Benefit, values: BenefitI
         session, values.category_id, CategoryKind.BENEFIT
     )
     benefit.logo = await resolve_file(session, values.logo, FilePurpose.LOGO)
-    session.add(benefit)
-    await session.flush()
-    return benefit
+    return await add_record(session, benefit)

@@ -5,6 +5,7 @@ from balcao.content_files.errors import InvalidPanoramaError
 from balcao.content_files.models import FilePurpose
 from balcao.content_files.schemas import UploadedFile
 from balcao.content_files.service import store_upload
+from balcao.core.database import add_record
 from balcao.core.dependencies import CurrentRuntime, TransactionSession
 from balcao.core.errors import PayloadTooLargeError, declare_errors
 from balcao.media.errors import (
@@ -39,7 +40,6 @@ async def upload_content_file(
     runtime: CurrentRuntime,
 ) -> UploadedFile:
     content_file = await store_upload(runtime.media, purpose, file)
-    session.add(content_file)
-    await session.flush()
+    await add_record(session, content_file)
     record_audit(session, staff, "Enviou um arquivo para o conteúdo do aplicativo")
     return UploadedFile.model_validate(content_file)

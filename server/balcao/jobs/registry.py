@@ -2,6 +2,7 @@
 
 from datetime import timedelta
 
+from balcao.content_files.cleanup import delete_unreferenced_files
 from balcao.fees.billing import BILLING_JOB
 from balcao.imports.jobs import IMPORT_STEP_JOB
 from balcao.imports.service import delete_expired_import_files
@@ -27,6 +28,7 @@ PERIODIC_TASKS = [
     PeriodicTask(deliver_pending_notifications, timedelta(seconds=10)),
     PeriodicTask(delete_idle_visitor_devices, timedelta(days=1)),
     PeriodicTask(delete_expired_rows, timedelta(hours=1)),
+    PeriodicTask(delete_unreferenced_files, timedelta(hours=6)),
     PeriodicTask(delete_expired_import_files, timedelta(hours=1)),
     PeriodicTask(delete_expired_member_exports, timedelta(hours=1)),
 ]

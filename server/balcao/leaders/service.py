@@ -3,6 +3,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from balcao.content_files.models import FilePurpose
 from balcao.content_files.service import resolve_file
+from balcao.core.database import add_record
 from balcao.leaders.models import Leader
 from balcao.leaders.schemas import LeaderInput
 
@@ -16,6 +17,4 @@ async def save_leader(session: AsyncSession, leader: Leader, values: LeaderInput
     leader.role = values.role
     leader.position = values.position
     leader.photo = await resolve_file(session, values.photo, FilePurpose.PORTRAIT)
-    session.add(leader)
-    await session.flush()
-    return leader
+    return await add_record(session, leader)

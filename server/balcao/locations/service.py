@@ -1,6 +1,7 @@
 from sqlalchemy import Select, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from balcao.core.database import add_record
 from balcao.locations.models import Location, LocationKind
 from balcao.locations.schemas import LocationInput
 
@@ -23,6 +24,4 @@ async def save_location(
     location.hours = values.hours
     location.is_published = values.is_published
     location.set_address(values.address)
-    session.add(location)
-    await session.flush()
-    return location
+    return await add_record(session, location)

@@ -7,6 +7,7 @@ from balcao.categories.service import resolve_category
 from balcao.content_files.models import FilePurpose
 from balcao.content_files.service import resolve_file
 from balcao.core.clock import get_now
+from balcao.core.database import add_record
 from balcao.core.errors import ValidationFailedError
 from balcao.news.models import GalleryEntry, NewsArticle, NewsStatus
 from balcao.news.schemas import NewsArticleInput
@@ -40,6 +41,4 @@ async def save_article(
         GalleryEntry(position=index, image=await resolve_file(session, image, FilePurpose.PICTURE))
         for index, image in enumerate(values.gallery)
     ]
-    session.add(article)
-    await session.flush()
-    return article
+    return await add_record(session, article)

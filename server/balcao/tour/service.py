@@ -3,6 +3,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from balcao.content_files.models import FilePurpose
 from balcao.content_files.service import resolve_file
+from balcao.core.database import add_record
 from balcao.core.errors import ValidationFailedError
 from balcao.tour.models import TourSpace
 from balcao.tour.schemas import TourSpaceInput
@@ -24,6 +25,4 @@ async def save_tour_space(
     space.location_id = values.location_id
     space.position = values.position
     space.is_published = values.is_published
-    session.add(space)
-    await session.flush()
-    return space
+    return await add_record(session, space)

@@ -68,6 +68,13 @@ async def test_only_published_records_are_listed(create_record, list_public_valu
     assert await list_public_values(f"/{resource}", "id") == [published["id"]]
 
 
+@pytest.mark.parametrize("resource", TEXT_FIELDS)
+async def test_staff_list_holds_complete_records(editor, create_record, resource):
+    record = await create_record(resource)
+
+    assert record in (await editor.get(f"/staff/{resource}")).json()["items"]
+
+
 async def test_repeated_create_returns_the_first_record(editor, valid_bodies):
     request = {"json": valid_bodies["news"], "headers": {"Idempotency-Key": "key"}}
 

@@ -5,7 +5,7 @@ import { useEffect, useRef, type ReactElement } from 'react';
 import './panorama-viewer.css';
 
 const ROTATION_DEGREES_PER_SECOND = -2;
-const PORTRAIT_FIELD_OF_VIEW = 55;
+const PORTRAIT_FIELD_OF_VIEW = 62;
 const LANDSCAPE_FIELD_OF_VIEW = 100;
 
 const strings = {
@@ -40,11 +40,18 @@ export function PanoramaViewer({
       autoRotate: isMotionReduced ? 0 : ROTATION_DEGREES_PER_SECOND,
       hfov: isPortrait ? PORTRAIT_FIELD_OF_VIEW : LANDSCAPE_FIELD_OF_VIEW,
       minHfov: 35,
-      showFullscreenCtrl: false,
+      showControls: false,
       strings,
     });
     return () => viewer.destroy();
   }, [url]);
 
-  return <div ref={containerRef} role="img" aria-label={`${name} em 360°`} />;
+  return (
+    <div
+      ref={containerRef}
+      style={{ height: '100%' }}
+      role="img"
+      aria-label={`${name} em 360°`}
+    />
+  );
 }

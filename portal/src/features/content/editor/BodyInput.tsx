@@ -26,6 +26,7 @@ const editorOptions: RichTextInputProps['editorOptions'] = {
 };
 
 const editorStyles: SxProps = {
+  mt: 1,
   '& .RaLabeled-label': {
     mb: 0.75,
     color: 'text.primary',

@@ -1,3 +1,4 @@
+import { Box } from '@mui/material';
 import type { ReactElement } from 'react';
 import type { InputProps } from 'react-admin';
 import { ImageUploadInput } from '../../../components/inputs/ImageUploadInput';
@@ -35,11 +36,13 @@ export function ContentImageInput({
   ...inputProps
 }: ContentImageInputProps): ReactElement {
   return (
-    <ImageUploadInput
-      {...PURPOSE_OPTIONS[purpose]}
-      {...inputProps}
-      upload={file => uploadFile(purpose, file)}
-      getPreviewUrl={image => image.thumbnailUrl}
-    />
+    <Box my={1}>
+      <ImageUploadInput
+        {...PURPOSE_OPTIONS[purpose]}
+        {...inputProps}
+        upload={file => uploadFile(purpose, file)}
+        getPreviewUrl={image => image.thumbnailUrl}
+      />
+    </Box>
   );
 }

@@ -1,4 +1,10 @@
-import { Box, FormHelperText, IconButton, Stack } from '@mui/material';
+import {
+  Box,
+  FormHelperText,
+  IconButton,
+  Stack,
+  Typography,
+} from '@mui/material';
 import { ChevronLeft, ChevronRight, Trash2 } from 'lucide-react';
 import type { ReactElement } from 'react';
 import { InputHelperText, useInput } from 'react-admin';
@@ -34,6 +40,9 @@ export function GalleryInput({ source }: { source: string }): ReactElement {
 
   return (
     <Box role="group" aria-label="Galeria">
+      <Typography variant="caption" component="p" fontWeight={600} mb={0.75}>
+        Galeria
+      </Typography>
       <Stack direction="row" flexWrap="wrap" columnGap={1.5}>
         {images.map((image, index) => (
           <Box key={image.id} mb={1}>
