@@ -6,6 +6,7 @@ export { default as IconButton } from './buttons/IconButton';
 export { default as PillButton } from './buttons/PillButton';
 export { default as TextLink } from './buttons/TextLink';
 export { default as Touchable } from './buttons/Touchable';
+export { default as UnionContactButtons } from './buttons/UnionContactButtons';
 export { default as StripedCard } from './cards/StripedCard';
 export { default as SurfaceCard } from './cards/SurfaceCard';
 export { default as PdfViewer } from './documents/PdfViewer';

@@ -2,9 +2,13 @@ import type { StaticParamList } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import React from 'react';
 
+import AppointmentScreen from '../screens/appointments/AppointmentScreen';
+import AppointmentsScreen from '../screens/appointments/AppointmentsScreen';
 import AccessCodeScreen from '../screens/auth/AccessCodeScreen';
 import NewPasswordScreen from '../screens/auth/NewPasswordScreen';
 import SignInScreen from '../screens/auth/SignInScreen';
+import BookingScreen from '../screens/booking/BookingScreen';
+import BookingSuccessScreen from '../screens/booking/BookingSuccessScreen';
 import MembershipCardScreen from '../screens/card/MembershipCardScreen';
 import DeclarationDetailScreen from '../screens/declarations/DeclarationDetailScreen';
 import DeclarationPdfScreen from '../screens/declarations/DeclarationPdfScreen';
@@ -32,6 +36,10 @@ export const MainStack = createNativeStackNavigator({
     Restricted: {
       screenLayout: ({ children }) => <MemberGate>{children}</MemberGate>,
       screens: {
+        Appointment: AppointmentScreen,
+        Appointments: AppointmentsScreen,
+        Booking: BookingScreen,
+        BookingSuccess: BookingSuccessScreen,
         DeclarationDetail: DeclarationDetailScreen,
         DeclarationPdf: DeclarationPdfScreen,
         Declarations: DeclarationsScreen,

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { OfflineBanner, ScreenLayout } from '../../components';
 import { useIsSignedIn, usePullToRefresh } from '../../hooks';
 import { spacing } from '../../themes';
+import NextAppointmentCard from '../appointments/NextAppointmentCard';
 import CardSummary from './CardSummary';
 import GreetingBar from './GreetingBar';
 import ShortcutRow from './ShortcutRow';
@@ -24,6 +25,7 @@ function HomeFeedScreen(): React.JSX.Element {
       <OfflineBanner />
       {isSignedIn ? <CardSummary /> : <SignInInvitation />}
       <ShortcutRow />
+      <NextAppointmentCard />
     </ScreenLayout>
   );
 }

@@ -1,3 +1,4 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import IdCard from 'lucide-react-native/icons/id-card';
 import React from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,6 +19,12 @@ function ShortcutRow(): React.JSX.Element {
         tone="success"
         label={t('card.shortcut')}
         onPress={() => navigation.navigate('MembershipCard')}
+      />
+      <ShortcutTile
+        icon={CalendarDays}
+        tone="info"
+        label={t('appointments.title')}
+        onPress={() => navigation.navigate('Appointments')}
       />
     </View>
   );

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { MenuRow } from '../../components';
 import { useStackNavigation } from '../../hooks';
+import AppointmentsMenuRow from '../appointments/AppointmentsMenuRow';
 import DeclarationsMenuRow from '../declarations/DeclarationsMenuRow';
 
 /** The rows that the Restricted Area and Services share. Visitors see them in Services. */
@@ -18,6 +19,7 @@ function MemberTaskRows(): React.JSX.Element {
         title={t('card.shortcut')}
         onPress={() => navigation.navigate('MembershipCard')}
       />
+      <AppointmentsMenuRow />
       <DeclarationsMenuRow />
     </>
   );

@@ -1,0 +1,67 @@
+import React from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Avatar, DetailRows, ThemedText } from '../../components';
+import { useApiUrl } from '../../hooks';
+import type { AppointmentDetailRead } from '../../services/api';
+import { spacing } from '../../themes';
+import { formatTime } from '../../utils';
+import { useDayLabel } from './use-day-label';
+
+type AppointmentSummaryProps = Pick<
+  AppointmentDetailRead,
+  | 'startsAt'
+  | 'procedureName'
+  | 'professionalName'
+  | 'professionalPhotoUrl'
+  | 'patientName'
+>;
+
+function AppointmentSummary({
+  startsAt,
+  procedureName,
+  professionalName,
+  professionalPhotoUrl,
+  patientName,
+}: AppointmentSummaryProps): React.JSX.Element {
+  const { t } = useTranslation();
+  const resolveUrl = useApiUrl();
+  const getDayLabel = useDayLabel();
+
+  return (
+    <>
+      <View style={styles.heading}>
+        <Avatar
+          ringed
+          size={88}
+          name={professionalName}
+          uri={professionalPhotoUrl && resolveUrl(professionalPhotoUrl)}
+        />
+        <ThemedText variant="heading" centered>
+          {procedureName}
+        </ThemedText>
+        <ThemedText color="textMuted" centered>
+          {professionalName}
+        </ThemedText>
+      </View>
+      <DetailRows
+        rows={[
+          { label: t('appointments.day'), value: getDayLabel(startsAt) },
+          { label: t('appointments.time'), value: formatTime(startsAt) },
+          { label: t('appointments.patient'), value: patientName },
+        ]}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: {
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingVertical: spacing.sm,
+  },
+});
+
+export default AppointmentSummary;

@@ -1,0 +1,60 @@
+import React from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Avatar, OptionRow, QueryView } from '../../components';
+import { useApiUrl, useMemberCard } from '../../hooks';
+import { useListDependentsQuery } from '../../services/api';
+import type { Patient } from '../../services/appointments/booking-draft';
+import BookingStepLayout from './BookingStepLayout';
+import type { BookingFlow } from './use-booking-flow';
+
+interface PatientStepProps {
+  flow: BookingFlow;
+}
+
+function PatientStep({ flow }: PatientStepProps): React.JSX.Element {
+  const { t } = useTranslation();
+  const resolveUrl = useApiUrl();
+  const member = useMemberCard()?.member;
+  const query = useListDependentsQuery();
+
+  function renderPatient(
+    patient: Patient,
+    subtitle: string,
+    photoUri?: string | null,
+  ): React.JSX.Element {
+    return (
+      <OptionRow
+        key={patient.dependentId}
+        title={patient.name}
+        subtitle={subtitle}
+        leading={<Avatar name={patient.name} uri={photoUri} size={52} />}
+        selected={patient.dependentId === flow.draft.patient?.dependentId}
+        onPress={() => flow.completeStep({ patient })}
+      />
+    );
+  }
+
+  return (
+    <BookingStepLayout step="patient">
+      {renderPatient(
+        { dependentId: null, name: member?.name ?? t('booking.self') },
+        t('booking.self'),
+        member?.photoUrl,
+      )}
+      <QueryView query={query}>
+        {({ items }) =>
+          items.map(({ id, name, photoUrl }) =>
+            renderPatient(
+              { dependentId: id, name },
+              t('booking.dependent'),
+              photoUrl && resolveUrl(photoUrl),
+            ),
+          )
+        }
+      </QueryView>
+    </BookingStepLayout>
+  );
+}
+
+export default PatientStep;

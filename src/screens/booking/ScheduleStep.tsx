@@ -1,0 +1,79 @@
+import React from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PillButton, QueryView, Skeleton } from '../../components';
+import { appointmentsApi } from '../../services/appointments/appointments-api';
+import type { BookingChoices } from '../../services/appointments/booking-draft';
+import { getSlotDay } from '../../services/appointments/calendar';
+import BookingStepLayout from './BookingStepLayout';
+import ChosenProfessional from './ChosenProfessional';
+import NoSlotsView from './NoSlotsView';
+import SlotCalendar from './SlotCalendar';
+import SlotTimes from './SlotTimes';
+import type { BookingFlow } from './use-booking-flow';
+
+interface ScheduleStepProps extends Pick<
+  BookingChoices,
+  'professional' | 'procedure'
+> {
+  flow: BookingFlow;
+}
+
+function ScheduleStep({
+  flow,
+  professional,
+  procedure,
+}: ScheduleStepProps): React.JSX.Element {
+  const { t } = useTranslation();
+  const query = appointmentsApi.useListSlotsQuery({
+    professionalId: professional.id,
+    procedureId: procedure.id,
+  });
+  const slots = query.currentData?.items ?? [];
+  const freeDays = [...new Set(slots.map(getSlotDay))];
+  const day = freeDays.find(item => item === flow.draft.day) ?? freeDays[0];
+  const slot = slots.find(item => item.id === flow.draft.slot?.id);
+  const duration = t('booking.duration', { minutes: procedure.durationMin });
+
+  return (
+    <BookingStepLayout
+      step="schedule"
+      footer={
+        <PillButton
+          label={t('common.continue')}
+          disabled={!slot}
+          onPress={() => flow.completeStep()}
+        />
+      }
+    >
+      <ChosenProfessional
+        professional={professional}
+        subtitle={`${procedure.name} · ${duration}`}
+        onChange={() => flow.goToStep('professional')}
+      />
+      <QueryView query={query} skeleton={<Skeleton height={320} />}>
+        {() =>
+          day ? (
+            <>
+              <SlotCalendar
+                freeDays={freeDays}
+                selectedDay={day}
+                onSelect={chosenDay => flow.changeDraft({ day: chosenDay })}
+              />
+              <SlotTimes
+                day={day}
+                slots={slots.filter(item => getSlotDay(item) === day)}
+                selectedSlot={slot}
+                onSelect={chosen => flow.changeDraft({ day, slot: chosen })}
+              />
+            </>
+          ) : (
+            <NoSlotsView />
+          )
+        }
+      </QueryView>
+    </BookingStepLayout>
+  );
+}
+
+export default ScheduleStep;
