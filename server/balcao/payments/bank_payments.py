@@ -68,7 +68,9 @@ async def reverse_bank_payment(
     payment = await session.scalar(
         select(Payment)
         .where(
-            Payment.import_key.between(key_prefix, f"{key_prefix}~"),
+            # A range, unlike LIKE with a parameter, always uses the index.
+            Payment.import_key >= key_prefix,
+            Payment.import_key < f"{key_prefix}~",
             Payment.status.in_([PaymentStatus.APPLIED, PaymentStatus.IN_REVIEW]),
             Payment.paid_at <= (event.occurrence_date or file.generation_date),
         )
