@@ -10,6 +10,7 @@ export { default as UnionContactButtons } from './buttons/UnionContactButtons';
 export { default as StripedCard } from './cards/StripedCard';
 export { default as SurfaceCard } from './cards/SurfaceCard';
 export { default as PdfViewer } from './documents/PdfViewer';
+export { default as ArticleSkeleton } from './feedback/ArticleSkeleton';
 export { default as Banner } from './feedback/Banner';
 export { default as Skeleton } from './feedback/Skeleton';
 export { default as SkeletonList } from './feedback/SkeletonList';
@@ -27,6 +28,7 @@ export {
   type IllustrationName,
 } from './illustrations/Illustration';
 export { default as Avatar } from './images/Avatar';
+export { default as RemoteImage } from './images/RemoteImage';
 export { default as CheckboxField } from './inputs/CheckboxField';
 export { default as DateField } from './inputs/DateField';
 export { default as CpfField } from './inputs/CpfField';
@@ -55,4 +57,5 @@ export { default as FormErrorBanner } from './states/FormErrorBanner';
 export { default as OfflineBanner } from './states/OfflineBanner';
 export { default as QueryView } from './states/QueryView';
 export { default as WriteButton } from './states/WriteButton';
+export { default as RichText } from './texts/RichText';
 export { default as ThemedText } from './texts/ThemedText';

@@ -2,6 +2,9 @@ import type { StaticParamList } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import React from 'react';
 
+import AboutScreen from '../screens/about/AboutScreen';
+import UnionPagePdfScreen from '../screens/about/UnionPagePdfScreen';
+import UnionPageScreen from '../screens/about/UnionPageScreen';
 import AppointmentScreen from '../screens/appointments/AppointmentScreen';
 import AppointmentsScreen from '../screens/appointments/AppointmentsScreen';
 import AccessCodeScreen from '../screens/auth/AccessCodeScreen';
@@ -17,20 +20,33 @@ import NewDeclarationScreen from '../screens/declarations/NewDeclarationScreen';
 import LocationsScreen from '../screens/locations/LocationsScreen';
 import RestrictedAreaScreen from '../screens/menus/RestrictedAreaScreen';
 import InboxScreen from '../screens/notifications/InboxScreen';
+import SettingsScreen from '../screens/settings/SettingsScreen';
+import TutorialScreen from '../screens/tutorial/TutorialScreen';
+import { useIsTutorialPending } from '../screens/tutorial/use-is-tutorial-pending';
 import { MainTabs } from './MainTabs';
 import MemberGate from './MemberGate';
 
 export const MainStack = createNativeStackNavigator({
   screenOptions: { headerShown: false },
   groups: {
+    // The first available screen is the initial one.
+    FirstLaunch: {
+      if: useIsTutorialPending,
+      screens: { Tutorial: TutorialScreen },
+    },
     Public: {
       screens: {
         Tabs: MainTabs,
+        About: AboutScreen,
         AccessCode: AccessCodeScreen,
         Locations: LocationsScreen,
         Inbox: InboxScreen,
         NewPassword: NewPasswordScreen,
+        Settings: SettingsScreen,
         SignIn: SignInScreen,
+        TutorialReplay: TutorialScreen,
+        UnionPage: UnionPageScreen,
+        UnionPagePdf: UnionPagePdfScreen,
       },
     },
     Restricted: {

@@ -10,6 +10,7 @@ export const typography = {
   heading: { fontFamily: fonts.bold, fontSize: 20, lineHeight: 26 },
   section: { fontFamily: fonts.bold, fontSize: 17, lineHeight: 24 },
   button: { fontFamily: fonts.bold, fontSize: 16, lineHeight: 22 },
+  prose: { fontFamily: fonts.regular, fontSize: 16, lineHeight: 25 },
   body: { fontFamily: fonts.regular, fontSize: 15, lineHeight: 21 },
   bodyStrong: { fontFamily: fonts.semiBold, fontSize: 15, lineHeight: 21 },
   label: { fontFamily: fonts.semiBold, fontSize: 14, lineHeight: 20 },

@@ -1,3 +1,4 @@
+export * from './about';
 export * from './appointments';
 export * from './auth';
 export * from './card';
@@ -10,5 +11,7 @@ export * from './locations';
 export * from './menus';
 export * from './notifications';
 export * from './pdf';
+export * from './settings';
 export * from './states';
 export * from './tabs';
+export * from './tutorial';

@@ -1,6 +1,9 @@
+import Info from 'lucide-react-native/icons/info';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import Settings from 'lucide-react-native/icons/settings';
 import React from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { MenuRow, ScreenLayout, TabTitle } from '../../components';
 import { useStackNavigation } from '../../hooks';
@@ -13,12 +16,26 @@ function MoreScreen(): React.JSX.Element {
   return (
     <ScreenLayout insideTabs header={<TabTitle title={t('tabs.More')} />}>
       <RestrictedAreaEntry />
-      <MenuRow
-        icon={MapPin}
-        title={t('locations.title')}
-        subtitle={t('locations.menuSubtitle')}
-        onPress={() => navigation.navigate('Locations')}
-      />
+      <View>
+        <MenuRow
+          icon={MapPin}
+          title={t('locations.title')}
+          subtitle={t('locations.menuSubtitle')}
+          onPress={() => navigation.navigate('Locations')}
+        />
+        <MenuRow
+          icon={Info}
+          title={t('about.title')}
+          subtitle={t('about.menuSubtitle')}
+          onPress={() => navigation.navigate('About')}
+        />
+        <MenuRow
+          icon={Settings}
+          title={t('settings.title')}
+          subtitle={t('settings.menuSubtitle')}
+          onPress={() => navigation.navigate('Settings')}
+        />
+      </View>
     </ScreenLayout>
   );
 }

@@ -1,0 +1,72 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import React from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ThemedIcon, ThemedText, Touchable } from '../../components';
+import {
+  selectSettings,
+  settingsChanged,
+  useStoreDispatch,
+  useStoreSelector,
+} from '../../redux';
+import { radius, spacing, useTheme } from '../../themes';
+import ThemePreview from './ThemePreview';
+
+const THEME_SETTINGS = ['system', 'light', 'dark'] as const;
+
+function ThemePicker(): React.JSX.Element {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const dispatch = useStoreDispatch();
+  const selectedTheme = useStoreSelector(selectSettings).theme;
+
+  return (
+    <View role="radiogroup" aria-label={t('settings.theme')} style={styles.row}>
+      {THEME_SETTINGS.map(theme => {
+        const isSelected = theme === selectedTheme;
+        const borderColor = isSelected ? colors.accent : colors.border;
+        return (
+          <Touchable
+            key={theme}
+            role="radio"
+            aria-checked={isSelected}
+            onPress={() => dispatch(settingsChanged({ theme }))}
+            style={styles.option}
+          >
+            <View style={[styles.frame, { borderColor }]}>
+              <ThemePreview theme={theme} />
+            </View>
+            <View style={styles.caption}>
+              {isSelected && (
+                <ThemedIcon icon={CircleCheck} color="success" size={16} />
+              )}
+              <ThemedText
+                variant="captionStrong"
+                color={isSelected ? 'success' : 'text'}
+                centered
+              >
+                {t(`settings.themes.${theme}`)}
+              </ThemedText>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.md },
+  option: { flex: 1, gap: spacing.sm },
+  frame: { borderRadius: radius.card, borderWidth: 2, overflow: 'hidden' },
+  caption: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    columnGap: spacing.xs,
+  },
+});
+
+export default ThemePicker;

@@ -1,0 +1,5 @@
+import { selectSettings, useStoreSelector } from '../../redux';
+
+export function useIsTutorialPending(): boolean {
+  return useStoreSelector(state => !selectSettings(state).tutorialSeen);
+}
