@@ -27,6 +27,7 @@ export async function createDevice(options: DeviceOptions = {}) {
   accounts.registerRoutes(api);
   registerPostalCodeRoutes(api);
   api.setReply('GET /union', SAMPLE_UNION);
+  api.setReply('GET /news', { items: [], nextCursor: null });
   api.setReply('GET /me/card', buildCard());
   api.setReply('POST /devices', { token: 'device-token' });
   api.setReply('PUT /devices/current', null);

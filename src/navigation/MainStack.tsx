@@ -10,6 +10,7 @@ import AppointmentsScreen from '../screens/appointments/AppointmentsScreen';
 import AccessCodeScreen from '../screens/auth/AccessCodeScreen';
 import NewPasswordScreen from '../screens/auth/NewPasswordScreen';
 import SignInScreen from '../screens/auth/SignInScreen';
+import BenefitScreen from '../screens/benefits/BenefitScreen';
 import BookingScreen from '../screens/booking/BookingScreen';
 import BookingSuccessScreen from '../screens/booking/BookingSuccessScreen';
 import MembershipCardScreen from '../screens/card/MembershipCardScreen';
@@ -19,8 +20,12 @@ import DeclarationsScreen from '../screens/declarations/DeclarationsScreen';
 import NewDeclarationScreen from '../screens/declarations/NewDeclarationScreen';
 import LocationsScreen from '../screens/locations/LocationsScreen';
 import RestrictedAreaScreen from '../screens/menus/RestrictedAreaScreen';
+import NewsArticleScreen from '../screens/news/NewsArticleScreen';
+import NewsGalleryScreen from '../screens/news/NewsGalleryScreen';
 import InboxScreen from '../screens/notifications/InboxScreen';
 import SettingsScreen from '../screens/settings/SettingsScreen';
+import TourListScreen from '../screens/tour/TourListScreen';
+import TourViewerScreen from '../screens/tour/TourViewerScreen';
 import TutorialScreen from '../screens/tutorial/TutorialScreen';
 import { useIsTutorialPending } from '../screens/tutorial/use-is-tutorial-pending';
 import { MainTabs } from './MainTabs';
@@ -39,11 +44,16 @@ export const MainStack = createNativeStackNavigator({
         Tabs: MainTabs,
         About: AboutScreen,
         AccessCode: AccessCodeScreen,
+        Benefit: BenefitScreen,
         Locations: LocationsScreen,
         Inbox: InboxScreen,
         NewPassword: NewPasswordScreen,
+        NewsArticle: NewsArticleScreen,
+        NewsGallery: NewsGalleryScreen,
         Settings: SettingsScreen,
         SignIn: SignInScreen,
+        TourList: TourListScreen,
+        TourViewer: TourViewerScreen,
         TutorialReplay: TutorialScreen,
         UnionPage: UnionPageScreen,
         UnionPagePdf: UnionPagePdfScreen,

@@ -5,6 +5,7 @@ import { OfflineBanner, ScreenLayout } from '../../components';
 import { useIsSignedIn, usePullToRefresh } from '../../hooks';
 import { spacing } from '../../themes';
 import NextAppointmentCard from '../appointments/NextAppointmentCard';
+import LatestNews from '../news/LatestNews';
 import CardSummary from './CardSummary';
 import GreetingBar from './GreetingBar';
 import ShortcutRow from './ShortcutRow';
@@ -26,6 +27,7 @@ function HomeFeedScreen(): React.JSX.Element {
       {isSignedIn ? <CardSummary /> : <SignInInvitation />}
       <ShortcutRow />
       <NextAppointmentCard />
+      <LatestNews />
     </ScreenLayout>
   );
 }

@@ -1,16 +1,8 @@
-import Clock from 'lucide-react-native/icons/clock';
-import MapPin from 'lucide-react-native/icons/map-pin';
-import Navigation from 'lucide-react-native/icons/navigation';
-import Phone from 'lucide-react-native/icons/phone';
 import React from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { PillButton, ThemedIcon, ThemedText } from '../../components';
-import { useExternalLinks } from '../../hooks';
 import type { UnionLocation } from '../../services/api';
-import { spacing } from '../../themes';
-import { formatAddress, formatPhone } from '../../utils';
+import { formatAddress } from '../../utils';
+import ContactDetails from './ContactDetails';
 
 interface LocationDetailsProps {
   location: UnionLocation;
@@ -19,57 +11,16 @@ interface LocationDetailsProps {
 function LocationDetails({
   location,
 }: LocationDetailsProps): React.JSX.Element {
-  const { t } = useTranslation();
-  const links = useExternalLinks();
   const { address, hours, phone, lat, lng } = location;
-  const facts = [
-    { icon: MapPin, text: formatAddress(address) },
-    { icon: Clock, text: hours },
-    { icon: Phone, text: formatPhone(phone) },
-  ];
 
   return (
-    <View style={styles.details}>
-      {facts.map(({ icon, text }) => (
-        <View key={text} style={styles.fact}>
-          <ThemedIcon icon={icon} color="textMuted" size={20} />
-          <ThemedText selectable style={styles.factText}>
-            {text}
-          </ThemedText>
-        </View>
-      ))}
-      <View style={styles.actions}>
-        <PillButton
-          compact
-          icon={Navigation}
-          label={t('locations.directions')}
-          style={styles.action}
-          onPress={() => links.openDirections({ lat, lng })}
-        />
-        <PillButton
-          compact
-          variant="outline"
-          icon={Phone}
-          label={t('locations.call')}
-          style={styles.action}
-          onPress={() => links.openUrl(`tel:+55${phone}`)}
-        />
-      </View>
-    </View>
+    <ContactDetails
+      address={formatAddress(address)}
+      hours={hours}
+      phone={phone}
+      coordinates={{ lat, lng }}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  details: { gap: spacing.md },
-  fact: { flexDirection: 'row', gap: spacing.md },
-  factText: { flex: 1 },
-  actions: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: spacing.sm,
-    marginTop: spacing.xs,
-  },
-  action: { flexGrow: 1, maxWidth: '100%' },
-});
 
 export default LocationDetails;

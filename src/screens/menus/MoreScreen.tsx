@@ -1,5 +1,6 @@
 import Info from 'lucide-react-native/icons/info';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import Rotate3d from 'lucide-react-native/icons/rotate-3d';
 import Settings from 'lucide-react-native/icons/settings';
 import React from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,6 +18,12 @@ function MoreScreen(): React.JSX.Element {
     <ScreenLayout insideTabs header={<TabTitle title={t('tabs.More')} />}>
       <RestrictedAreaEntry />
       <View>
+        <MenuRow
+          icon={Rotate3d}
+          title={t('tour.title')}
+          subtitle={t('tour.menuSubtitle')}
+          onPress={() => navigation.navigate('TourList')}
+        />
         <MenuRow
           icon={MapPin}
           title={t('locations.title')}

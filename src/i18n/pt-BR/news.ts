@@ -1,0 +1,17 @@
+export const news = {
+  latest: 'Últimas notícias',
+  seeAll: 'Ver todas',
+  allCategories: 'Todas',
+  search: 'Buscar notícias',
+  today: 'hoje',
+  yesterday: 'ontem',
+  shortDatePattern: 'D MMM',
+  shortDateWithYearPattern: 'D MMM YYYY',
+  longDatePattern: 'D [de] MMMM [de] YYYY',
+  gallery: 'Fotos',
+  photoPosition: 'Foto {{number}} de {{photoCount}}',
+  previousPhoto: 'Foto anterior',
+  nextPhoto: 'Próxima foto',
+  emptyTitle: 'Nenhuma notícia ainda',
+  emptyMessage: 'As novidades do sindicato vão aparecer aqui.',
+};
