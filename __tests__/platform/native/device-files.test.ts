@@ -18,6 +18,8 @@ jest.mock('react-native-blob-util', () => {
         PictureDir: '/pictures',
       },
       ls: async () => ['first', 'second'],
+      exists: jest.fn(),
+      mv: jest.fn(),
       unlink: jest.fn(),
       writeFile: jest.fn(),
     },
@@ -44,6 +46,28 @@ test('downloads into the cache directory', async () => {
     ...SLIP,
     uri: 'file:///cache/boleto.pdf',
   });
+});
+
+test('an immutable file is downloaded once', async () => {
+  respondWithStatus(200);
+  BlobUtil.fs.exists.mockResolvedValueOnce(false).mockResolvedValueOnce(true);
+  const url = 'https://api.test/media/public/0a/0a1b2c3d4e5f.pdf';
+  await deviceFiles.downloadImmutableFile(url, SLIP);
+
+  const file = await deviceFiles.downloadImmutableFile(url, SLIP);
+
+  expect(file.uri).toBe('file:///cache/0a1b2c3d-boleto.pdf');
+  expect(BlobUtil.fetch).toHaveBeenCalledTimes(1);
+});
+
+test('a failed download of an immutable file is not kept', async () => {
+  respondWithStatus(503);
+
+  await expect(
+    deviceFiles.downloadImmutableFile(FILE_URL, SLIP),
+  ).rejects.toMatchObject({ status: 503 });
+
+  expect(BlobUtil.fs.mv).not.toHaveBeenCalled();
 });
 
 test('a file name cannot leave the cache directory', async () => {

@@ -26,6 +26,7 @@ export function createMemoryFiles(): MemoryFiles {
     uploads,
     sharedFiles,
     downloadFile: storeFile,
+    downloadImmutableFile: storeFile,
     saveTextFile: storeFile,
     downloadDataUri: async url => `data:image/jpeg,${encodeURIComponent(url)}`,
     async uploadPhoto(url, uri) {

@@ -34,9 +34,13 @@ export function createBrowserFiles(): Files {
     return { ...description, uri };
   }
 
+  const downloadFile: Files['downloadFile'] = async (url, description) =>
+    storeFile(await transferBlob(url), description);
+
   return {
-    downloadFile: async (url, description) =>
-      storeFile(await transferBlob(url), description),
+    downloadFile,
+    // The browser's HTTP cache keeps the response.
+    downloadImmutableFile: downloadFile,
     downloadDataUri: async url => readDataUri(await transferBlob(url)),
     saveTextFile: async (text, description) =>
       storeFile(new Blob([text], { type: description.mimeType }), description),

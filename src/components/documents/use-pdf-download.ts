@@ -8,6 +8,8 @@ export interface PdfSource {
   fileName: string;
   /** Called for each attempt, so that a signed URL is always fresh. */
   loadUrl: () => Promise<string | null | undefined>;
+  /** Keeps the file for offline use. The URL's content must never change. */
+  isImmutable?: boolean;
 }
 
 export type PdfDownload =
@@ -23,6 +25,7 @@ interface PdfDownloadControls {
 export function usePdfDownload({
   fileName,
   loadUrl,
+  isImmutable = false,
 }: PdfSource): PdfDownloadControls {
   const { files } = usePlatform();
   const toAbsoluteUrl = useApiUrl();
@@ -35,7 +38,9 @@ export function usePdfDownload({
       throw new Error(`The record has no URL for ${fileName}`);
     }
     const description = { name: fileName, mimeType: 'application/pdf' };
-    return files.downloadFile(toAbsoluteUrl(url), description);
+    return isImmutable
+      ? files.downloadImmutableFile(toAbsoluteUrl(url), description)
+      : files.downloadFile(toAbsoluteUrl(url), description);
   });
 
   useEffect(() => {

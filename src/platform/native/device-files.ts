@@ -14,6 +14,9 @@ import {
 
 const TRANSFER_TIMEOUT_MS = 60_000;
 
+/** An immutable URL ends in a unique file name, whose first characters identify the version. */
+const VERSION_PREFIX_LENGTH = 8;
+
 /** react-native-share can expose files only from the cache directory. */
 function buildCachePath({ name }: FileDescription): string {
   return `${BlobUtil.fs.dirs.CacheDir}/${name.replace(/[^\w.-]/g, '_')}`;
@@ -63,6 +66,24 @@ export const deviceFiles: Files = {
     const path = buildCachePath(description);
     await awaitTransfer(BlobUtil.config({ path }).fetch('GET', url));
     return describeFile(description);
+  },
+
+  async downloadImmutableFile(url, description) {
+    const urlFileName = url.slice(url.lastIndexOf('/') + 1);
+    const versionedFile = {
+      ...description,
+      name: `${urlFileName.slice(0, VERSION_PREFIX_LENGTH)}-${description.name}`,
+    };
+    const path = buildCachePath(versionedFile);
+    if (!(await BlobUtil.fs.exists(path))) {
+      // Renamed when complete, so that an interrupted download is never reused.
+      const partialPath = `${path}.partial`;
+      await awaitTransfer(
+        BlobUtil.config({ path: partialPath }).fetch('GET', url),
+      );
+      await BlobUtil.fs.mv(partialPath, path);
+    }
+    return describeFile(versionedFile);
   },
 
   async downloadDataUri(url) {

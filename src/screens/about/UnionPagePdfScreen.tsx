@@ -14,6 +14,7 @@ function UnionPagePdfScreen({
 
   return (
     <PdfViewer
+      isImmutable
       title={title}
       fileName={`${title}.pdf`}
       loadUrl={async () => pdfUrl}
