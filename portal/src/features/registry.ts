@@ -1,4 +1,5 @@
 import { administrationFeature } from './administration';
+import { clinicFeature } from './clinic';
 import { contentFeature } from './content';
 import { declarationsFeature } from './declarations';
 import { employersFeature } from './employers';
@@ -15,6 +16,7 @@ export const features: Feature[] = [
   employersFeature,
   importsFeature,
   partnerKeysFeature,
+  clinicFeature,
   noticesFeature,
   contentFeature,
   administrationFeature,

@@ -1,0 +1,66 @@
+import { Button, IconButton, MenuItem, Stack, TextField } from '@mui/material';
+import { ChevronLeft, ChevronRight } from 'lucide-react';
+import type { ReactElement } from 'react';
+import { getUnionToday, toUnionTime } from '../../utils/dates';
+import { useProfessionals } from './catalog';
+
+export const ALL_PROFESSIONALS = 'all';
+
+export interface AgendaFilter {
+  day: string;
+  professionalId: string;
+}
+
+interface AgendaToolbarProps {
+  filter: AgendaFilter;
+  onChange: (filter: AgendaFilter) => void;
+}
+
+export function AgendaToolbar({
+  filter,
+  onChange,
+}: AgendaToolbarProps): ReactElement {
+  const professionals = useProfessionals();
+  const setDay = (day: string): void => onChange({ ...filter, day });
+  const moveDay = (dayCount: number): void =>
+    setDay(toUnionTime(filter.day).add(dayCount, 'day').format('YYYY-MM-DD'));
+
+  return (
+    <Stack direction="row" alignItems="center" flexWrap="wrap" gap={1} mb={2}>
+      <IconButton aria-label="Dia anterior" onClick={() => moveDay(-1)}>
+        <ChevronLeft />
+      </IconButton>
+      <TextField
+        type="date"
+        hiddenLabel
+        margin="none"
+        value={filter.day}
+        onChange={({ target }) => target.value && setDay(target.value)}
+        slotProps={{ htmlInput: { 'aria-label': 'Dia' } }}
+        sx={{ width: 170 }}
+      />
+      <IconButton aria-label="Próximo dia" onClick={() => moveDay(1)}>
+        <ChevronRight />
+      </IconButton>
+      <Button onClick={() => setDay(getUnionToday())}>Hoje</Button>
+      <TextField
+        select
+        hiddenLabel
+        margin="none"
+        value={filter.professionalId}
+        onChange={({ target }) =>
+          onChange({ ...filter, professionalId: target.value })
+        }
+        slotProps={{ htmlInput: { 'aria-label': 'Profissional' } }}
+        sx={{ width: 260, ml: 'auto' }}
+      >
+        <MenuItem value={ALL_PROFESSIONALS}>Todos os profissionais</MenuItem>
+        {professionals.map(({ id, name }) => (
+          <MenuItem key={id} value={id}>
+            {name}
+          </MenuItem>
+        ))}
+      </TextField>
+    </Stack>
+  );
+}

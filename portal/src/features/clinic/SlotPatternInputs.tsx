@@ -1,0 +1,126 @@
+import { useEffect, type ReactElement } from 'react';
+import {
+  ArrayInput,
+  CheckboxGroupInput,
+  DateInput,
+  maxValue,
+  minValue,
+  NumberInput,
+  required,
+  SimpleFormIterator,
+  TextInput,
+} from 'react-admin';
+import { useFormContext, useWatch } from 'react-hook-form';
+import type { Schemas } from '../../api/client';
+import { FieldRow } from '../../components/inputs/FieldRow';
+import { SectionCard } from '../../components/pages/SectionCard';
+import { useActiveProcedures, useProfessionals } from './catalog';
+import { ProfessionalSelect } from './ProfessionalSelect';
+
+type SlotPattern = Schemas['SlotPattern'];
+
+const WEEKDAY_CHOICES = ['Seg', 'Ter', 'Qua', 'Qui', 'Sex', 'Sáb', 'Dom'].map(
+  (name, id) => ({ id, name }),
+);
+
+function validateLastDay(day: string, values: SlotPattern): string | null {
+  return day < values.firstDay ? 'Escolha um dia depois do primeiro.' : null;
+}
+
+function ProcedureCheckboxes(): ReactElement | null {
+  const { setValue } = useFormContext<SlotPattern>();
+  const professionalId = useWatch({ name: 'professionalId' });
+  const professional = useProfessionals().find(
+    ({ id }) => id === professionalId,
+  );
+  const choices = useActiveProcedures()
+    .filter(({ specialty }) => specialty === professional?.specialty)
+    .map(({ id, name, durationMin }) => ({
+      id,
+      name: `${name} (${durationMin} min)`,
+    }));
+  useEffect(
+    () => setValue('procedureIds', []),
+    [professional?.specialty, setValue],
+  );
+
+  return professional ? (
+    <CheckboxGroupInput
+      source="procedureIds"
+      label="Procedimentos oferecidos"
+      choices={choices}
+      translateChoice={false}
+      helperText={choices.length === 0 && 'Cadastre antes em "Procedimentos".'}
+      validate={required()}
+    />
+  ) : null;
+}
+
+export function SlotPatternInputs(): ReactElement {
+  return (
+    <>
+      <SectionCard title="Quem atende">
+        <ProfessionalSelect />
+        <ProcedureCheckboxes />
+      </SectionCard>
+      <SectionCard
+        title="Semana"
+        description="Use uma linha para cada turno, como manhã e tarde."
+      >
+        <ArrayInput source="periods" label={false} validate={required()}>
+          <SimpleFormIterator disableReordering disableClear>
+            <CheckboxGroupInput
+              source="weekdays"
+              label="Dias da semana"
+              choices={WEEKDAY_CHOICES}
+              validate={required()}
+            />
+            <FieldRow>
+              <TextInput
+                source="startTime"
+                label="Das"
+                type="time"
+                validate={required()}
+              />
+              <TextInput
+                source="endTime"
+                label="Até"
+                type="time"
+                validate={required()}
+              />
+            </FieldRow>
+          </SimpleFormIterator>
+        </ArrayInput>
+        <FieldRow>
+          <NumberInput
+            source="slotMinutes"
+            label="Minutos por horário"
+            validate={[required(), minValue(10), maxValue(480)]}
+          />
+          <NumberInput
+            source="capacity"
+            label="Pacientes por horário"
+            validate={[required(), minValue(1), maxValue(50)]}
+          />
+        </FieldRow>
+      </SectionCard>
+      <SectionCard
+        title="Período"
+        description="Feriados nacionais e estaduais ficam de fora."
+      >
+        <FieldRow>
+          <DateInput
+            source="firstDay"
+            label="Primeiro dia"
+            validate={required()}
+          />
+          <DateInput
+            source="lastDay"
+            label="Último dia"
+            validate={[required(), validateLastDay]}
+          />
+        </FieldRow>
+      </SectionCard>
+    </>
+  );
+}

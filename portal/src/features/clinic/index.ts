@@ -1,0 +1,73 @@
+import {
+  CalendarDays,
+  CalendarOff,
+  CalendarSearch,
+  ClipboardList,
+  Stethoscope,
+} from 'lucide-react';
+import type { Feature } from '../feature';
+import { AgendaPage } from './AgendaPage';
+import { AppointmentList } from './AppointmentList';
+import {
+  ProcedureCreate,
+  ProcedureEdit,
+  ProcedureList,
+} from './ProcedurePages';
+import {
+  ProfessionalCreate,
+  ProfessionalEdit,
+  ProfessionalList,
+} from './ProfessionalPages';
+import { ScheduleBlockList, ScheduleBlockRecord } from './ScheduleBlockPages';
+import { SlotGenerationPage } from './SlotGenerationPage';
+import { TodayAppointmentsTile } from './TodayAppointmentsTile';
+
+const department = 'clinic';
+
+export const clinicFeature: Feature = {
+  sections: [
+    {
+      name: 'agenda',
+      roles: ['clinic'],
+      menu: { department, label: 'Agenda', icon: CalendarDays },
+      list: AgendaPage,
+    },
+    { name: 'slots', roles: ['clinic'], list: SlotGenerationPage },
+    {
+      name: 'appointments',
+      roles: ['clinic'],
+      menu: { department, label: 'Consultas', icon: CalendarSearch },
+      list: AppointmentList,
+    },
+    {
+      name: 'schedule-blocks',
+      roles: ['clinic'],
+      menu: { department, label: 'Bloqueios', icon: CalendarOff },
+      list: ScheduleBlockList,
+      show: ScheduleBlockRecord,
+    },
+    {
+      name: 'professionals',
+      roles: ['clinic'],
+      menu: { department, label: 'Profissionais', icon: Stethoscope },
+      list: ProfessionalList,
+      create: ProfessionalCreate,
+      edit: ProfessionalEdit,
+    },
+    {
+      name: 'procedures',
+      roles: ['clinic'],
+      menu: { department, label: 'Procedimentos', icon: ClipboardList },
+      list: ProcedureList,
+      create: ProcedureCreate,
+      edit: ProcedureEdit,
+    },
+  ],
+  dashboardTiles: [
+    {
+      name: 'today-appointments',
+      roles: ['clinic'],
+      component: TodayAppointmentsTile,
+    },
+  ],
+};
