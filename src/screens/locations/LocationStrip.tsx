@@ -57,7 +57,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.gutter,
     paddingBottom: spacing.md,
   },
-  card: { justifyContent: 'center', width: 264, padding: spacing.md },
+  card: { justifyContent: 'center', width: 280, padding: spacing.md },
 });
 
 export default LocationStrip;

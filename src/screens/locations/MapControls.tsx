@@ -65,8 +65,9 @@ function MapControls({
 }
 
 const styles = StyleSheet.create({
-  controls: { gap: spacing.sm },
+  controls: { flexDirection: 'row', gap: spacing.sm },
   group: {
+    flexDirection: 'row',
     borderRadius: radius.pill,
     borderWidth: 1,
     boxShadow: `0 1px 4px ${palette.shadow}`,

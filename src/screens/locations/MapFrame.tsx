@@ -40,11 +40,11 @@ function MapFrame({ controls, renderMap }: MapFrameProps): React.JSX.Element {
 
 const styles = StyleSheet.create({
   frame: { flex: 1, overflow: 'hidden' },
-  controls: { position: 'absolute', top: spacing.md, right: spacing.md },
+  controls: { position: 'absolute', right: spacing.md, bottom: spacing.md },
   attribution: {
     position: 'absolute',
-    right: spacing.sm,
-    bottom: spacing.sm,
+    top: spacing.sm,
+    left: spacing.sm,
     paddingHorizontal: spacing.sm,
     borderRadius: radius.pill,
   },
