@@ -18,6 +18,11 @@ import DeclarationDetailScreen from '../screens/declarations/DeclarationDetailSc
 import DeclarationPdfScreen from '../screens/declarations/DeclarationPdfScreen';
 import DeclarationsScreen from '../screens/declarations/DeclarationsScreen';
 import NewDeclarationScreen from '../screens/declarations/NewDeclarationScreen';
+import FeesScreen from '../screens/fees/FeesScreen';
+import PaymentSlipScreen from '../screens/fees/PaymentSlipScreen';
+import SlipCheckScreen from '../screens/fees/SlipCheckScreen';
+import SlipPdfScreen from '../screens/fees/SlipPdfScreen';
+import StatementScreen from '../screens/fees/StatementScreen';
 import LocationsScreen from '../screens/locations/LocationsScreen';
 import RestrictedAreaScreen from '../screens/menus/RestrictedAreaScreen';
 import NewsArticleScreen from '../screens/news/NewsArticleScreen';
@@ -72,6 +77,11 @@ export const MainStack = createNativeStackNavigator({
         MembershipCard: MembershipCardScreen,
         NewDeclaration: NewDeclarationScreen,
         RestrictedArea: RestrictedAreaScreen,
+        Fees: FeesScreen,
+        PaymentSlip: PaymentSlipScreen,
+        SlipCheck: SlipCheckScreen,
+        SlipPdf: SlipPdfScreen,
+        Statement: StatementScreen,
       },
     },
   },

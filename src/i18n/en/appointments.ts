@@ -68,7 +68,6 @@ export const booking: typeof portuguese.booking = {
   noSlotsMessage: 'New times open often. If it is urgent, talk to us.',
   duration: '{{minutes}} min',
   change: 'Change',
-  monthPattern: 'MMMM YYYY',
   weekdayInitials: 'SMTWTFS',
   previousMonth: 'Previous month',
   nextMonth: 'Next month',

@@ -7,6 +7,7 @@ export const common: typeof portugueseCommon = {
   continue: 'Continue',
   save: 'Save',
   retry: 'Retry',
+  monthPattern: 'MMMM YYYY',
   loading: 'Loading',
   select: 'Select',
   search: 'Search',

@@ -25,6 +25,7 @@ export const errors: typeof portugueseErrors = {
   procedure_not_offered: 'This procedure is not offered at this time.',
   rate_limited: 'Too many requests. Try again later.',
   service_unavailable: "The union's system is down. Try again shortly.",
+  slip_not_applicable: 'This fee no longer needs a slip.',
   slot_taken: 'This time is no longer available',
   slot_too_short: 'This time is too short for the procedure. Choose another.',
   slot_too_soon: 'Book more than 2 hours ahead.',
@@ -32,6 +33,7 @@ export const errors: typeof portugueseErrors = {
   timeout: 'The connection is slow. Try again.',
   too_many_open_declarations:
     'You already have 10 requests in progress. Wait for an answer to one.',
+  treasury_busy: 'The treasury is updating fees. Try again in a minute.',
   unauthenticated: 'Your session ended. Sign in again.',
   unexpected_error: 'Something went wrong. Try again in a moment.',
   validation_failed: 'Check the details and try again.',

@@ -6,6 +6,7 @@ export * from './card';
 export * from './common';
 export * from './declarations';
 export * from './errors';
+export * from './fees';
 export * from './field-errors';
 export * from './home';
 export * from './lists';

@@ -68,7 +68,6 @@ export const booking = {
     'Novos horários abrem com frequência. Se for urgente, fale com a gente.',
   duration: '{{minutes}} min',
   change: 'Trocar',
-  monthPattern: 'MMMM [de] YYYY',
   weekdayInitials: 'DSTQQSS',
   previousMonth: 'Mês anterior',
   nextMonth: 'Próximo mês',

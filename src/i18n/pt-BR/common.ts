@@ -5,6 +5,7 @@ export const common = {
   continue: 'Continuar',
   save: 'Salvar',
   retry: 'Tentar de novo',
+  monthPattern: 'MMMM [de] YYYY',
   loading: 'Carregando',
   select: 'Selecione',
   search: 'Buscar',

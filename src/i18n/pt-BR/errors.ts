@@ -26,6 +26,7 @@ export const errors = {
   rate_limited: 'Muitos pedidos seguidos. Tente mais tarde.',
   service_unavailable:
     'O sistema do sindicato está fora do ar. Tente daqui a pouco.',
+  slip_not_applicable: 'Esta mensalidade não precisa mais de boleto.',
   slot_taken: 'Este horário não está mais disponível',
   slot_too_short: 'Este horário é curto para este atendimento. Escolha outro.',
   slot_too_soon: 'Marque com mais de 2 horas de antecedência.',
@@ -33,6 +34,8 @@ export const errors = {
   timeout: 'A conexão está lenta. Tente de novo.',
   too_many_open_declarations:
     'Você já tem 10 pedidos em andamento. Aguarde a resposta de algum.',
+  treasury_busy:
+    'A tesouraria está atualizando as mensalidades. Tente em um minuto.',
   unauthenticated: 'Sua sessão terminou. Entre de novo.',
   unexpected_error: 'Algo deu errado. Tente de novo em instantes.',
   validation_failed: 'Confira os dados e tente de novo.',

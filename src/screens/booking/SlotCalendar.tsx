@@ -40,7 +40,7 @@ function SlotCalendar({
           onPress={() => earlierDay && onSelect(earlierDay)}
         />
         <ThemedText variant="bodyStrong" centered style={styles.title}>
-          {capitalizeText(formatDate(month, t('booking.monthPattern')))}
+          {capitalizeText(formatDate(month, t('common.monthPattern')))}
         </ThemedText>
         <IconButton
           icon={ChevronRight}

@@ -1,5 +1,6 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import IdCard from 'lucide-react-native/icons/id-card';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import React from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -25,6 +26,12 @@ function ShortcutRow(): React.JSX.Element {
         tone="info"
         label={t('appointments.title')}
         onPress={() => navigation.navigate('Appointments')}
+      />
+      <ShortcutTile
+        icon={ReceiptText}
+        tone="warning"
+        label={t('fees.title')}
+        onPress={() => navigation.navigate('Fees')}
       />
     </View>
   );

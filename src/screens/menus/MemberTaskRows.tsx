@@ -6,6 +6,7 @@ import { MenuRow } from '../../components';
 import { useStackNavigation } from '../../hooks';
 import AppointmentsMenuRow from '../appointments/AppointmentsMenuRow';
 import DeclarationsMenuRow from '../declarations/DeclarationsMenuRow';
+import FeesMenuRows from '../fees/FeesMenuRows';
 
 /** The rows that the Restricted Area and Services share. Visitors see them in Services. */
 function MemberTaskRows(): React.JSX.Element {
@@ -21,6 +22,7 @@ function MemberTaskRows(): React.JSX.Element {
       />
       <AppointmentsMenuRow />
       <DeclarationsMenuRow />
+      <FeesMenuRows />
     </>
   );
 }

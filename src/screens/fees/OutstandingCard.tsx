@@ -1,0 +1,44 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import React from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { OutstandingFees } from '../../services/api';
+import { formatMoney, isZeroAmount } from '../../utils';
+import AmountCard from './AmountCard';
+
+interface OutstandingCardProps {
+  outstanding: OutstandingFees;
+}
+
+function OutstandingCard({
+  outstanding: { amount, feeCount, payrollAmount },
+}: OutstandingCardProps): React.JSX.Element {
+  const { t } = useTranslation();
+
+  if (feeCount === 0) {
+    return (
+      <AmountCard
+        label={t('fees.upToDate')}
+        amount={amount}
+        icon={CircleCheck}
+        tone="success"
+      />
+    );
+  }
+  return (
+    <AmountCard
+      label={t('fees.outstanding', { count: feeCount })}
+      amount={amount}
+      note={
+        isZeroAmount(payrollAmount)
+          ? undefined
+          : t('fees.payrollShare', { amount: formatMoney(payrollAmount) })
+      }
+      icon={ReceiptText}
+      tone="warning"
+    />
+  );
+}
+
+export default OutstandingCard;

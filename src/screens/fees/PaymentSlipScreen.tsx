@@ -1,0 +1,37 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import React from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  OfflineBanner,
+  QueryView,
+  ScreenLayout,
+  SkeletonList,
+  TopBar,
+} from '../../components';
+import { usePullToRefresh } from '../../hooks';
+import { useGetFeeQuery } from '../../services/api';
+import FeeDetails from './FeeDetails';
+
+function PaymentSlipScreen({
+  route,
+}: StaticScreenProps<{ feeId: string }>): React.JSX.Element {
+  const { t } = useTranslation();
+  const query = useGetFeeQuery(route.params);
+  const pullToRefresh = usePullToRefresh(query);
+  const hasSlip = query.currentData?.slipState !== 'none';
+
+  return (
+    <ScreenLayout
+      header={<TopBar title={t(hasSlip ? 'slip.title' : 'slip.feeTitle')} />}
+      {...pullToRefresh}
+    >
+      <OfflineBanner message={hasSlip ? t('slip.offline') : undefined} />
+      <QueryView query={query} skeleton={<SkeletonList shape="card" />}>
+        {fee => <FeeDetails fee={fee} />}
+      </QueryView>
+    </ScreenLayout>
+  );
+}
+
+export default PaymentSlipScreen;

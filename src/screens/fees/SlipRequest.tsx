@@ -1,0 +1,27 @@
+import React from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner, WriteButton } from '../../components';
+import { translateError, useRequestSlipMutation } from '../../services/api';
+
+interface SlipRequestProps {
+  feeId: string;
+}
+
+function SlipRequest({ feeId }: SlipRequestProps): React.JSX.Element {
+  const { t } = useTranslation();
+  const [requestSlip, { error, isLoading }] = useRequestSlipMutation();
+
+  return (
+    <>
+      {error && <Banner tone="danger" message={translateError(error)} />}
+      <WriteButton
+        label={t('slip.request')}
+        pending={isLoading}
+        onPress={() => requestSlip({ feeId })}
+      />
+    </>
+  );
+}
+
+export default SlipRequest;

@@ -1,0 +1,58 @@
+import ScrollText from 'lucide-react-native/icons/scroll-text';
+import React from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { QueryList, ScreenLayout, StateView, TopBar } from '../../components';
+import { feesApi } from '../../services/fees/fees-api';
+import { spacing } from '../../themes';
+import { isNegativeAmount } from '../../utils';
+import AmountCard from './AmountCard';
+import StatementRow from './StatementRow';
+
+function StatementScreen(): React.JSX.Element {
+  const { t } = useTranslation();
+  const query = feesApi.useGetStatementPagesInfiniteQuery();
+  const pages = query.currentData?.pages ?? [];
+  const balance = pages[0]?.balance ?? '0.00';
+  const isInDebt = isNegativeAmount(balance);
+
+  return (
+    <ScreenLayout
+      header={<TopBar title={t('statement.title')} />}
+      scrollable={false}
+    >
+      <QueryList
+        query={query}
+        paging={query}
+        items={pages.flatMap(page => page.items)}
+        renderItem={({ item, index }) => (
+          <View style={styles.item}>
+            {index === 0 && (
+              <AmountCard
+                label={t(isInDebt ? 'statement.debt' : 'statement.balance')}
+                amount={balance}
+                icon={ScrollText}
+                tone={isInDebt ? 'warning' : 'success'}
+              />
+            )}
+            <StatementRow entry={item} />
+          </View>
+        )}
+        empty={
+          <StateView
+            illustration="statement"
+            title={t('statement.emptyTitle')}
+            message={t('statement.emptyMessage')}
+          />
+        }
+      />
+    </ScreenLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  item: { gap: spacing.lg },
+});
+
+export default StatementScreen;
