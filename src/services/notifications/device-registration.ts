@@ -80,7 +80,6 @@ export async function syncDevice(
   if (device?.isMember !== options.isMember) {
     if (device) {
       await sendDeviceRequest(services, device, { url, method: 'DELETE' });
-      await eraseDevice(platform);
     }
     return createDevice(services, options, signal);
   }
