@@ -28,6 +28,7 @@ import RestrictedAreaScreen from '../screens/menus/RestrictedAreaScreen';
 import NewsArticleScreen from '../screens/news/NewsArticleScreen';
 import NewsGalleryScreen from '../screens/news/NewsGalleryScreen';
 import InboxScreen from '../screens/notifications/InboxScreen';
+import NotifiedAppointmentScreen from '../screens/notifications/NotifiedAppointmentScreen';
 import SettingsScreen from '../screens/settings/SettingsScreen';
 import TourListScreen from '../screens/tour/TourListScreen';
 import TourViewerScreen from '../screens/tour/TourViewerScreen';
@@ -76,6 +77,7 @@ export const MainStack = createNativeStackNavigator({
         Declarations: DeclarationsScreen,
         MembershipCard: MembershipCardScreen,
         NewDeclaration: NewDeclarationScreen,
+        NotifiedAppointment: NotifiedAppointmentScreen,
         RestrictedArea: RestrictedAreaScreen,
         Fees: FeesScreen,
         PaymentSlip: PaymentSlipScreen,

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { pressButton, relaunchApp, renderApp } from '../../support';
 import { buildNotification } from '../../support/notifications';
@@ -46,7 +46,7 @@ test('remembers the notices that a visitor has read', async () => {
   expect(screen.queryByText('New')).toBeNull();
 });
 
-test('loads older notifications on request', async () => {
+test('loads older notifications at the end of the list', async () => {
   await renderApp({
     signedIn: true,
     replies: {
@@ -58,7 +58,7 @@ test('loads older notifications on request', async () => {
   });
   await pressButton(/^Notifications/);
 
-  await pressButton('Show older');
+  fireEvent(await screen.findByText('Your declaration is ready'), 'endReached');
 
   expect(await screen.findByText('Assembleia')).toBeVisible();
 });

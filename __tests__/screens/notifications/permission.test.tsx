@@ -47,7 +47,7 @@ test('asks only once', async () => {
   expect(screen.queryByText('Want to be notified?')).toBeNull();
 });
 
-test.skip('leads from the switch to the system settings when permission is blocked', async () => {
+test('leads from the switch to the system settings when permission is blocked', async () => {
   const { platform } = await launchWithoutPermission({});
   platform.push.willGrantPermission = false;
   const openSystemSettings = jest.spyOn(platform.links, 'openSystemSettings');

@@ -7,7 +7,6 @@ export const notifications: typeof portugueseNotifications = {
   new: 'New',
   today: 'Today, {{time}}',
   yesterday: 'Yesterday, {{time}}',
-  showOlder: 'Show older',
   emptyTitle: 'Nothing new here',
   emptyMessage: "The union's notices will appear on this screen.",
   settingHint: 'Notices, reminders and finished requests',

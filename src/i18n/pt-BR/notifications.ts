@@ -5,7 +5,6 @@ export const notifications = {
   new: 'Nova',
   today: 'Hoje, {{time}}',
   yesterday: 'Ontem, {{time}}',
-  showOlder: 'Ver mais antigas',
   emptyTitle: 'Nada de novo por aqui',
   emptyMessage: 'Os avisos do sindicato vão aparecer nesta tela.',
   settingHint: 'Avisos, lembretes e pedidos prontos',

@@ -2,15 +2,12 @@ import React from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
-  OfflineBanner,
-  PillButton,
-  QueryView,
+  QueryList,
   ScreenLayout,
   SkeletonList,
   StateView,
   TopBar,
 } from '../../components';
-import { usePullToRefresh } from '../../hooks';
 import InboxRow from './InboxRow';
 import { useInbox } from './use-inbox';
 import { useMarkRead } from './use-mark-read';
@@ -19,18 +16,20 @@ function InboxScreen(): React.JSX.Element {
   const { t } = useTranslation();
   const { query, items, unreadItems } = useInbox();
   const newIds = useMarkRead(unreadItems);
-  const pullToRefresh = usePullToRefresh(query);
 
   return (
     <ScreenLayout
+      scrollable={false}
       header={<TopBar title={t('notifications.title')} />}
-      {...pullToRefresh}
     >
-      <OfflineBanner />
-      <QueryView
+      <QueryList
         query={query}
+        paging={query}
+        items={items}
+        renderItem={({ item }) => (
+          <InboxRow item={item} isNew={newIds.includes(item.id)} />
+        )}
         skeleton={<SkeletonList shape="card" />}
-        isEmpty={() => items.length === 0}
         empty={
           <StateView
             illustration="notifications"
@@ -38,25 +37,7 @@ function InboxScreen(): React.JSX.Element {
             message={t('notifications.emptyMessage')}
           />
         }
-      >
-        {() =>
-          items.map(item => (
-            <InboxRow
-              key={item.id}
-              item={item}
-              isNew={newIds.includes(item.id)}
-            />
-          ))
-        }
-      </QueryView>
-      {query.hasNextPage && (
-        <PillButton
-          variant="outline"
-          label={t('notifications.showOlder')}
-          pending={query.isFetchingNextPage}
-          onPress={query.fetchNextPage}
-        />
-      )}
+      />
     </ScreenLayout>
   );
 }

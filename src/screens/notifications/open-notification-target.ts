@@ -11,15 +11,16 @@ export function openNotificationTarget(
     rootNavigation.navigate('Inbox');
   } else if (kind.startsWith('declaration_')) {
     rootNavigation.navigate('DeclarationDetail', { declarationId: targetId });
-  } else if (kind.startsWith('appointment_')) {
-    rootNavigation.dispatch(CommonActions.navigate('Appointments'));
+  } else if (kind === 'appointment_cancelled') {
+    rootNavigation.navigate('NotifiedAppointment', { appointmentId: targetId });
+  } else if (kind === 'appointment_reminder') {
+    // The list opens offline too.
+    rootNavigation.navigate('Appointments');
   } else if (kind.startsWith('fee_')) {
     rootNavigation.dispatch(
       CommonActions.navigate('PaymentSlip', { feeId: targetId }),
     );
   } else if (kind === 'notice') {
-    rootNavigation.dispatch(
-      CommonActions.navigate('NewsArticle', { articleId: targetId }),
-    );
+    rootNavigation.navigate('NewsArticle', { articleId: targetId });
   }
 }
