@@ -1,0 +1,43 @@
+import { CircleCheckBig } from 'lucide-react';
+import { useState, type ReactElement } from 'react';
+
+import { privacy } from '../../../../src/i18n/pt-BR/privacy';
+import { PublicLayout } from '../PublicLayout';
+import { DeletionForm } from './DeletionForm';
+
+export function AccountDeletionPage(): ReactElement {
+  const [isSent, setIsSent] = useState(false);
+
+  return (
+    <PublicLayout title="Excluir conta do Balcão">
+      <section className="card stack">
+        {Object.values(privacy.deletion.effects).map(({ title, text }) => (
+          <div key={title}>
+            <strong>{title}</strong>
+            <p className="caption">{text}</p>
+          </div>
+        ))}
+      </section>
+      <p className="notice info">
+        Tem o aplicativo? Peça em Mais, Ajustes, {privacy.deletion.title}.
+      </p>
+      {isSent ? (
+        <section role="status" className="card result">
+          <div className="verdict success">
+            <CircleCheckBig size={64} />
+            <h2>Pedido recebido</h2>
+            <p>
+              Se este CPF tiver uma conta, o sindicato vai falar com você em até
+              15 dias para confirmar sua identidade.
+            </p>
+          </div>
+        </section>
+      ) : (
+        <DeletionForm onSent={() => setIsSent(true)} />
+      )}
+      <a href={`${import.meta.env.BASE_URL}privacidade/`}>
+        Política de privacidade
+      </a>
+    </PublicLayout>
+  );
+}

@@ -1,0 +1,4 @@
+import { mountPublicPage } from '../mount-public-page';
+import { AccountDeletionPage } from './AccountDeletionPage';
+
+mountPublicPage(<AccountDeletionPage />);

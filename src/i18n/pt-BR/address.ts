@@ -1,0 +1,15 @@
+export const address = {
+  title: 'Endereço',
+  postalCode: 'CEP',
+  postalCodeHint: 'Com o CEP, a gente preenche o resto.',
+  searching: 'Buscando endereço',
+  notFound: 'Endereço não encontrado, preencha manualmente',
+  street: 'Rua',
+  number: 'Número',
+  numberPlaceholder: 'Ou s/n',
+  complement: 'Complemento',
+  optional: 'Opcional',
+  district: 'Bairro',
+  city: 'Cidade',
+  state: 'Estado',
+};

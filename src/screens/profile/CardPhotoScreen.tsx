@@ -1,0 +1,79 @@
+import React from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Banner,
+  FormErrorBanner,
+  OfflineBanner,
+  PhotoPicker,
+  ScreenLayout,
+  showToast,
+  ThemedText,
+  TopBar,
+  useDiscardGuard,
+  WriteButton,
+} from '../../components';
+import { useMemberCard, useStackNavigation } from '../../hooks';
+import { FileTransferError } from '../../platform';
+import { useStoreDispatch } from '../../redux';
+import { translateError } from '../../services/api';
+import { uploadCardPhoto } from '../../services/profile/profile-api';
+
+function CardPhotoScreen(): React.JSX.Element {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const dispatch = useStoreDispatch();
+  const name = useMemberCard()?.member.name ?? '';
+  const form = useForm({ defaultValues: { uri: '' } });
+  const uri = form.watch('uri');
+  const { discardDialog, allowLeaving } = useDiscardGuard(uri !== '');
+
+  const submitPhoto = form.handleSubmit(async () => {
+    try {
+      await dispatch(uploadCardPhoto(uri));
+      showToast(t('profile.photoSaved'), 'success');
+      allowLeaving();
+      navigation.goBack();
+    } catch (error) {
+      const message =
+        error instanceof FileTransferError
+          ? t('profile.photoFailed')
+          : translateError(error);
+      form.setError('root', { message });
+    }
+  });
+
+  return (
+    <ScreenLayout
+      header={<TopBar title={t('profile.photoTitle')} />}
+      footer={
+        <>
+          <FormErrorBanner form={form} />
+          <WriteButton
+            label={t('profile.usePhoto')}
+            disabled={!uri}
+            pending={form.formState.isSubmitting}
+            onPress={submitPhoto}
+          />
+        </>
+      }
+    >
+      <OfflineBanner message={t('profile.offline')} />
+      <PhotoPicker
+        name={name}
+        uri={uri || null}
+        size={200}
+        initialFacing="front"
+        onChange={newUri => form.setValue('uri', newUri ?? '')}
+      />
+      <ThemedText color="textMuted" centered>
+        {t('profile.photoGuidance')}
+      </ThemedText>
+      <Banner message={t('profile.photoIsFinal')} />
+      {discardDialog}
+    </ScreenLayout>
+  );
+}
+
+export default CardPhotoScreen;

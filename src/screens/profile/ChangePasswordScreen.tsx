@@ -1,0 +1,72 @@
+import KeyRound from 'lucide-react-native/icons/key-round';
+import React from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import {
+  FormErrorBanner,
+  Illustration,
+  OfflineBanner,
+  showToast,
+  TextField,
+  WriteButton,
+} from '../../components';
+import { useFieldRules, useStackNavigation } from '../../hooks';
+import { useStoreDispatch } from '../../redux';
+import { setFormError } from '../../services/api';
+import { changePassword } from '../../services/profile/profile-api';
+import AuthLayout from '../auth/AuthLayout';
+import CurrentPasswordField from './CurrentPasswordField';
+
+function ChangePasswordScreen(): React.JSX.Element {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const dispatch = useStoreDispatch();
+  const rules = useFieldRules();
+  const form = useForm({
+    defaultValues: { currentPassword: '', newPassword: '' },
+  });
+
+  const submitForm = form.handleSubmit(async values => {
+    try {
+      await dispatch(changePassword(values));
+      showToast(t('profile.passwordChanged'), 'success');
+      navigation.goBack();
+    } catch (error) {
+      setFormError(form, error);
+    }
+  });
+
+  return (
+    <AuthLayout
+      artwork={<Illustration name="restrictedArea" />}
+      title={t('profile.changePassword')}
+      message={t('profile.changePasswordMessage')}
+    >
+      <OfflineBanner message={t('profile.offline')} />
+      <CurrentPasswordField
+        form={form}
+        name="currentPassword"
+        nextField="newPassword"
+      />
+      <TextField
+        form={form}
+        name="newPassword"
+        label={t('auth.newPassword')}
+        icon={KeyRound}
+        secure
+        autoComplete="new-password"
+        hint={t('auth.newPasswordHint')}
+        rules={rules.password}
+      />
+      <FormErrorBanner form={form} />
+      <WriteButton
+        label={t('profile.savePassword')}
+        pending={form.formState.isSubmitting}
+        onPress={submitForm}
+      />
+    </AuthLayout>
+  );
+}
+
+export default ChangePasswordScreen;
