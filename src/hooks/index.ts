@@ -7,4 +7,5 @@ export * from './use-is-signed-in';
 export * from './use-member-card';
 export * from './use-pull-to-refresh';
 export * from './use-stack-navigation';
+export * from './use-step-index';
 export * from './use-union';

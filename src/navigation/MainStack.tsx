@@ -5,6 +5,7 @@ import React from 'react';
 import AboutScreen from '../screens/about/AboutScreen';
 import UnionPagePdfScreen from '../screens/about/UnionPagePdfScreen';
 import UnionPageScreen from '../screens/about/UnionPageScreen';
+import BecomeMemberScreen from '../screens/application/BecomeMemberScreen';
 import AppointmentScreen from '../screens/appointments/AppointmentScreen';
 import AppointmentsScreen from '../screens/appointments/AppointmentsScreen';
 import AccessCodeScreen from '../screens/auth/AccessCodeScreen';
@@ -18,6 +19,8 @@ import DeclarationDetailScreen from '../screens/declarations/DeclarationDetailSc
 import DeclarationPdfScreen from '../screens/declarations/DeclarationPdfScreen';
 import DeclarationsScreen from '../screens/declarations/DeclarationsScreen';
 import NewDeclarationScreen from '../screens/declarations/NewDeclarationScreen';
+import DependentFormScreen from '../screens/dependents/DependentFormScreen';
+import DependentsScreen from '../screens/dependents/DependentsScreen';
 import FeesScreen from '../screens/fees/FeesScreen';
 import PaymentSlipScreen from '../screens/fees/PaymentSlipScreen';
 import SlipCheckScreen from '../screens/fees/SlipCheckScreen';
@@ -29,6 +32,11 @@ import NewsArticleScreen from '../screens/news/NewsArticleScreen';
 import NewsGalleryScreen from '../screens/news/NewsGalleryScreen';
 import InboxScreen from '../screens/notifications/InboxScreen';
 import NotifiedAppointmentScreen from '../screens/notifications/NotifiedAppointmentScreen';
+import AccountDeletionScreen from '../screens/privacy/AccountDeletionScreen';
+import DataExportScreen from '../screens/privacy/DataExportScreen';
+import CardPhotoScreen from '../screens/profile/CardPhotoScreen';
+import ChangePasswordScreen from '../screens/profile/ChangePasswordScreen';
+import MyDataScreen from '../screens/profile/MyDataScreen';
 import SettingsScreen from '../screens/settings/SettingsScreen';
 import TourListScreen from '../screens/tour/TourListScreen';
 import TourViewerScreen from '../screens/tour/TourViewerScreen';
@@ -50,6 +58,7 @@ export const MainStack = createNativeStackNavigator({
         Tabs: MainTabs,
         About: AboutScreen,
         AccessCode: AccessCodeScreen,
+        BecomeMember: BecomeMemberScreen,
         Benefit: BenefitScreen,
         Locations: LocationsScreen,
         Inbox: InboxScreen,
@@ -68,14 +77,21 @@ export const MainStack = createNativeStackNavigator({
     Restricted: {
       screenLayout: ({ children }) => <MemberGate>{children}</MemberGate>,
       screens: {
+        AccountDeletion: AccountDeletionScreen,
         Appointment: AppointmentScreen,
         Appointments: AppointmentsScreen,
         Booking: BookingScreen,
         BookingSuccess: BookingSuccessScreen,
+        CardPhoto: CardPhotoScreen,
+        ChangePassword: ChangePasswordScreen,
+        DataExport: DataExportScreen,
         DeclarationDetail: DeclarationDetailScreen,
         DeclarationPdf: DeclarationPdfScreen,
         Declarations: DeclarationsScreen,
+        DependentForm: DependentFormScreen,
+        Dependents: DependentsScreen,
         MembershipCard: MembershipCardScreen,
+        MyData: MyDataScreen,
         NewDeclaration: NewDeclarationScreen,
         NotifiedAppointment: NotifiedAppointmentScreen,
         RestrictedArea: RestrictedAreaScreen,

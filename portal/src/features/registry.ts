@@ -1,7 +1,10 @@
 import { administrationFeature } from './administration';
+import { applicationsFeature } from './applications';
 import { clinicFeature } from './clinic';
 import { contentFeature } from './content';
 import { declarationsFeature } from './declarations';
+import { deletionRequestsFeature } from './deletion-requests';
+import { dependentsFeature } from './dependents';
 import { employersFeature } from './employers';
 import type { Feature } from './feature';
 import { importsFeature } from './imports';
@@ -12,10 +15,13 @@ import { partnerKeysFeature } from './partner-keys';
 /** Menu entries, dashboard tiles and member tabs appear in this order. */
 export const features: Feature[] = [
   membersFeature,
+  dependentsFeature,
+  applicationsFeature,
   declarationsFeature,
   employersFeature,
   importsFeature,
   partnerKeysFeature,
+  deletionRequestsFeature,
   clinicFeature,
   noticesFeature,
   contentFeature,

@@ -2,6 +2,11 @@ import type { errors as portugueseErrors } from '../pt-BR/errors';
 
 export const errors: typeof portugueseErrors = {
   account_locked: 'Too many attempts. Wait a few minutes.',
+  agreement_outdated:
+    'The agreement has changed. Read the new version and accept again.',
+  already_member: 'You are already a member, sign in',
+  application_pending:
+    'We already have an application with this CPF. Wait for the answer by e-mail.',
   appointment_closed: 'This appointment is already closed.',
   appointment_limit_reached:
     'This patient already has two appointments in this specialty.',
@@ -10,6 +15,8 @@ export const errors: typeof portugueseErrors = {
   conflict: 'This changed while you were editing. Check it and try again.',
   declaration_type_unavailable:
     'This declaration is no longer offered. Choose another.',
+  dependent_limit_reached:
+    'You already have 20 dependents, which is the limit.',
   dependent_not_found: 'This dependent is no longer on your record.',
   image_too_large: 'The photo is too large. Choose another.',
   invalid_access_code: 'Wrong or expired code. Check it or ask for another.',
@@ -22,6 +29,8 @@ export const errors: typeof portugueseErrors = {
   network_error: 'We could not reach the union. Check your connection.',
   not_found: 'This is no longer available',
   payload_too_large: 'This is too large to send.',
+  photo_already_set:
+    'Your card already has a photo. To replace it, contact the union.',
   procedure_not_offered: 'This procedure is not offered at this time.',
   rate_limited: 'Too many requests. Try again later.',
   service_unavailable: "The union's system is down. Try again shortly.",

@@ -3,6 +3,11 @@ import type { ApiError } from '../../services/api/api-error';
 /** By error code. A code without an entry reads as `unexpected_error`. */
 export const errors = {
   account_locked: 'Muitas tentativas. Aguarde alguns minutos.',
+  agreement_outdated:
+    'O termo de filiação mudou. Leia a nova versão e aceite de novo.',
+  already_member: 'Você já é sócio, entre na sua conta',
+  application_pending:
+    'Já recebemos um pedido com este CPF. Aguarde a resposta por e-mail.',
   appointment_closed: 'Esta consulta já foi encerrada.',
   appointment_limit_reached:
     'Este paciente já tem duas consultas marcadas nesta especialidade.',
@@ -10,6 +15,7 @@ export const errors = {
   cancellation_too_late: 'Fale com o sindicato para cancelar',
   conflict: 'Isto mudou enquanto você editava. Confira e tente de novo.',
   declaration_type_unavailable: 'Esta declaração saiu da lista. Escolha outra.',
+  dependent_limit_reached: 'Você já tem 20 dependentes, que é o limite.',
   dependent_not_found: 'Este dependente não está mais no seu cadastro.',
   image_too_large: 'A foto é grande demais. Escolha outra.',
   invalid_access_code: 'Código incorreto ou vencido. Confira ou peça outro.',
@@ -22,6 +28,8 @@ export const errors = {
   network_error: 'Não conseguimos falar com o sindicato. Confira sua internet.',
   not_found: 'Isto não está mais disponível',
   payload_too_large: 'O envio é grande demais.',
+  photo_already_set:
+    'Sua carteirinha já tem foto. Para trocar, fale com o sindicato.',
   procedure_not_offered: 'Este atendimento não é feito neste horário.',
   rate_limited: 'Muitos pedidos seguidos. Tente mais tarde.',
   service_unavailable:

@@ -1,13 +1,18 @@
 /** By the codes in a response's `fieldErrors`. A code without an entry reads as `invalid`. */
 export const fieldErrors = {
+  current_password_incorrect: 'Senha incorreta',
   date_in_future: 'A data não pode estar no futuro',
+  dependent_cpf_required: 'O CPF é obrigatório a partir dos 12 anos',
+  family_cpf_repeated: 'Este CPF já é seu ou de outro dependente',
   invalid: 'Confira este campo',
   invalid_cpf: 'CPF inválido',
   invalid_email: 'E-mail inválido',
   invalid_phone: 'Informe o telefone com DDD',
   invalid_postal_code: 'O CEP tem 8 dígitos',
+  invalid_state: 'Escolha o estado',
   missing: 'Preencha este campo',
   password_length: 'Use de 8 a 128 caracteres',
+  password_required: 'Digite sua senha para trocar o e-mail',
   string_too_long: 'Texto longo demais',
   string_too_short: 'Texto curto demais',
 };

@@ -25,6 +25,7 @@ import {
 import { startSession } from '../../services/auth/session';
 import { spacing } from '../../themes';
 import { extractDigits, formatCountdown } from '../../utils';
+import BecomeMemberLink from '../application/BecomeMemberLink';
 import AuthLayout from './AuthLayout';
 import { useLockout } from './use-lockout';
 
@@ -121,6 +122,7 @@ function SignInForm(): React.JSX.Element {
           navigation.navigate('AccessCode', { purpose: 'firstAccess', cpf })
         }
       />
+      <BecomeMemberLink />
     </AuthLayout>
   );
 }

@@ -1,7 +1,6 @@
-import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { useStackNavigation } from '../../hooks';
+import { useStepIndex } from '../../hooks';
 import {
   BOOKING_STEPS,
   updateDraft,
@@ -18,19 +17,10 @@ export interface BookingFlow {
   completeStep: (changes?: BookingDraft) => void;
 }
 
-/** The booking's step and choices. Going back, by any means, opens the previous step. */
+/** The booking's step and choices. */
 export function useBookingFlow(): BookingFlow {
-  const navigation = useStackNavigation();
-  const [stepIndex, setStepIndex] = useState(0);
+  const [stepIndex, setStepIndex] = useStepIndex();
   const [draft, setDraft] = useState<BookingDraft>({});
-
-  usePreventRemove(stepIndex > 0, ({ data: { action } }) => {
-    if (action.type === 'GO_BACK' || action.type === 'POP') {
-      setStepIndex(stepIndex - 1);
-    } else {
-      navigation.dispatch(action);
-    }
-  });
 
   function changeDraft(changes: BookingDraft): void {
     setDraft(current => updateDraft(current, changes));

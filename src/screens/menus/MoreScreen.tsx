@@ -8,6 +8,7 @@ import { View } from 'react-native';
 
 import { MenuRow, ScreenLayout, TabTitle } from '../../components';
 import { useStackNavigation } from '../../hooks';
+import BecomeMemberMenuRow from '../application/BecomeMemberMenuRow';
 import RestrictedAreaEntry from './RestrictedAreaEntry';
 
 function MoreScreen(): React.JSX.Element {
@@ -36,6 +37,7 @@ function MoreScreen(): React.JSX.Element {
           subtitle={t('about.menuSubtitle')}
           onPress={() => navigation.navigate('About')}
         />
+        <BecomeMemberMenuRow />
         <MenuRow
           icon={Settings}
           title={t('settings.title')}

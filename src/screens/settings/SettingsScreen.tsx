@@ -16,6 +16,7 @@ import { useStackNavigation } from '../../hooks';
 import { usePlatform } from '../../platform';
 import { spacing } from '../../themes';
 import NotificationsSwitch from '../notifications/NotificationsSwitch';
+import PrivacyRows from '../privacy/PrivacyRows';
 import LanguageRow from './LanguageRow';
 import ThemePicker from './ThemePicker';
 
@@ -45,6 +46,7 @@ function SettingsScreen(): React.JSX.Element {
           title={t('about.pages.privacy')}
           onPress={() => navigation.navigate('UnionPage', { slug: 'privacy' })}
         />
+        <PrivacyRows />
       </View>
       <View style={styles.version}>
         <Logo size={36} />

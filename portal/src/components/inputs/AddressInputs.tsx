@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { ChangeEvent, ReactElement } from 'react';
 import { required, SelectInput, TextInput } from 'react-admin';
 import { useFormContext } from 'react-hook-form';
+import { STATE_CODES } from '../../../../src/utils/states';
 import { api, unwrapData } from '../../api/client';
 import { extractDigits } from '../../utils/formats';
 import { FieldRow } from './FieldRow';
@@ -9,10 +10,7 @@ import { PostalCodeInput } from './masked-inputs';
 
 const POSTAL_CODE_LENGTH = 8;
 const LOOKED_UP_PARTS = ['street', 'district', 'city', 'state'] as const;
-const STATE_CHOICES =
-  'AC AL AM AP BA CE DF ES GO MA MG MS MT PA PB PE PI PR RJ RN RO RR RS SC SE SP TO'
-    .split(' ')
-    .map(state => ({ id: state, name: state }));
+const STATE_CHOICES = STATE_CODES.map(state => ({ id: state, name: state }));
 
 interface PostalCodeLookup {
   hasFailed: boolean;
