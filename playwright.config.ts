@@ -8,7 +8,10 @@ import {
   SERVER_ENVIRONMENT,
 } from './e2e/support/environment';
 
+export const REPOSITORY_DIRECTORY = __dirname;
+
 const serverOptions = {
+  cwd: REPOSITORY_DIRECTORY,
   env: SERVER_ENVIRONMENT,
   reuseExistingServer: !process.env.CI,
   gracefulShutdown: { signal: 'SIGTERM', timeout: 5_000 },
@@ -50,7 +53,7 @@ export default defineConfig({
       ...serverOptions,
       name: 'portal',
       command: 'vite build && vite preview',
-      cwd: 'portal',
+      cwd: `${REPOSITORY_DIRECTORY}/portal`,
       url: PORTAL_URL,
     },
   ],

@@ -1,11 +1,15 @@
 import { createRoot } from 'react-dom/client';
 
 import App from '../../App';
+import { rootNavigation } from '../../src/navigation/root-navigation';
 import { createPreviewPlatform } from '../fakes/preview/create-preview-platform';
 import { createAirplaneModeAdapter } from './airplane-mode-adapter';
 import { FramedSafeAreaProvider, PhoneFrame } from './PhoneFrame';
 
 const platform = createPreviewPlatform({ apiUrl: `${location.origin}/api` });
+
+// The screenshot capture and the browser's console open screens through this.
+Object.assign(window, { rootNavigation });
 
 createRoot(document.getElementById('root')!).render(
   <>
