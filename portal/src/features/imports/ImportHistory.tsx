@@ -15,6 +15,7 @@ import { EmbeddedList } from '../../components/pages/ListPage';
 import { PageHeader } from '../../components/pages/PageHeader';
 import {
   getWizardPath,
+  isCommitted,
   useImportKinds,
   type ImportKind,
 } from './import-queries';
@@ -44,9 +45,8 @@ function getImportStatus({
     : { label: 'Falta confirmar', tone: 'warning' };
 }
 
-function describeResult({ job, step, counts }: ImportItem): string {
-  const isCommitted = step === 'commit' && job.status === 'succeeded';
-  return isCommitted && counts ? describeCounts(counts) : '—';
+function describeResult(item: ImportItem): string {
+  return isCommitted(item) && item.counts ? describeCounts(item.counts) : '—';
 }
 
 function HistoryTable({ kinds }: { kinds: ImportKind[] }): ReactElement {

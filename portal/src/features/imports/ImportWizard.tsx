@@ -10,6 +10,7 @@ import { QueryView } from '../../components/feedback/QueryView';
 import {
   cacheFileImport,
   getUploadPath,
+  isCommitted,
   useFileImport,
   type FileImport,
   type ImportKind,
@@ -23,10 +24,6 @@ const PROGRESS_LABELS = {
   preview: 'Conferindo as linhas',
   commit: 'Gravando os dados',
 };
-
-function isCommitted({ step, job }: FileImport): boolean {
-  return step === 'commit' && job.status === 'succeeded';
-}
 
 function RunningStep({ job, step }: FileImport): ReactElement {
   return (

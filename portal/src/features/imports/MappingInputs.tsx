@@ -66,7 +66,7 @@ export function IgnoredColumns({
   return labels.length === 0 ? null : (
     <Typography
       variant="body2"
-      mt={2}
+      mb={2}
       p={1.5}
       borderRadius={1}
       bgcolor="tokens.surface"

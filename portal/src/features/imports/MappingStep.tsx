@@ -84,6 +84,7 @@ export function MappingStep({
           title="Em qual coluna está cada dado?"
           description={`Lemos os nomes das colunas na linha ${layout.headerRowNumber} e já escolhemos as que reconhecemos. Confira pelos exemplos.`}
         >
+          <IgnoredColumns fileColumns={layout.columns} />
           <Box sx={inputGrid}>
             {kind.columns.map(column => (
               <ColumnInput
@@ -93,7 +94,6 @@ export function MappingStep({
               />
             ))}
           </Box>
-          <IgnoredColumns fileColumns={layout.columns} />
         </SectionCard>
         {confirm.error && (
           <Alert severity="error">{confirm.error.message}</Alert>

@@ -33,6 +33,10 @@ export function cacheFileImport(fileImport: FileImport): void {
   queryClient.setQueryData(['imports', fileImport.id], fileImport);
 }
 
+export function isCommitted({ step, job }: Schemas['ImportListItem']): boolean {
+  return step === 'commit' && job.status === 'succeeded';
+}
+
 export function getUploadPath(kindName: string): string {
   return `/imports/create?kind=${kindName}`;
 }
