@@ -18,6 +18,7 @@ from balcao.imports.columns import suggest_mapping
 from balcao.imports.execution import ImportRequest, execute_import
 from balcao.imports.kinds import ImportKind
 from balcao.imports.report import ImportReport
+from balcao.jobs.garbage_collection import reduce_garbage_collections
 from balcao.member_spreadsheets.importing import MEMBER_IMPORT
 from balcao.postal_codes.importing import POSTAL_CODE_IMPORT
 from balcao.spreadsheets.errors import SpreadsheetError
@@ -48,6 +49,7 @@ def import_postal_codes(file: FileArgument, dry_run: DryRunOption = False) -> No
 
 
 def import_file(kind: ImportKind, path: Path, dry_run: bool) -> None:
+    reduce_garbage_collections()
     database = Database(load_settings(DatabaseSettings))
     try:
         with kind.open_table(path) as table:

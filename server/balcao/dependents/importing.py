@@ -2,9 +2,10 @@ from collections import defaultdict
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, select
+from sqlalchemy import select
 
 from balcao.brazil.text import normalize_search_text
+from balcao.core.bulk import AnyRow
 from balcao.core.clock import get_union_today
 from balcao.dependents.models import Dependent, Kinship
 from balcao.dependents.rules import CPF_REQUIRED_AGE, is_cpf_required
@@ -85,7 +86,7 @@ async def import_dependents(context: ImportContext) -> None:
             await publish_event(context.session, LiveTopic.DEPENDENTS, *changed_member_ids)
 
 
-async def load_members(context: ImportContext, rows: list[ImportRow]) -> dict[str, Row[Any]]:
+async def load_members(context: ImportContext, rows: list[ImportRow]) -> dict[str, AnyRow]:
     statement = select(
         Member.id, Member.cpf, Member.password_hash.is_not(None).label("has_password")
     ).where(Member.cpf.in_({row.values["member_cpf"] for row in rows}), Member.erased_at.is_(None))
@@ -109,7 +110,7 @@ async def load_families(
 
 
 def import_row(
-    context: ImportContext, row: ImportRow, member: Row[Any], family: list[Dependent]
+    context: ImportContext, row: ImportRow, member: AnyRow, family: list[Dependent]
 ) -> None:
     values = {name: value for name, value in row.values.items() if name in FIELD_LABELS}
     stored = find_dependent(family, values)

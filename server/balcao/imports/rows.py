@@ -5,6 +5,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass, field
 from datetime import date
 from enum import StrEnum
+from functools import lru_cache
 from typing import Any
 
 from balcao.imports.columns import Column, ColumnMapping
@@ -16,6 +17,8 @@ PLACEHOLDERS = {
     *("n/a", "n/d", "nan", "null", "não tem", "nao tem", "não possui", "não informado"),
 }
 MAX_QUOTED_LENGTH = 60
+# Cities, dates and amounts repeat down a column, so each column remembers its parsed texts.
+PARSE_CACHE_SIZE = 4096
 
 
 class RowOutcome(StrEnum):
@@ -60,11 +63,13 @@ class RowParser:
         column_count: int,
     ) -> None:
         self.mapped_columns = [
-            (column, mapping[column.name]) for column in columns if column.name in mapping
+            (column, mapping[column.name], lru_cache(PARSE_CACHE_SIZE)(column.parse))
+            for column in columns
+            if column.name in mapping
         ]
         self.labels = {column.name: column.label for column in columns}
         self.column_count = column_count
-        self.first_row_numbers: dict[tuple[str, ...], dict[str, int]] = {
+        self.first_row_numbers: dict[tuple[str, ...], dict[tuple[Any, ...], int]] = {
             names: {} for names in unique_keys
         }
         self.day_first_counts: Counter[str] = Counter()
@@ -82,14 +87,14 @@ class RowParser:
     def parse_cells(self, row: ImportRow) -> list[str]:
         """Fill `row.values` and return a cause for each cell that cannot be parsed."""
         causes = []
-        for column, index in self.mapped_columns:
+        for column, index, parse in self.mapped_columns:
             text = row.cells[index]
             if text.lower() in PLACEHOLDERS:
                 if column.is_required:
                     causes.append(f"{column.label}: está em branco.")
                 continue
             try:
-                value = row.values[column.name] = column.parse(text)
+                value = row.values[column.name] = parse(text)
             except CellError as error:
                 causes.append(f"{column.label}: “{text[:MAX_QUOTED_LENGTH]}” {error}.")
                 self.month_first_counts[column.name] += isinstance(error, MonthFirstDateError)
@@ -101,11 +106,10 @@ class RowParser:
 
     def find_repeated_keys(self, row: ImportRow) -> list[str]:
         for names, row_numbers in self.first_row_numbers.items():
-            if all(name in row.values for name in names):
-                key = "\n".join(str(row.values[name]) for name in names)
-                if (first_number := row_numbers.setdefault(key, row.number)) != row.number:
-                    labels = " e ".join(self.labels[name] for name in names)
-                    return [f"{labels}: repete a linha {first_number}."]
+            key = tuple(map(row.values.get, names))
+            if None not in key and row_numbers.setdefault(key, row.number) != row.number:
+                labels = " e ".join(self.labels[name] for name in names)
+                return [f"{labels}: repete a linha {row_numbers[key]}."]
         return []
 
     def check_date_order(self) -> None:

@@ -12,6 +12,7 @@ from apscheduler.schedulers.asyncio import AsyncIOScheduler
 
 from balcao.core.clock import get_now
 from balcao.core.runtime import Runtime
+from balcao.jobs.garbage_collection import reduce_garbage_collections
 from balcao.jobs.registry import JOB_KINDS_BY_NAME, PERIODIC_TASKS
 from balcao.jobs.runner import run_next_job
 from balcao.union.service import apply_union_zone
@@ -56,6 +57,7 @@ def create_scheduler(runtime: Runtime) -> AsyncIOScheduler:
 
 async def run_job_process(runtime: Runtime) -> None:
     """Run until SIGINT or SIGTERM. A job that is interrupted runs again at the next start."""
+    reduce_garbage_collections()
     stop_requested = asyncio.Event()
     for signal_number in (signal.SIGINT, signal.SIGTERM):
         asyncio.get_running_loop().add_signal_handler(signal_number, stop_requested.set)

@@ -75,7 +75,7 @@ MEMBER_COLUMNS = (
     Column(
         "employer_name",
         "Empresa",
-        synonyms=("Empregador", "Nome da empresa", "Razão social", "Local de trabalho"),
+        synonyms=("Empregador", "Nome da empresa", "Razão social", "Local de trabalho", "Loja"),
         hint="Uma empresa que ainda não existe é cadastrada.",
     ),
     Column("employer_cnpj", "CNPJ da empresa", cells.parse_cnpj, ("CNPJ", "CNPJ do empregador")),

@@ -1,5 +1,6 @@
 from collections import defaultdict
 from dataclasses import asdict, dataclass
+from functools import lru_cache
 from uuid import UUID, uuid4
 
 from sqlalchemy import select
@@ -9,6 +10,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from balcao.brazil.text import normalize_search_text
 from balcao.imports.rows import RowRejectedError
 from balcao.members.models import Employer
+
+normalize_employer_name = lru_cache(maxsize=4096)(normalize_search_text)
 
 
 @dataclass
@@ -25,7 +28,7 @@ class EmployerIndex:
         self.entries_by_cnpj = {entry.cnpj: entry for entry in entries if entry.cnpj}
         self.entries_by_name: defaultdict[str, list[EmployerEntry]] = defaultdict(list)
         for entry in entries:
-            self.entries_by_name[normalize_search_text(entry.name)].append(entry)
+            self.entries_by_name[normalize_employer_name(entry.name)].append(entry)
         self.unsaved_entries: dict[UUID, EmployerEntry] = {}
 
     @classmethod
@@ -43,7 +46,7 @@ class EmployerIndex:
             if cnpj:
                 raise RowRejectedError("Empresa: informe o nome, pois o CNPJ não está cadastrado.")
             return current_id
-        namesakes = self.entries_by_name[normalize_search_text(name)]
+        namesakes = self.entries_by_name[normalize_employer_name(name)]
         if cnpj or not namesakes:
             return self.add_entry(name, cnpj, namesakes).id
         if len(namesakes) == 1:

@@ -5,9 +5,10 @@ from collections.abc import Callable
 from datetime import timedelta
 from typing import Any
 
-from sqlalchemy import Row, delete, select
+from sqlalchemy import delete, select
 
 from balcao.brazil import identifiers
+from balcao.core.bulk import AnyRow
 from balcao.core.clock import get_now
 from balcao.core.runtime import Runtime, open_transaction
 from balcao.jobs.kinds import JobContext, JobKind
@@ -55,7 +56,7 @@ async def export_members(context: JobContext) -> dict[str, Any]:
     return {"rowCount": len(rows), "mediaPath": await context.runtime.media.save(workbook, ".xlsx")}
 
 
-def format_row(row: Row[*tuple[Any, ...]]) -> list[CellValue]:
+def format_row(row: AnyRow) -> list[CellValue]:
     return [
         FORMATTERS[column.name](value) if value and column.name in FORMATTERS else value
         for column, value in zip(MEMBER_COLUMNS, row, strict=True)

@@ -1,9 +1,8 @@
-from collections.abc import Sequence
-
-from sqlalchemy import delete, insert, select, update
+from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from balcao.auth.models import AccessCode, CodeChannel
+from balcao.core.bulk import insert_rows, match_any, update_rows
 from balcao.imports.execution import BATCH_SIZE
 from balcao.imports.kinds import ImportContext, ImportKind
 from balcao.imports.rows import ImportRow
@@ -43,9 +42,7 @@ async def import_members(context: ImportContext) -> None:
             plan.add_row(row)
         if context.is_preview:
             continue
-        await employers.save_entries(session)
-        await update_members(session, plan.updates)
-        await insert_members(session, [new for new in plan.creations if new["registration_number"]])
+        await write_plan(session, plan)
         unnumbered += [new for new in plan.creations if not new["registration_number"]]
         # When the file has numbers, a later row could bring one that was generated here.
         if "registration_number" not in context.mapped_column_names:
@@ -58,7 +55,7 @@ async def load_stored_members(
     context: ImportContext, rows: list[ImportRow]
 ) -> dict[str, StoredMember]:
     cpfs = [row.values["cpf"] for row in rows]
-    statement = SELECT_STORED_MEMBERS.where(Member.cpf.in_(cpfs))
+    statement = SELECT_STORED_MEMBERS.where(match_any(Member.cpf, cpfs))
     if not context.is_preview:
         statement = statement.with_for_update(key_share=True)
     result = await context.session.execute(statement)
@@ -67,34 +64,27 @@ async def load_stored_members(
 
 async def find_taken_numbers(session: AsyncSession, rows: list[ImportRow]) -> set[str]:
     numbers = filter(None, (row.values.get("registration_number") for row in rows))
-    spellings = [spelling for number in numbers for spelling in list_number_spellings(number)]
+    spellings = {spelling for number in numbers for spelling in list_number_spellings(number)}
     taken_numbers = await session.scalars(
-        select(Member.registration_number).where(Member.registration_number.in_(spellings))
+        select(Member.registration_number).where(match_any(Member.registration_number, spellings))
     )
     return {number.lstrip("0") for number in taken_numbers}
 
 
-async def update_members(session: AsyncSession, updates: list[MemberValues]) -> None:
-    if not updates:
-        return
-    # SQLAlchemy sends consecutive updates of the same columns as one statement.
-    await session.execute(update(Member), sorted(updates, key=list))
+async def write_plan(session: AsyncSession, plan: MemberPlan) -> None:
+    """Write everything except the new members that still need a registration number."""
+    await plan.employers.save_entries(session)
+    await update_rows(session, Member, plan.updates)
+    numbered = [values for values in plan.creations if values["registration_number"]]
+    await insert_rows(session, Member, numbered)
     # A code sent to the previous address could be in someone else's inbox.
     await session.execute(
         delete(AccessCode).where(
             AccessCode.channel == CodeChannel.EMAIL,
-            AccessCode.member_id.in_([values["id"] for values in updates if "email" in values]),
+            match_any(AccessCode.member_id, plan.changed_email_ids),
         )
     )
-    await publish_event(session, LiveTopic.CARD, *(values["id"] for values in updates))
-
-
-async def insert_members(session: AsyncSession, creations: Sequence[MemberValues]) -> None:
-    for start in range(0, len(creations), BATCH_SIZE):
-        await session.execute(
-            insert(Member).execution_options(render_nulls=True),
-            creations[start : start + BATCH_SIZE],
-        )
+    await publish_event(session, LiveTopic.CARD, *(values["id"] for values in plan.updates))
 
 
 async def insert_with_generated_numbers(
@@ -104,7 +94,8 @@ async def insert_with_generated_numbers(
         numbers = await allocate_registration_numbers(session, len(creations))
         for values, number in zip(creations, numbers, strict=True):
             values["registration_number"] = number
-        await insert_members(session, creations)
+        for start in range(0, len(creations), BATCH_SIZE):
+            await insert_rows(session, Member, creations[start : start + BATCH_SIZE])
 
 
 MEMBER_IMPORT = ImportKind(

@@ -3,6 +3,7 @@
 from collections.abc import Mapping
 from dataclasses import dataclass, field
 from typing import Any
+from uuid import UUID, uuid4
 
 from balcao.brazil.address import Address
 from balcao.imports.rows import ImportRow, RowOutcome, RowRejectedError
@@ -22,6 +23,14 @@ FIELD_LABELS = {
 APP_MEMBER_FIELDS = {"email", "phone", "registration_number", *Address.model_fields}
 
 
+def build_default_values() -> MemberValues:
+    return dict.fromkeys(FIELD_LABELS) | {
+        "card_expiry": get_default_card_expiry(),
+        "status": MemberStatus.ACTIVE,
+        "payment_method": PaymentMethod.SLIP,
+    }
+
+
 @dataclass
 class MemberPlan:
     """The writes for one batch of rows."""
@@ -30,8 +39,10 @@ class MemberPlan:
     stored_members_by_cpf: Mapping[str, StoredMember]
     taken_numbers: set[str]
     """Stored registration numbers that the batch mentions, without leading zeros."""
+    defaults: MemberValues = field(default_factory=build_default_values)
     creations: list[MemberValues] = field(default_factory=list)
     updates: list[MemberValues] = field(default_factory=list)
+    changed_email_ids: list[UUID] = field(default_factory=list)
 
     def add_row(self, row: ImportRow) -> None:
         stored = self.stored_members_by_cpf.get(row.values["cpf"])
@@ -53,12 +64,7 @@ class MemberPlan:
         values["employer_id"] = self.employers.resolve_id(
             *map(row.values.get, EMPLOYER_COLUMNS), current_id=None
         )
-        defaults = {
-            "card_expiry": get_default_card_expiry(),
-            "status": MemberStatus.ACTIVE,
-            "payment_method": PaymentMethod.SLIP,
-        }
-        self.creations.append(dict.fromkeys(FIELD_LABELS) | defaults | values)
+        self.creations.append({**self.defaults, **values, "id": uuid4()})
         row.mark(RowOutcome.CREATED)
 
     def add_update(self, row: ImportRow, values: MemberValues, stored: StoredMember) -> None:
@@ -75,7 +81,9 @@ class MemberPlan:
         if employer_id != stored["employer_id"]:
             changes["employer_id"] = employer_id
         if changes:
-            self.updates.append({"id": stored["id"], **changes})
+            self.updates.append({name: stored[name] for name in ("id", *FIELD_LABELS)} | changes)
+        if "email" in changes:
+            self.changed_email_ids.append(stored["id"])
         kept_names = [name for name in differences if name not in changes]
         row.mark(
             RowOutcome.UPDATED if changes else RowOutcome.UNCHANGED,

@@ -1,9 +1,11 @@
 from contextlib import AbstractContextManager
 from pathlib import Path
 
-from sqlalchemy import ARRAY, Text, any_, bindparam, func, select
+from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
 
+from balcao.core.bulk import Rows, match_any, unnest_rows
 from balcao.imports.columns import Column
 from balcao.imports.kinds import ImportContext, ImportKind
 from balcao.imports.rows import RowOutcome
@@ -28,39 +30,33 @@ POSTAL_CODE_COLUMNS = (
 )
 FIELD_NAMES = [column.name for column in POSTAL_CODE_COLUMNS]
 
-TABLE = PostalCodeEntry.metadata.tables[PostalCodeEntry.__tablename__]
-SELECT_ENTRIES = select(*TABLE.c[*FIELD_NAMES]).where(
-    TABLE.c.code == any_(bindparam("codes", type_=ARRAY(Text)))
-)
-# One array parameter per column, which loads several times faster than one statement per row.
-INSERT_ENTRIES = insert(TABLE).from_select(
-    FIELD_NAMES,
-    select(*(func.unnest(bindparam(f"{name}_array", type_=ARRAY(Text))) for name in FIELD_NAMES)),
-)
-UPSERT_ENTRIES = INSERT_ENTRIES.on_conflict_do_update(
-    index_elements=[TABLE.c.code],
-    set_={name: INSERT_ENTRIES.excluded[name] for name in FIELD_NAMES if name != "code"},
-)
+SELECT_ENTRIES = select(*(getattr(PostalCodeEntry, name) for name in FIELD_NAMES))
+EMPTY_ENTRY = dict.fromkeys(FIELD_NAMES)
 
 
 async def import_postal_codes(context: ImportContext) -> None:
     async for rows in context.read_batches():
         codes = [row.values["code"] for row in rows]
-        result = await context.session.execute(SELECT_ENTRIES, {"codes": codes})
-        stored_entries = {entry.code: entry._asdict() for entry in result}
+        result = await context.session.execute(
+            SELECT_ENTRIES.where(match_any(PostalCodeEntry.code, codes))
+        )
+        stored_entries = {entry[0]: dict(zip(FIELD_NAMES, entry, strict=True)) for entry in result}
         changed_entries = []
         for row in rows:
-            stored = stored_entries.get(row.values["code"], {})
-            entry = stored | row.values
+            stored = stored_entries.get(row.values["code"])
+            entry = (stored or EMPTY_ENTRY) | row.values
             if entry != stored:
                 row.mark(RowOutcome.UPDATED if stored else RowOutcome.CREATED)
                 changed_entries.append(entry)
         if changed_entries and not context.is_preview:
-            arrays = {
-                f"{name}_array": [entry.get(name) for entry in changed_entries]
-                for name in FIELD_NAMES
-            }
-            await context.session.execute(UPSERT_ENTRIES, arrays)
+            await upsert_entries(context.session, changed_entries)
+
+
+async def upsert_entries(session: AsyncSession, entries: Rows) -> None:
+    source = select(unnest_rows(PostalCodeEntry, entries))
+    statement = insert(PostalCodeEntry).from_select(FIELD_NAMES, source)
+    address = {name: statement.excluded[name] for name in FIELD_NAMES if name != "code"}
+    await session.execute(statement.on_conflict_do_update(index_elements=["code"], set_=address))
 
 
 def open_postal_code_table(

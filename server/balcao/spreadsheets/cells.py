@@ -2,6 +2,7 @@
 
 import re
 from collections.abc import Callable, Mapping
+from functools import lru_cache
 from typing import TypeVar
 
 from email_validator import EmailNotValidError, validate_email
@@ -17,6 +18,7 @@ MAX_TEXT_LENGTH = 120
 SCIENTIFIC_NOTATION = re.compile(r"\d(?:[.,]\d+)?[eE]\+\d+")
 NUMBER_WITH_ZERO_DECIMALS = re.compile(r"(\d+)(?:\.0|,00?)")
 NUMBER_WITH_THOUSANDS_COMMAS = re.compile(r"\d{1,3}(?:,\d{3})+")
+EMAIL_LOCAL_PART = re.compile(r"[\w'+=&-]+(?:\.[\w'+=&-]+)*", re.ASCII)
 FORMULA_ERROR = re.compile(r"#(?:[A-ZÚ/0]+[!?]|N/[AD]|#+)")
 
 
@@ -48,7 +50,7 @@ def parse_code(text: str) -> str:
 
 def parse_digits(text: str) -> str:
     """Return an identifier without its mask."""
-    return remove_punctuation(parse_code(text))
+    return text if text.isdecimal() else remove_punctuation(parse_code(text))
 
 
 def parse_cpf(text: str) -> str:
@@ -88,10 +90,21 @@ def parse_state(text: str) -> str:
 
 
 def parse_email(text: str) -> str:
+    email = parse_text(text).lower()
+    local_part, _, domain = email.rpartition("@")
+    if not (EMAIL_LOCAL_PART.fullmatch(local_part) and is_valid_email_domain(domain)):
+        raise CellError("não é um e-mail válido")
+    return email
+
+
+# Validating a domain takes longer than parsing the rest of a row, and a file has few domains.
+@lru_cache(maxsize=4096)
+def is_valid_email_domain(domain: str) -> bool:
     try:
-        return validate_email(parse_text(text), check_deliverability=False).normalized.lower()
-    except EmailNotValidError as error:
-        raise CellError("não é um e-mail válido") from error
+        validate_email(f"postmaster@{domain}", check_deliverability=False)
+    except EmailNotValidError:
+        return False
+    return True
 
 
 def create_choice_parser(

@@ -124,7 +124,14 @@ def has_only_labels(row: Row) -> bool:
 
 def read_clean_rows(grid: Grid) -> Iterator[Row]:
     for number, cells in enumerate(grid.read_rows(), start=1):
-        yield Row(number, [clean_cell(cell) for cell in cells])
+        clean = str.strip if is_plain_text("".join(cells)) else clean_cell
+        yield Row(number, list(map(clean, cells)))
+
+
+def is_plain_text(text: str) -> bool:
+    """Whether `clean_cell` would only trim. One check per row is much faster than cleaning."""
+    has_noise = "  " in text or '="' in text or not text.isprintable()
+    return not has_noise and unicodedata.is_normalized("NFC", text)
 
 
 def clean_cell(text: str) -> str:

@@ -76,6 +76,8 @@ def test_identifier_loses_its_mask_and_regains_its_zeros(parse, text, expected):
         (cells.parse_cpf, "5,29982E+10", "abreviado pelo Excel"),
         (cells.parse_phone, "99876-5432", "com DDD"),
         (cells.parse_postal_code, "13990-01", "oito dígitos"),
+        (cells.parse_email, "ana@gmail", "não é um e-mail"),
+        (cells.parse_email, "ana@a.com; bia@b.com", "não é um e-mail"),
         (cells.parse_text, "#N/D", "erro de fórmula"),
     ],
 )
