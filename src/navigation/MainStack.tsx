@@ -35,8 +35,8 @@ import NotifiedAppointmentScreen from '../screens/notifications/NotifiedAppointm
 import AccountDeletionScreen from '../screens/privacy/AccountDeletionScreen';
 import DataExportScreen from '../screens/privacy/DataExportScreen';
 import CardPhotoScreen from '../screens/profile/CardPhotoScreen';
-import ChangePasswordScreen from '../screens/profile/ChangePasswordScreen';
 import MyDataScreen from '../screens/profile/MyDataScreen';
+import ReplacePasswordScreen from '../screens/profile/ReplacePasswordScreen';
 import SettingsScreen from '../screens/settings/SettingsScreen';
 import TourListScreen from '../screens/tour/TourListScreen';
 import TourViewerScreen from '../screens/tour/TourViewerScreen';
@@ -83,7 +83,6 @@ export const MainStack = createNativeStackNavigator({
         Booking: BookingScreen,
         BookingSuccess: BookingSuccessScreen,
         CardPhoto: CardPhotoScreen,
-        ChangePassword: ChangePasswordScreen,
         DataExport: DataExportScreen,
         DeclarationDetail: DeclarationDetailScreen,
         DeclarationPdf: DeclarationPdfScreen,
@@ -94,6 +93,7 @@ export const MainStack = createNativeStackNavigator({
         MyData: MyDataScreen,
         NewDeclaration: NewDeclarationScreen,
         NotifiedAppointment: NotifiedAppointmentScreen,
+        ReplacePassword: ReplacePasswordScreen,
         RestrictedArea: RestrictedAreaScreen,
         Fees: FeesScreen,
         PaymentSlip: PaymentSlipScreen,

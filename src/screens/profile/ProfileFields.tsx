@@ -72,7 +72,7 @@ function ProfileFields({
       <MenuRow
         icon={KeyRound}
         title={t('profile.changePassword')}
-        onPress={() => navigation.navigate('ChangePassword')}
+        onPress={() => navigation.navigate('ReplacePassword')}
       />
     </>
   );

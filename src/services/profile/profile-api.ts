@@ -10,7 +10,7 @@ const profileApi = generatedApi.enhanceEndpoints({
 });
 
 /** The server ends every session, so this device continues with the returned tokens. */
-export function changePassword(
+export function replacePassword(
   passwordReplacement: PasswordReplacement,
 ): StoreThunk<Promise<void>> {
   return async (dispatch, _getState, { tokenStore }) => {

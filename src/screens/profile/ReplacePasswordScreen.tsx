@@ -14,11 +14,11 @@ import {
 import { useFieldRules, useStackNavigation } from '../../hooks';
 import { useStoreDispatch } from '../../redux';
 import { setFormError } from '../../services/api';
-import { changePassword } from '../../services/profile/profile-api';
+import { replacePassword } from '../../services/profile/profile-api';
 import AuthLayout from '../auth/AuthLayout';
 import CurrentPasswordField from './CurrentPasswordField';
 
-function ChangePasswordScreen(): React.JSX.Element {
+function ReplacePasswordScreen(): React.JSX.Element {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const dispatch = useStoreDispatch();
@@ -29,7 +29,7 @@ function ChangePasswordScreen(): React.JSX.Element {
 
   const submitForm = form.handleSubmit(async values => {
     try {
-      await dispatch(changePassword(values));
+      await dispatch(replacePassword(values));
       showToast(t('profile.passwordChanged'), 'success');
       navigation.goBack();
     } catch (error) {
@@ -69,4 +69,4 @@ function ChangePasswordScreen(): React.JSX.Element {
   );
 }
 
-export default ChangePasswordScreen;
+export default ReplacePasswordScreen;
