@@ -1,3 +1,4 @@
+import { nanoid } from '@reduxjs/toolkit';
 import { Platform } from 'react-native';
 
 import { toApiError } from '../api/api-error';
@@ -59,7 +60,7 @@ async function createDevice(
     await saveDevice(platform, {
       ...options,
       token,
-      registeredAt: Date.now(),
+      registrationId: nanoid(),
       syncedEnabled: options.enabled,
       syncedAt: Date.now(),
       displayedIds: [],

@@ -5,8 +5,7 @@ const STATE_KEY = 'device';
 
 /** What the app knows about its registration. The token itself is in the keychain. */
 export interface DeviceState {
-  /** Identifies the registration. */
-  registeredAt: number;
+  registrationId: string;
   isMember: boolean;
   /** Background polls run without the store, so they read these two settings here. */
   enabled: boolean;

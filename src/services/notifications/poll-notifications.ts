@@ -43,7 +43,7 @@ export async function pollNotifications(
   })) as PollNotificationsApiResponse;
 
   const state = readDeviceState(platform);
-  if (state?.registeredAt !== device.registeredAt) {
+  if (state?.registrationId !== device.registrationId) {
     return;
   }
   const newItems = items.filter(({ id }) => !state.displayedIds.includes(id));
