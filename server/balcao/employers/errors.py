@@ -5,6 +5,7 @@ class CnpjTakenError(ApiError):
     """Another employer has this CNPJ."""
 
     code = "cnpj_taken"
+    field = "cnpj"
     status_code = 409
 
 

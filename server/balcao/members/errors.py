@@ -5,6 +5,7 @@ class CpfTakenError(ApiError):
     """Another member has this CPF."""
 
     code = "cpf_taken"
+    field = "cpf"
     status_code = 409
 
 
@@ -12,6 +13,7 @@ class RegistrationNumberTakenError(ApiError):
     """Another member has this registration number."""
 
     code = "registration_number_taken"
+    field = "registrationNumber"
     status_code = 409
 
 
@@ -19,6 +21,7 @@ class EmployerNotFoundError(ApiError):
     """No employer has this employerId."""
 
     code = "employer_not_found"
+    field = "employerId"
 
 
 class MemberErasedError(ApiError):
@@ -39,6 +42,7 @@ class ExpiryOutOfRangeError(ApiError):
     """cardExpiry must be between the union's current day and ten years later."""
 
     code = "expiry_out_of_range"
+    field = "cardExpiry"
 
 
 class IdentityUnconfirmedError(ApiError):
