@@ -8,9 +8,21 @@ import {
   handleNotifeeEvent,
 } from '../../../src/platform/native/notifee-gateway';
 
-jest.mock('@notifee/react-native', () =>
-  require('@notifee/react-native/jest-mock'),
-);
+jest.mock('@notifee/react-native', () => ({
+  __esModule: true,
+  default: {
+    createChannel: jest.fn(),
+    displayNotification: jest.fn(),
+    getInitialNotification: jest.fn(),
+    onBackgroundEvent: jest.fn(),
+    onForegroundEvent: jest.fn(),
+    requestPermission: jest.fn(),
+  },
+  AndroidImportance: { HIGH: 4 },
+  AndroidStyle: { BIGTEXT: 1 },
+  AuthorizationStatus: { AUTHORIZED: 1 },
+  EventType: { PRESS: 1 },
+}));
 jest.mock('react-native-background-fetch', () => ({
   configure: jest.fn(async () => 2),
   registerHeadlessTask: jest.fn(),

@@ -1,5 +1,3 @@
-import { CommonActions } from '@react-navigation/native';
-
 import { rootNavigation } from '../../navigation/root-navigation';
 
 /** Opens a notification's screen. A restricted screen shows Sign in first. */
@@ -17,9 +15,7 @@ export function openNotificationTarget(
     // The list opens offline too.
     rootNavigation.navigate('Appointments');
   } else if (kind.startsWith('fee_')) {
-    rootNavigation.dispatch(
-      CommonActions.navigate('PaymentSlip', { feeId: targetId }),
-    );
+    rootNavigation.navigate('PaymentSlip', { feeId: targetId });
   } else if (kind === 'notice') {
     rootNavigation.navigate('NewsArticle', { articleId: targetId });
   }
