@@ -11,6 +11,7 @@ import { importsFeature } from './imports';
 import { membersFeature } from './members';
 import { noticesFeature } from './notices';
 import { partnerKeysFeature } from './partner-keys';
+import { treasuryFeature } from './treasury';
 
 /** Menu entries, dashboard tiles and member tabs appear in this order. */
 export const features: Feature[] = [
@@ -23,6 +24,7 @@ export const features: Feature[] = [
   partnerKeysFeature,
   deletionRequestsFeature,
   clinicFeature,
+  treasuryFeature,
   noticesFeature,
   contentFeature,
   administrationFeature,

@@ -1,11 +1,12 @@
 import { sendRequest } from '../api/send-request';
 
-/** Saves the response of `GET url` as `fileName`. Rejects with an `ApiError`. */
+/** Saves the response of `url` as `fileName`. Rejects with an `ApiError`. */
 export async function downloadFile(
   url: string,
   fileName: string,
+  method = 'GET',
 ): Promise<void> {
-  const response = await sendRequest(new Request(url));
+  const response = await sendRequest(new Request(url, { method }));
   const link = document.createElement('a');
   link.href = URL.createObjectURL(await response.blob());
   link.download = fileName;

@@ -9,18 +9,20 @@ interface DownloadButtonProps extends Pick<ButtonProps, 'variant' | 'size'> {
   url: string;
   fileName: string;
   label: string;
+  method?: 'GET' | 'POST';
 }
 
 export function DownloadButton({
   url,
   fileName,
   label,
+  method,
   variant = 'outlined',
   size,
 }: DownloadButtonProps): ReactElement {
   const notify = useNotify();
   const download = useMutation({
-    mutationFn: () => downloadFile(url, fileName),
+    mutationFn: () => downloadFile(url, fileName, method),
     onError: error => notify(error.message, { type: 'error' }),
   });
   return (

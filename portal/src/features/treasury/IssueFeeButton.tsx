@@ -1,0 +1,33 @@
+import { Plus } from 'lucide-react';
+import type { ReactElement } from 'react';
+import { DateInput, required, useRedirect } from 'react-admin';
+import { api, unwrapData, type Schemas } from '../../api/client';
+import { ActionButton } from '../../components/actions/ActionButton';
+import { FieldRow } from '../../components/inputs/FieldRow';
+import { MoneyInput } from '../../components/inputs/masked-inputs';
+import { MemberPicker } from '../../components/inputs/MemberPicker';
+import { getCurrentMonth, MonthInput } from './MonthInput';
+
+export function IssueFeeButton(): ReactElement {
+  const redirect = useRedirect();
+  return (
+    <ActionButton<Schemas['FeeCreation'], Schemas['StaffFeeDetail']>
+      label="Emitir uma"
+      confirmLabel="Emitir mensalidade"
+      icon={Plus}
+      title="Emitir uma mensalidade"
+      description="Deixe o valor e o vencimento em branco para usar os de sempre."
+      defaultValues={{ referenceMonth: getCurrentMonth() }}
+      onSubmit={body => unwrapData(api.POST('/staff/fees', { body }))}
+      onSuccess={fee => redirect('show', 'fees', fee.id)}
+      successMessage="Mensalidade emitida"
+    >
+      <MemberPicker isRequired />
+      <MonthInput validate={required()} />
+      <FieldRow>
+        <MoneyInput source="amount" label="Valor" />
+        <DateInput source="dueDate" label="Vencimento" />
+      </FieldRow>
+    </ActionButton>
+  );
+}

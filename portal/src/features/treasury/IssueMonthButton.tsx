@@ -1,0 +1,113 @@
+import { Alert, Box, Stack } from '@mui/material';
+import { useQuery } from '@tanstack/react-query';
+import { CalendarPlus } from 'lucide-react';
+import { useState, type ReactElement } from 'react';
+import { DateInput, required } from 'react-admin';
+import { useWatch } from 'react-hook-form';
+import { api, unwrapData, type Schemas } from '../../api/client';
+import { ActionButton } from '../../components/actions/ActionButton';
+import { LinkButton } from '../../components/actions/LinkButton';
+import { LoadingSkeleton } from '../../components/feedback/LoadingSkeleton';
+import { DetailList } from '../../components/fields/DetailList';
+import { FieldRow } from '../../components/inputs/FieldRow';
+import { formatDate } from '../../utils/dates';
+import { formatCount, formatMoney } from '../../utils/formats';
+import { JobDialog } from './JobDialog';
+import { getCurrentMonth, MonthInput } from './MonthInput';
+
+type BillingPeriod = Schemas['BillingPeriod'];
+
+function BillingPreview(): ReactElement {
+  const { referenceMonth, dueDate } = useWatch() as BillingPeriod;
+  const query = { referenceMonth, dueDate: dueDate || undefined };
+  const { data, error } = useQuery({
+    queryKey: ['billing-preview', query],
+    queryFn: () =>
+      unwrapData(api.GET('/staff/billing/preview', { params: { query } })),
+  });
+
+  if (error) {
+    return <Alert severity="warning">{error.message}</Alert>;
+  }
+  if (!data) {
+    return <LoadingSkeleton />;
+  }
+  return (
+    <Stack gap={2}>
+      <DetailList
+        details={{
+          'Mensalidades a emitir': formatCount(data.feeCount),
+          Total: formatMoney(data.totalAmount),
+          'Por boleto': formatCount(data.slipCount),
+          'Por desconto em folha': formatCount(data.payrollCount),
+          'Já emitidas antes': formatCount(data.alreadyBilledCount),
+          Vencimento: formatDate(data.dueDate),
+        }}
+      />
+      {data.noAddressCount > 0 && (
+        <Alert severity="warning">
+          Sócios sem endereço completo: {formatCount(data.noAddressCount)}. O
+          banco pode rejeitar esses boletos.
+        </Alert>
+      )}
+    </Stack>
+  );
+}
+
+function renderBillingResult(result: {
+  feeCount: number;
+  totalAmount: string;
+}): ReactElement {
+  return (
+    <Stack gap={2}>
+      <Alert severity="success">
+        Mensalidades emitidas: {formatCount(result.feeCount)}, somando{' '}
+        {formatMoney(result.totalAmount)}.
+      </Alert>
+      <LinkButton
+        to="/remittances"
+        label="Ir para a remessa"
+        variant="contained"
+      />
+    </Stack>
+  );
+}
+
+export function IssueMonthButton(): ReactElement {
+  const [jobId, setJobId] = useState<string>();
+  return (
+    <>
+      <ActionButton
+        label="Emitir o mês"
+        confirmLabel="Emitir mensalidades"
+        variant="contained"
+        icon={CalendarPlus}
+        title="Emitir as mensalidades do mês"
+        description="Vale para os sócios ativos. Quem já tem a mensalidade não é cobrado de novo."
+        defaultValues={{ referenceMonth: getCurrentMonth() }}
+        onSubmit={(body: BillingPeriod) =>
+          unwrapData(api.POST('/staff/billing/runs', { body }))
+        }
+        onSuccess={job => setJobId(job.id)}
+      >
+        <FieldRow>
+          <MonthInput validate={required()} />
+          <DateInput source="dueDate" label="Outro vencimento" />
+        </FieldRow>
+        <Box mb={2}>
+          <BillingPreview />
+        </Box>
+      </ActionButton>
+      {jobId && (
+        <JobDialog
+          jobId={jobId}
+          icon={CalendarPlus}
+          title="Emissão do mês"
+          progressLabel="Emitindo as mensalidades"
+          renderResult={renderBillingResult}
+          onClose={() => setJobId(undefined)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,102 @@
+import { CircleCheck } from 'lucide-react';
+import type { ReactElement } from 'react';
+import { DataTable, DateInput, SelectInput } from 'react-admin';
+import type { Schemas } from '../../api/client';
+import { StatusChip } from '../../components/feedback/StatusChip';
+import { TitleCell } from '../../components/fields/TitleCell';
+import { createChoices } from '../../components/inputs/choices';
+import { ListPage } from '../../components/pages/ListPage';
+import { formatDate, formatMonth } from '../../utils/dates';
+import { formatMoney } from '../../utils/formats';
+import { ImportButton } from '../imports/ImportButton';
+import { getFeePath } from './FeeLists';
+import {
+  PAYMENT_CHIPS,
+  PAYMENT_SOURCE_LABELS,
+  REVIEW_REASON_LABELS,
+} from './labels';
+import { PaymentActions } from './PaymentActions';
+
+type Payment = Schemas['PaymentItem'];
+
+const Column = DataTable.Col<Payment>;
+
+function renderPayer(payment: Payment): ReactElement {
+  const { feeId, referenceMonth, feeOutstandingAmount, status } = payment;
+  const isDue = status === 'in_review' && feeOutstandingAmount !== null;
+  const details = [
+    referenceMonth ? formatMonth(referenceMonth) : payment.reference,
+    isDue && `em aberto: ${formatMoney(feeOutstandingAmount)}`,
+  ];
+  return (
+    <TitleCell
+      title={payment.memberName ?? 'Pagador desconhecido'}
+      caption={details.filter(Boolean).join(' · ')}
+      to={feeId ? getFeePath(feeId) : undefined}
+    />
+  );
+}
+
+function renderStatus({ status, reviewReason }: Payment): ReactElement {
+  return status === 'in_review' && reviewReason ? (
+    <StatusChip label={REVIEW_REASON_LABELS[reviewReason]} tone="warning" />
+  ) : (
+    <StatusChip {...PAYMENT_CHIPS[status]} />
+  );
+}
+
+export function PaymentList(): ReactElement {
+  return (
+    <ListPage
+      title="Pagamentos"
+      description="O que não bate com uma mensalidade espera aqui pela sua conferência."
+      actions={
+        <>
+          <ImportButton kind="payroll-payments" label="Importar folha" />
+          <ImportButton kind="pix-payments" label="Importar Pix" />
+        </>
+      }
+      filters={
+        <>
+          <SelectInput
+            source="status"
+            label="Situação"
+            choices={createChoices(PAYMENT_CHIPS).slice(1)}
+            emptyText={PAYMENT_CHIPS.in_review.label}
+          />
+          <SelectInput
+            source="source"
+            label="Origem"
+            choices={createChoices(PAYMENT_SOURCE_LABELS)}
+          />
+          <DateInput source="paidFrom" label="Pagos de" />
+          <DateInput source="paidUntil" label="Até" />
+        </>
+      }
+      empty={{
+        icon: CircleCheck,
+        title: 'Nada para conferir',
+        description: 'Todos os pagamentos recebidos já estão lançados.',
+      }}
+    >
+      <DataTable rowClick={false}>
+        <Column label="Sócio" render={renderPayer} />
+        <Column
+          label="Pagamento"
+          render={({ amount, source, paidAt }) => (
+            <TitleCell
+              title={formatMoney(amount)}
+              caption={`${PAYMENT_SOURCE_LABELS[source]} · ${formatDate(paidAt)}`}
+            />
+          )}
+        />
+        <Column label="Situação" render={renderStatus} />
+        <Column
+          label="Ações"
+          align="right"
+          render={payment => <PaymentActions payment={payment} />}
+        />
+      </DataTable>
+    </ListPage>
+  );
+}

@@ -1,0 +1,85 @@
+import { Box, Skeleton, Stack, Typography } from '@mui/material';
+import { useQuery } from '@tanstack/react-query';
+import { TriangleAlert } from 'lucide-react';
+import { lazy, Suspense, type ReactElement } from 'react';
+import { api, unwrapData, type Schemas } from '../../api/client';
+import { DownloadButton } from '../../components/actions/DownloadButton';
+import { QueryView } from '../../components/feedback/QueryView';
+import { DashboardTile } from '../../components/pages/DashboardTile';
+import { PageHeader } from '../../components/pages/PageHeader';
+import { SectionCard } from '../../components/pages/SectionCard';
+import { formatCount, formatMoney } from '../../utils/formats';
+import { getFilteredListPath } from '../../utils/paths';
+import { EmployerArrearsTable } from './EmployerArrearsTable';
+import { IssueMonthButton } from './IssueMonthButton';
+import { WorkloadTiles } from './WorkloadTiles';
+
+const MonthChart = lazy(() => import('./MonthChart'));
+
+function renderExportButton(report: string, fileName: string): ReactElement {
+  return (
+    <DownloadButton
+      label="Exportar"
+      size="small"
+      url={`/staff/treasury/exports/${report}`}
+      fileName={fileName}
+    />
+  );
+}
+
+function renderOverview(dashboard: Schemas['TreasuryDashboard']): ReactElement {
+  return (
+    <Stack gap={2}>
+      <Box
+        display="grid"
+        gap={2}
+        gridTemplateColumns="repeat(auto-fit, minmax(220px, 1fr))"
+      >
+        <DashboardTile
+          label={`Vencido (mensalidades: ${formatCount(dashboard.overdueFeeCount)})`}
+          icon={TriangleAlert}
+          tone="danger"
+          value={formatMoney(dashboard.overdueAmount)}
+          to={getFilteredListPath('fees', { status: 'overdue' })}
+        />
+        <WorkloadTiles />
+      </Box>
+      <SectionCard
+        title="Últimos 12 meses"
+        description="Por competência, em reais."
+        actions={renderExportButton('months', 'mensalidades-por-mes.xlsx')}
+      >
+        <Suspense fallback={<Skeleton variant="rounded" height={300} />}>
+          <MonthChart months={dashboard.months} />
+        </Suspense>
+      </SectionCard>
+      <SectionCard
+        title="Atraso por empresa"
+        actions={renderExportButton('employers', 'atraso-por-empresa.xlsx')}
+      >
+        {dashboard.employers.length > 0 ? (
+          <EmployerArrearsTable employers={dashboard.employers} />
+        ) : (
+          <Typography>Nenhuma mensalidade vencida.</Typography>
+        )}
+      </SectionCard>
+    </Stack>
+  );
+}
+
+export function TreasuryOverviewPage(): ReactElement {
+  const query = useQuery({
+    queryKey: ['treasury-dashboard'],
+    queryFn: () => unwrapData(api.GET('/staff/treasury/dashboard')),
+  });
+  return (
+    <>
+      <PageHeader
+        title="Resumo financeiro"
+        description="O que foi emitido, recebido e está em atraso."
+        actions={<IssueMonthButton />}
+      />
+      <QueryView query={query}>{renderOverview}</QueryView>
+    </>
+  );
+}

@@ -1,0 +1,20 @@
+import type { ErrorTexts } from '../../api/error-texts';
+
+export const errorTexts: ErrorTexts = {
+  adjustment_too_large:
+    'O desconto precisa ser menor que o valor em aberto. Para zerar, use a isenção.',
+  amount_mismatch:
+    'O valor é diferente do que está em aberto. Para aceitar, informe o motivo da diferença.',
+  bank_account_missing:
+    'Preencha a conta bancária em "Dados de cobrança" antes de gerar a remessa.',
+  fee_already_issued: 'Este sócio já tem mensalidade nesta competência.',
+  fee_amount_missing:
+    'Informe o valor da mensalidade em "Dados de cobrança" antes de emitir.',
+  fee_not_cancelled: 'Só uma mensalidade cancelada pode ser reaberta.',
+  fee_not_open: 'Esta mensalidade já foi paga ou cancelada.',
+  nothing_to_remit: 'Não há boletos nem baixas esperando remessa.',
+  payment_not_applied: 'Este pagamento não está lançado em uma mensalidade.',
+  payment_not_in_review: 'Outra pessoa já conferiu este pagamento.',
+  union_details_missing:
+    'Faltam o CNPJ ou a cidade do sindicato. Peça à administração para preenchê-los.',
+};

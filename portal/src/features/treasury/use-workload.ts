@@ -1,0 +1,9 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { api, unwrapData, type Schemas } from '../../api/client';
+
+export function useWorkload(): UseQueryResult<Schemas['TreasuryWorkload']> {
+  return useQuery({
+    queryKey: ['treasury-workload'],
+    queryFn: () => unwrapData(api.GET('/staff/treasury/workload')),
+  });
+}
