@@ -1,7 +1,7 @@
 export const tour = {
   title: 'Tour virtual',
   menuSubtitle: 'Conheça nossos espaços em 360°',
-  introduction: 'Escolha um espaço e arraste o dedo para olhar em volta.',
+  introduction: 'Escolha um espaço e arraste para explorar.',
   viewerLabel: '{{name}} em 360°',
   offline: 'Conecte-se para ver o tour',
   offlineMessage: 'Ele abre assim que a internet voltar.',

@@ -18,7 +18,7 @@ import {
   TopBar,
 } from '../../components';
 import { usePullToRefresh, useStackNavigation, useUnion } from '../../hooks';
-import { useListPagesQuery } from '../../services/api';
+import { useGetPageQuery, useListPagesQuery } from '../../services/api';
 
 const ABOUT_PAGES = [
   { slug: 'leadership', icon: Users, tone: 'success' },
@@ -33,13 +33,12 @@ function AboutScreen(): React.JSX.Element {
   const union = useUnion();
   const query = useListPagesQuery();
   const pullToRefresh = usePullToRefresh(query);
-  const pagesBySlug = new Map(
-    query.currentData?.items.map(page => [page.slug, page]),
-  );
-  const publishedPages = ABOUT_PAGES.filter(({ slug }) =>
-    pagesBySlug.has(slug),
-  );
-  const coverUrl = pagesBySlug.get('headquarters')?.thumbnailUrl;
+  const slugs = new Set(query.currentData?.items.map(page => page.slug));
+  const publishedPages = ABOUT_PAGES.filter(({ slug }) => slugs.has(slug));
+  const coverUrl = useGetPageQuery(
+    { slug: 'headquarters' },
+    { skip: !slugs.has('headquarters') },
+  ).currentData?.imageUrl;
 
   return (
     <ScreenLayout

@@ -2,10 +2,11 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import FileText from 'lucide-react-native/icons/file-text';
 import React from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import {
   ArticleSkeleton,
+  Illustration,
   OfflineBanner,
   PillButton,
   QueryView,
@@ -16,6 +17,7 @@ import {
 } from '../../components';
 import { usePullToRefresh, useStackNavigation } from '../../hooks';
 import { useGetPageQuery, type PageSlug } from '../../services/api';
+import { spacing } from '../../themes';
 import HeadquartersCard from './HeadquartersCard';
 import LeaderGrid from './LeaderGrid';
 
@@ -50,6 +52,11 @@ function UnionPageScreen({
         {({ imageUrl, body, leaders }) => (
           <>
             {imageUrl && <RemoteImage url={imageUrl} style={styles.cover} />}
+            {pdfUrl && !imageUrl && (
+              <View style={styles.illustration}>
+                <Illustration name="declarations" />
+              </View>
+            )}
             <RichText blocks={body} />
             {slug === 'leadership' && <LeaderGrid leaders={leaders} />}
             {slug === 'headquarters' && <HeadquartersCard />}
@@ -62,6 +69,7 @@ function UnionPageScreen({
 
 const styles = StyleSheet.create({
   cover: { aspectRatio: 16 / 9 },
+  illustration: { alignItems: 'center', paddingVertical: spacing.xl },
 });
 
 export default UnionPageScreen;
