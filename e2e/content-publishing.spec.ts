@@ -27,6 +27,46 @@ async function searchPublicNews(page: Page, search: string) {
   return (await response.json()).items;
 }
 
+test('a published article appears on Home and stays readable offline', async ({
+  app,
+  createPanel,
+}) => {
+  const panel = await createPanel('communications');
+  const title = 'Festa junina do clube';
+  await startArticle(panel, title);
+  await panel.page
+    .getByRole('textbox', { name: 'Texto' })
+    .fill('Traga a família.');
+  await chooseAssets(panel, 'Adicionar fotos', [
+    'pictures/party.webp',
+    'pictures/trophy.webp',
+  ]);
+  await expect(panel.getButton('Remover a foto 2')).toBeVisible();
+  await panel.page.getByRole('radio', { name: 'Publicar agora' }).check();
+  await panel.pressButton('Salvar');
+  await expect
+    .poll(async () =>
+      (await panel.page.request.get(`${API_URL}/news?limit=5`)).text(),
+    )
+    .toContain(title);
+
+  await app.launch();
+  await app.pressButton(new RegExp(title));
+  await app.pressButton('Photo 1 of 2');
+  await app.pressButton('Next photo');
+  await expect(app.getText('Photo 2 of 2')).toBeVisible();
+
+  await app.setAirplaneMode(true);
+  await app.relaunch();
+  await app.pressButton(new RegExp(title));
+  await expect(app.getText('Traga a família.')).toBeVisible();
+  await expect(app.getText('No connection')).toBeVisible();
+  await expect(app.getButton('Photo 2 of 2').locator('img')).toHaveJSProperty(
+    'naturalWidth',
+    288,
+  );
+});
+
 test('staff preview, publish and unpublish an article with a gallery', async ({
   createPanel,
 }) => {

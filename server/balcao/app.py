@@ -10,6 +10,7 @@ from balcao.core.settings import Settings
 from balcao.live.hub import LiveHub
 from balcao.mail.mailer import Mailer
 from balcao.middleware.body_limit import BodyLimitMiddleware
+from balcao.middleware.member_etag import MemberEtagMiddleware
 from balcao.middleware.public_cache import PublicCacheMiddleware
 from balcao.middleware.request_log import RequestLogMiddleware
 from balcao.notifications.gateway import PushGateway
@@ -50,5 +51,6 @@ def create_app(settings: Settings, mailer: Mailer, push_gateway: PushGateway) ->
     app.add_middleware(
         PublicCacheMiddleware, cache=runtime.response_cache, clear_caches=runtime.clear_caches
     )
+    app.add_middleware(MemberEtagMiddleware)
     app.add_middleware(RequestLogMiddleware)
     return app

@@ -50,11 +50,15 @@ def create_response_cache() -> ResponseCache:
     return cache
 
 
+def compute_etag(content: bytes) -> str:
+    return f'W/"{hashlib.blake2b(content, digest_size=12).hexdigest()}"'
+
+
 def create_cached_body(content: bytes) -> CachedBody:
     return CachedBody(
         plain=content,
         compressed=gzip.compress(content, compresslevel=6),
-        etag=f'W/"{hashlib.blake2b(content, digest_size=12).hexdigest()}"',
+        etag=compute_etag(content),
         refresh_at=time.monotonic() + REFRESH_SECONDS,
     )
 

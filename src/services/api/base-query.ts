@@ -3,6 +3,7 @@ import type { BaseQueryFn } from '@reduxjs/toolkit/query';
 import type { AppServices } from '../app-services';
 import type { SaveOptions } from '../offline/saved-responses';
 import { toApiError, type ApiError } from './api-error';
+import { sendConditionalRead } from './conditional-read';
 import type { ApiRequest } from './http-client';
 
 /** An endpoint's `extraOptions`. */
@@ -27,14 +28,19 @@ export const sendApiQuery: BaseQueryFn<
   ApiError,
   EndpointOptions,
   ResponseMeta
-> = async (request, { extra }, { timeoutMs, saving } = {}) => {
-  const { httpClient, tokenStore } = extra as AppServices;
+> = async (request, { extra, type }, { timeoutMs, saving } = {}) => {
+  const services = extra as AppServices;
+  const { httpClient, tokenStore } = services;
   const saveOptions = {
     isPublic: PUBLIC_PATH.test(request.url) || !tokenStore.getTokens(),
     isPinned: saving === 'pinned',
   };
+  const isSavedMemberRead =
+    type === 'query' && !saveOptions.isPublic && saving !== 'never';
   try {
-    const data = await httpClient.sendRequest(request, timeoutMs);
+    const data = isSavedMemberRead
+      ? await sendConditionalRead(services, request, timeoutMs)
+      : await httpClient.sendRequest(request, timeoutMs);
     return { data, meta: saving === 'never' ? {} : { saveOptions } };
   } catch (error) {
     return { error: toApiError(error) };

@@ -1,7 +1,9 @@
 import axios, {
+  HttpStatusCode,
   type AxiosAdapter,
   type AxiosInstance,
   type AxiosRequestConfig,
+  type AxiosResponse,
 } from 'axios';
 
 import type { TokenStore } from '../auth/token-store';
@@ -38,6 +40,8 @@ export class HttpClient {
     this.axiosInstance = axios.create({
       baseURL: options.apiUrl,
       adapter: options.adapter,
+      validateStatus: status =>
+        status < 300 || status === HttpStatusCode.NotModified,
       paramsSerializer: { indexes: null },
       // Strict parsing rejects the page with which a captive portal answers 200.
       responseType: 'json',
@@ -46,6 +50,13 @@ export class HttpClient {
   }
 
   async sendRequest(request: ApiRequest, timeoutMs?: number): Promise<unknown> {
+    return (await this.fetchResponse(request, timeoutMs)).data;
+  }
+
+  async fetchResponse(
+    request: ApiRequest,
+    timeoutMs?: number,
+  ): Promise<AxiosResponse> {
     const { url, method = 'GET', body, params, headers } = request;
     const defaultTimeoutMs =
       method === 'GET' ? READ_TIMEOUT_MS : WRITE_TIMEOUT_MS;
@@ -80,7 +91,7 @@ export class HttpClient {
 
   private async sendIdempotently(
     config: AxiosRequestConfig & { url: string },
-  ): Promise<unknown> {
+  ): Promise<AxiosResponse> {
     const { url, data } = config;
     const key = this.idempotencyKeys.getKey(url, data);
     const headers = { ...config.headers, 'Idempotency-Key': key };
@@ -96,7 +107,9 @@ export class HttpClient {
     }
   }
 
-  private async sendWithRefresh(config: AxiosRequestConfig): Promise<unknown> {
+  private async sendWithRefresh(
+    config: AxiosRequestConfig,
+  ): Promise<AxiosResponse> {
     const { tokenStore } = this.options;
     const sentTokens = tokenStore.getTokens();
     try {
@@ -113,13 +126,14 @@ export class HttpClient {
     }
   }
 
-  private async sendWithToken(config: AxiosRequestConfig): Promise<unknown> {
+  private async sendWithToken(
+    config: AxiosRequestConfig,
+  ): Promise<AxiosResponse> {
     const tokens = this.options.tokenStore.getTokens();
     const headers = tokens
       ? { ...config.headers, Authorization: `Bearer ${tokens.accessToken}` }
       : config.headers;
-    const response = await this.axiosInstance.request({ ...config, headers });
-    return response.data;
+    return this.axiosInstance.request({ ...config, headers });
   }
 
   private async requestNewTokens(): Promise<void> {
