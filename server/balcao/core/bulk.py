@@ -17,6 +17,7 @@ from sqlalchemy import (
     insert,
     literal,
     select,
+    text,
     update,
 )
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -63,3 +64,12 @@ async def update_rows(session: AsyncSession, model: type[Record], rows: Rows) ->
             update(model).where(model.id == source.c.id).values(values),
             execution_options={"synchronize_session": False},
         )
+
+
+async def analyze_tables(session: AsyncSession, *models: type[Base]) -> None:
+    """Refresh planner statistics after a bulk write.
+
+    Autovacuum waits until a tenth of a table has changed. Until then the planner expects no rows
+    with a new value, such as a month, and can choose a quadratic join.
+    """
+    await session.execute(text(f"ANALYZE {', '.join(model.__tablename__ for model in models)}"))

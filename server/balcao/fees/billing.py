@@ -5,10 +5,11 @@ from datetime import date
 from decimal import Decimal
 from typing import Any
 
-from sqlalchemy import ColumnElement, Subquery, and_, exists, func, literal, or_, select
+from sqlalchemy import ColumnElement, Subquery, and_, func, literal, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from balcao.audit.service import record_audit
+from balcao.core.bulk import analyze_tables
 from balcao.core.clock import get_union_today
 from balcao.core.database import get_record
 from balcao.core.errors import NotFoundError
@@ -21,6 +22,7 @@ from balcao.fees.staff_schemas import BillingPeriod, BillingPreview, FeeCreation
 from balcao.jobs.kinds import JobContext, JobKind
 from balcao.members.models import Member, MemberStatus, PaymentMethod
 from balcao.slips.lifecycle import queue_slips
+from balcao.slips.models import Slip
 from balcao.staff.models import StaffRole
 from balcao.treasury.errors import FeeAmountMissingError
 from balcao.treasury.models import TreasurySettings
@@ -102,9 +104,7 @@ async def issue_fees(session: AsyncSession, source: Subquery) -> list[FeeBalance
 
 async def bill_month(session: AsyncSession, period: BillingPeriod) -> list[FeeBalance]:
     settings = await get_treasury_settings(session)
-    month = period.reference_month
-    is_billed = exists().where(Fee.member_id == Member.id, Fee.reference_month == month)
-    conditions = (IS_ACTIVE, ~match_joined_later(month), ~is_billed)
+    conditions = (IS_ACTIVE, ~match_joined_later(period.reference_month))
     source = select_new_fees(settings, period, get_amount_expression(settings), *conditions)
     return await issue_fees(session, source)
 
@@ -125,6 +125,7 @@ async def issue_fee(session: AsyncSession, creation: FeeCreation) -> Fee:
 async def run_billing_job(context: JobContext) -> dict[str, Any]:
     period = BillingPeriod.model_validate(context.parameters)
     fees = await bill_month(context.session, period)
+    await analyze_tables(context.session, Fee, Slip)
     description = f"Emitiu {len(fees)} mensalidades de {period.reference_month:%m/%Y}"
     record_audit(context.session, context.staff, description)
     total_amount = sum(fee.outstanding_amount for fee in fees)

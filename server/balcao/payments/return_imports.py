@@ -18,15 +18,18 @@ from balcao.banking.cnab.return_file import (
     parse_return_file,
 )
 from balcao.banking.cnab.return_records import ReturnFileError, ReturnFileProblem
+from balcao.core.bulk import analyze_tables
 from balcao.core.digests import compute_digest
 from balcao.fees.locking import lock_ledger
+from balcao.fees.models import Fee
 from balcao.fees.notifications import notify_new_slips
 from balcao.jobs.kinds import JobContext, JobKind, JobRefusedError
 from balcao.media.cleanup import delete_file_after_commit
 from balcao.payments.bank_payments import receive_bank_payments, reverse_bank_payment
 from balcao.payments.intake import PaymentIntake
-from balcao.payments.models import PaymentSource, ReturnImport
+from balcao.payments.models import Payment, PaymentSource, ReturnImport
 from balcao.slips import bank_events
+from balcao.slips.models import Slip
 from balcao.staff.models import StaffRole
 from balcao.treasury.models import BankAccount
 
@@ -140,6 +143,7 @@ async def run_return_import_job(context: JobContext) -> dict[str, Any]:
         await context.runtime.media.delete(media_path)
         cause = f"Linha {error.line_number}: {REFUSAL_CAUSES[error.problem]}. Nada foi importado."
         raise JobRefusedError(cause) from error
+    await analyze_tables(session, Fee, Slip, Payment)
     delete_file_after_commit(session, media_path)
     record_audit(session, context.staff, f"Importou o retorno {return_import.sequence_number}")
     return {"returnImportId": str(return_import.id), "isRepeated": not is_new}

@@ -20,7 +20,7 @@ from balcao.banking.cnab.remittance import (
     build_remittance,
 )
 from balcao.banking.digital_line import build_barcode, build_digital_line
-from balcao.core.bulk import AnyRow, AnySelect, update_rows
+from balcao.core.bulk import AnyRow, AnySelect, analyze_tables, update_rows
 from balcao.core.clock import convert_to_union_zone, get_now, get_union_today
 from balcao.core.database import get_record
 from balcao.fees.locking import lock_ledger
@@ -203,6 +203,7 @@ async def void_remittance(session: AsyncSession, remittance_id: UUID) -> Remitta
 
 async def run_remittance_job(context: JobContext) -> dict[str, Any]:
     remittances = await export_remittances(context.session, context.runtime.media)
+    await analyze_tables(context.session, Slip)
     for remittance in remittances:
         record_audit(
             context.session, context.staff, f"Gerou a remessa {remittance.sequence_number}"
