@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { pressButton, relaunchApp, renderApp } from '../../support';
 import { buildNotification } from '../../support/notifications';
@@ -37,7 +37,7 @@ test('remembers the notices that a visitor has read', async () => {
   });
   await pressButton('Notifications, 1 new');
   await screen.findByText('New');
-  await jest.advanceTimersByTimeAsync(10);
+  await act(() => jest.advanceTimersByTimeAsync(10));
 
   await relaunchApp(device);
   await pressButton('Notifications');

@@ -39,7 +39,7 @@ test('enables the device once a member accepts the explanation', async () => {
 test('asks only once', async () => {
   const device = await launchWithoutPermission({ signedIn: true });
   await pressButton('Not now');
-  await jest.advanceTimersByTimeAsync(10);
+  await act(() => jest.advanceTimersByTimeAsync(10));
 
   await relaunchApp(device);
   await waitForConnection(device);
