@@ -13,6 +13,8 @@ from balcao.middleware.body_limit import BodyLimitMiddleware
 from balcao.middleware.member_etag import MemberEtagMiddleware
 from balcao.middleware.public_cache import PublicCacheMiddleware
 from balcao.middleware.request_log import RequestLogMiddleware
+from balcao.middleware.security_headers import SecurityHeadersMiddleware
+from balcao.middleware.staff_uploads import StaffUploadMiddleware
 from balcao.notifications.gateway import PushGateway
 from balcao.openapi import generate_operation_id
 from balcao.routers import include_routers
@@ -48,9 +50,11 @@ def create_app(settings: Settings, mailer: Mailer, push_gateway: PushGateway) ->
     app.state.runtime = runtime = Runtime(settings, mailer, push_gateway)
     # The last middleware added is the first to see a request.
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(StaffUploadMiddleware)
     app.add_middleware(
         PublicCacheMiddleware, cache=runtime.response_cache, clear_caches=runtime.clear_caches
     )
     app.add_middleware(MemberEtagMiddleware)
+    app.add_middleware(SecurityHeadersMiddleware)
     app.add_middleware(RequestLogMiddleware)
     return app

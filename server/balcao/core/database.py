@@ -1,8 +1,10 @@
 from collections.abc import Iterator, Mapping
 from contextlib import contextmanager
+from functools import partial
 from typing import TypeVar
 from uuid import UUID
 
+import asyncpg
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import (
     AsyncEngine,
@@ -15,14 +17,24 @@ from balcao.core.errors import ApiError, NotFoundError
 from balcao.core.models import Record
 from balcao.core.settings import DatabaseSettings
 
+CONNECT_TIMEOUT_SECONDS = 5
+
 RecordT = TypeVar("RecordT", bound=Record)
 
 
-def create_engine(settings: DatabaseSettings) -> AsyncEngine:
+async def connect_to_database(database_url: str) -> asyncpg.Connection:
     # asyncpg parses the address itself, so libpq's forms and the PG* variables apply.
+    try:
+        return await asyncpg.connect(database_url, timeout=CONNECT_TIMEOUT_SECONDS)
+    except OSError as error:
+        # A stopped server's Unix socket raises FileNotFoundError, which must become a 503 too.
+        raise ConnectionError(str(error)) from error
+
+
+def create_engine(settings: DatabaseSettings) -> AsyncEngine:
     return create_async_engine(
         "postgresql+asyncpg://",
-        connect_args={"dsn": settings.database_url, "timeout": 5},
+        async_creator=partial(connect_to_database, settings.database_url),
         pool_size=settings.database_pool_size,
         max_overflow=0,
         hide_parameters=True,

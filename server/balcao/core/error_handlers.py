@@ -1,7 +1,5 @@
 """Turns every exception into the API's `{code, message}` response."""
 
-import socket
-
 import asyncpg
 import structlog
 from fastapi import FastAPI, Request
@@ -31,7 +29,15 @@ ERRORS_BY_SQLSTATE_CLASS: dict[str, type[errors.ApiError]] = {
     "57": errors.ServiceUnavailableError,  # Shutdown or startup.
 }
 
-CONNECTION_ERRORS = (ConnectionError, TimeoutError, PoolTimeoutError, socket.gaierror)
+CONNECTION_ERRORS = (ConnectionError, TimeoutError, PoolTimeoutError)
+EXPECTED_EXCEPTIONS = (
+    errors.ApiError,
+    RequestValidationError,
+    HTTPException,
+    DBAPIError,
+    asyncpg.PostgresError,
+    *CONNECTION_ERRORS,
+)
 
 
 def build_error_response(error: errors.ApiError) -> JSONResponse:
@@ -85,13 +91,6 @@ async def handle_unexpected_exception(_request: Request, _exception: Exception) 
 
 
 def add_error_handlers(app: FastAPI) -> None:
-    for exception_class in (
-        errors.ApiError,
-        RequestValidationError,
-        HTTPException,
-        DBAPIError,
-        asyncpg.PostgresError,
-        *CONNECTION_ERRORS,
-    ):
+    for exception_class in EXPECTED_EXCEPTIONS:
         app.add_exception_handler(exception_class, handle_expected_exception)
     app.add_exception_handler(Exception, handle_unexpected_exception)

@@ -32,3 +32,14 @@ class SmtpSettings(BaseSettings):
     username: str | None = None
     password: SecretStr = SecretStr("")
     sender: str
+
+
+class ServerSettings(BaseSettings):
+    model_config = SettingsConfigDict(env_prefix="SERVER_", env_file=".env", extra="ignore")
+
+    host: str = "127.0.0.1"
+    port: int = Field(default=8000, ge=1, le=65535)
+    worker_count: int = Field(default=2, ge=1)
+    trusted_proxies: str = "127.0.0.1,::1"
+    run_jobs: bool = True
+    portal_directory: Path = Path(__file__).parents[3] / "portal" / "dist"

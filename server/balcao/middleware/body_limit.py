@@ -6,9 +6,13 @@ MAX_BODY_BYTES = 1024 * 1024
 MAX_STAFF_UPLOAD_BYTES = 200 * 1024 * 1024
 
 
+def is_staff_upload(path: str, headers: Headers) -> bool:
+    is_multipart = headers.get("content-type", "").startswith("multipart/form-data")
+    return is_multipart and path.startswith("/staff/")
+
+
 def get_body_limit(path: str, headers: Headers) -> int:
-    is_upload = headers.get("content-type", "").startswith("multipart/form-data")
-    return MAX_STAFF_UPLOAD_BYTES if is_upload and path.startswith("/staff/") else MAX_BODY_BYTES
+    return MAX_STAFF_UPLOAD_BYTES if is_staff_upload(path, headers) else MAX_BODY_BYTES
 
 
 class BodyLimitMiddleware:
