@@ -1,6 +1,6 @@
 import { generateCpf } from '@brazilian-utils/brazilian-utils';
 
-import { API_URL, expect, PORTAL_URL, test } from './support';
+import { API_URL, expect, PORTAL_URL, postToApi, test } from './support';
 
 test('a visitor applies, staff approve, and the e-mailed code opens the card', async ({
   app,
@@ -90,4 +90,44 @@ test('a deletion requested on the web is completed only after an identity check'
   await panel.pressButton('Excluir definitivamente');
 
   await expect(panel.getText('Conta excluída.')).toBeVisible();
+});
+
+test("approving a cancelled member's application reuses the registration number", async ({
+  createMember,
+  createPanel,
+  request,
+}) => {
+  const { name, cpf, email, registrationNumber } = await createMember({
+    status: 'cancelled',
+  });
+  const agreement = await (await request.get(`${API_URL}/agreement`)).json();
+  const { id } = await postToApi<{ id: string }>(request, '/applications', {
+    name,
+    cpf,
+    email,
+    birthDate: '1995-05-02',
+    phone: '19998761234',
+    address: {
+      postalCode: '01310100',
+      street: 'Avenida Paulista',
+      number: '900',
+      district: 'Bela Vista',
+      city: 'São Paulo',
+      state: 'SP',
+    },
+    employer: 'Lojas Girassol',
+    jobTitle: 'Vendedora',
+    admissionDate: '2024-02-01',
+    agreementVersion: agreement.version,
+  });
+  const panel = await createPanel('front_desk');
+  await panel.open(`/applications/${id}/show`);
+
+  await panel.pressButton('Aprovar');
+  await panel.getText('Conferi a identidade desta pessoa').click();
+  await panel.pressButton('Aprovar filiação');
+
+  await expect(
+    panel.getText(`Filiação aprovada. Matrícula ${registrationNumber}.`),
+  ).toBeVisible();
 });

@@ -35,7 +35,7 @@ function PhotoPicker({
 }: PhotoPickerProps): React.JSX.Element {
   const { t } = useTranslation();
   const { photos, links } = usePlatform();
-  const { problem, isCameraOpen, openCamera, closeCamera, importPhoto } =
+  const { problem, isCameraOpen, requestCamera, closeCamera, importPhoto } =
     usePhotoPicker(onChange);
   const isDenied = problem === 'cameraDenied' || problem === 'galleryDenied';
   const settingsAction = {
@@ -58,7 +58,7 @@ function PhotoPicker({
           variant="outline"
           icon={Camera}
           label={t('photo.camera')}
-          onPress={openCamera}
+          onPress={requestCamera}
         />
         <PillButton
           compact

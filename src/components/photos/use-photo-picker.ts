@@ -9,7 +9,7 @@ export type PhotoProblem =
 interface PhotoPickerState {
   problem?: PhotoProblem;
   isCameraOpen: boolean;
-  openCamera: () => Promise<void>;
+  requestCamera: () => Promise<void>;
   closeCamera: (problem?: PhotoProblem) => void;
   /** Crops the photo that `source` produces, and passes it to `onChange`. */
   importPhoto: (source: () => Promise<PhotoResult>) => Promise<void>;
@@ -28,7 +28,7 @@ export function usePhotoPicker(
     setProblem(newProblem);
   }
 
-  async function openCamera(): Promise<void> {
+  async function requestCamera(): Promise<void> {
     const permission = await photos
       .requestCameraPermission()
       .catch(() => 'unavailable');
@@ -66,5 +66,5 @@ export function usePhotoPicker(
     }
   }
 
-  return { problem, isCameraOpen, openCamera, closeCamera, importPhoto };
+  return { problem, isCameraOpen, requestCamera, closeCamera, importPhoto };
 }
