@@ -10,6 +10,7 @@ from balcao.cards.signing import SignedCard, create_qr_payload
 from balcao.core.clock import get_union_offset_minutes
 from balcao.core.errors import UnauthenticatedError
 from balcao.core.runtime import Runtime
+from balcao.media.errors import StorageUnavailableError
 from balcao.media.store import MediaStore
 from balcao.members.models import Employer, Member
 from balcao.union.models import UnionSettings
@@ -39,7 +40,7 @@ async def read_photo_data_uri(media: MediaStore, photo_path: str | None) -> str 
         return None
     try:
         photo = await media.read(photo_path)
-    except OSError:
+    except StorageUnavailableError:
         # A card without its photo is more useful than no card.
         logger.exception("member_photo_unreadable", photo_path=photo_path)
         return None

@@ -23,6 +23,12 @@ def describe_validation_error(error: ValidationError) -> str:
     return "; ".join(f"{detail['loc'][0]}: {detail['msg']}" for detail in error.errors())
 
 
+def suggest_fix(error: ValidationError) -> str:
+    if any(detail["loc"][0] in ("secret_key", "card_signing_key") for detail in error.errors()):
+        return "On a new deployment, run: python -m balcao generate-keys >> .env"
+    return "Correct the environment or .env; see .env.example."
+
+
 def load_settings(settings_class: type[SettingsT]) -> SettingsT:
     try:
         return settings_class()
@@ -31,7 +37,7 @@ def load_settings(settings_class: type[SettingsT]) -> SettingsT:
         problems = (
             f"{prefix}{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors()
         )
-        sys.exit(f"Invalid configuration. {'; '.join(problems)}")
+        sys.exit(f"Invalid configuration. {'; '.join(problems)}. {suggest_fix(error)}")
 
 
 def create_runtime() -> Runtime:

@@ -1,4 +1,5 @@
 from collections.abc import AsyncIterator
+from ipaddress import IPv6Address, IPv6Network
 from typing import Annotated
 
 from fastapi import BackgroundTasks, Depends, Request
@@ -34,7 +35,13 @@ async def provide_read_session(request: Request) -> AsyncIterator[AsyncSession]:
 
 
 async def get_client_address(connection: HTTPConnection) -> str:
-    return connection.client.host if connection.client else "unknown"
+    """Return the IPv4 address or, since one subscriber holds all of it, the IPv6 /64 network."""
+    host = connection.client.host if connection.client else "unknown"
+    try:
+        address = IPv6Address(host)
+    except ValueError:
+        return host
+    return str(address.ipv4_mapped or IPv6Network((address.packed, 64), strict=False))
 
 
 CurrentRuntime = Annotated[Runtime, Depends(provide_runtime)]

@@ -1,7 +1,7 @@
 from pathlib import Path
 from typing import Literal
 
-from pydantic import Field, SecretStr
+from pydantic import Field, SecretStr, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
@@ -19,6 +19,12 @@ class Settings(DatabaseSettings):
     )
     media_directory: Path
     public_url: str = Field(pattern=r"^https?://[^/]+$")
+
+    @field_validator("card_signing_key")
+    @classmethod
+    def check_hexadecimal(cls, key: SecretStr) -> SecretStr:
+        bytes.fromhex(key.get_secret_value())
+        return key
 
 
 class SmtpSettings(BaseSettings):

@@ -29,6 +29,8 @@ async def run_task(runtime: Runtime, task: Callable[[Runtime], Awaitable[object]
         await task(runtime)
     except asyncio.CancelledError:
         logger.info("background_task_interrupted")
+    except ConnectionError:
+        logger.warning("database_unreachable")
     except Exception:
         logger.exception("background_task_failed")
 

@@ -27,7 +27,7 @@ class InvalidPdfError(ApiError):
 
 
 class StorageUnavailableError(ApiError):
-    """The media directory cannot be written."""
+    """The media directory cannot be read or written."""
 
     code = "storage_unavailable"
     status_code = 503

@@ -58,7 +58,10 @@ class MediaStore:
         return media_path
 
     async def read(self, media_path: str) -> bytes:
-        return await asyncio.to_thread(self.get_file_path(media_path).read_bytes)
+        try:
+            return await asyncio.to_thread(self.get_file_path(media_path).read_bytes)
+        except OSError as error:
+            raise StorageUnavailableError from error
 
     async def delete(self, media_path: str) -> None:
         await asyncio.to_thread(self.get_file_path(media_path).unlink, missing_ok=True)
