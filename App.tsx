@@ -1,10 +1,12 @@
 import type { AxiosAdapter } from 'axios';
 import React, { useEffect, useState } from 'react';
+import { I18nextProvider } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 
+import { i18n } from './src/i18n';
 import AppRoot from './src/navigation/AppRoot';
 import { PlatformProvider, type DevicePlatform } from './src/platform';
 import type { AppStore } from './src/redux';
@@ -38,7 +40,10 @@ function App({
       <InsetsProvider>
         <PlatformProvider platform={platform}>
           <Provider store={store}>
-            <AppRoot />
+            {/* Metro evaluates a module on first use, so i18n is not initialized before this. */}
+            <I18nextProvider i18n={i18n}>
+              <AppRoot />
+            </I18nextProvider>
           </Provider>
         </PlatformProvider>
       </InsetsProvider>
