@@ -2,6 +2,7 @@ import type { StaticParamList } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import React from 'react';
 
+import { useIsSignedIn } from '../hooks';
 import AboutScreen from '../screens/about/AboutScreen';
 import UnionPagePdfScreen from '../screens/about/UnionPagePdfScreen';
 import UnionPageScreen from '../screens/about/UnionPageScreen';
@@ -78,16 +79,13 @@ export const MainStack = createNativeStackNavigator({
       screenLayout: ({ children }) => <MemberGate>{children}</MemberGate>,
       screens: {
         AccountDeletion: AccountDeletionScreen,
-        Appointment: AppointmentScreen,
         Appointments: AppointmentsScreen,
         Booking: BookingScreen,
-        BookingSuccess: BookingSuccessScreen,
         CardPhoto: CardPhotoScreen,
         DataExport: DataExportScreen,
         DeclarationDetail: DeclarationDetailScreen,
         DeclarationPdf: DeclarationPdfScreen,
         Declarations: DeclarationsScreen,
-        DependentForm: DependentFormScreen,
         Dependents: DependentsScreen,
         MembershipCard: MembershipCardScreen,
         MyData: MyDataScreen,
@@ -100,6 +98,15 @@ export const MainStack = createNativeStackNavigator({
         SlipCheck: SlipCheckScreen,
         SlipPdf: SlipPdfScreen,
         Statement: StatementScreen,
+      },
+    },
+    // Their params hold a member's records, so they close when the session ends.
+    MemberRecords: {
+      if: useIsSignedIn,
+      screens: {
+        Appointment: AppointmentScreen,
+        BookingSuccess: BookingSuccessScreen,
+        DependentForm: DependentFormScreen,
       },
     },
   },

@@ -1,8 +1,15 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { rootNavigation } from '../../../src/navigation/root-navigation';
 import { FileTransferError } from '../../../src/platform';
 import { isCpfRequired } from '../../../src/services/dependents/dependent-rules';
-import { fillField, openScreen, pressButton, renderApp } from '../../support';
+import {
+  createErrorReply,
+  fillField,
+  openScreen,
+  pressButton,
+  renderApp,
+} from '../../support';
 
 const LUCAS = {
   id: 'lucas',
@@ -123,4 +130,23 @@ test('a removed photo is deleted on save', async () => {
   await pressButton('Save');
 
   expect(api.getRequests('DELETE /dependents/lucas/photo')).toHaveLength(1);
+});
+
+test("an ended session closes a dependent's form before anyone signs in again", async () => {
+  const { api } = await renderFamily([LUCAS]);
+  await openScreen('Dependents');
+  await openScreen('DependentForm', { dependent: LUCAS });
+  api.setReply(
+    'PUT /dependents/lucas',
+    createErrorReply(401, 'unauthenticated'),
+  );
+  api.setReply(
+    'POST /auth/refresh',
+    createErrorReply(401, 'invalid_refresh_token'),
+  );
+
+  await pressButton('Save');
+
+  await screen.findByText('Sign in to Balcão');
+  expect(rootNavigation.getCurrentRoute()?.name).toBe('Dependents');
 });
