@@ -42,7 +42,10 @@ test.each([
 ])('the gallery response %j gives %j', async (response, expected) => {
   launchImageLibrary.mockResolvedValue(response);
 
-  expect(await devicePhotos.pickFromGallery()).toEqual(expected);
+  const result = devicePhotos.pickFromGallery();
+  await jest.advanceTimersByTimeAsync(500);
+
+  expect(await result).toEqual(expected);
 });
 
 test('any other gallery error rejects', async () => {

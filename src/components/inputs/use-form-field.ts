@@ -1,4 +1,11 @@
-import { useContext, useImperativeHandle, useRef, type RefObject } from 'react';
+import {
+  useCallback,
+  useContext,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  type RefObject,
+} from 'react';
 import {
   useController,
   type FieldPath,
@@ -7,7 +14,7 @@ import {
   type UseControllerReturn,
   type UseFormReturn,
 } from 'react-hook-form';
-import type { TextInput, View } from 'react-native';
+import { Keyboard, type TextInput, type View } from 'react-native';
 import { ScrollToViewContext } from '../layout/scroll-context';
 import type { FilledInputProps } from './FilledInput';
 
@@ -42,7 +49,7 @@ interface FormField<
   inputProps: FilledInputProps;
 }
 
-/** Registers a field so that focusing it through the form also scrolls it into view. */
+/** Registers a field that scrolls into view when the form focuses it or the keyboard opens. */
 export function useFormField<
   Values extends FieldValues,
   Name extends FieldPath<Values>,
@@ -64,14 +71,28 @@ export function useFormField<
   const frameRef = useRef<View>(null);
   const inputRef = useRef<TextInput>(null);
 
+  const scrollToField = useCallback(() => {
+    if (frameRef.current) {
+      scrollToView?.(frameRef.current);
+    }
+  }, [scrollToView]);
+
   useImperativeHandle(field.ref, () => ({
     focus: () => {
       inputRef.current?.focus();
-      if (frameRef.current) {
-        scrollToView?.(frameRef.current);
-      }
+      scrollToField();
     },
   }));
+
+  // iOS leaves a multiline input behind the keyboard and the docked footer.
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', () => {
+      if (inputRef.current?.isFocused()) {
+        scrollToField();
+      }
+    });
+    return () => subscription.remove();
+  }, [scrollToField]);
 
   const error = fieldState.error?.message;
   const inputProps: FilledInputProps = {

@@ -3,7 +3,7 @@ import SwitchCamera from 'lucide-react-native/icons/switch-camera';
 import X from 'lucide-react-native/icons/x';
 import React, { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StatusBar, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import {
@@ -56,6 +56,7 @@ function CameraScreen({
 
   return (
     <ThemeProvider scheme="dark">
+      <StatusBar barStyle="light-content" />
       <ModalFrame
         visible
         label={t('photo.camera')}
@@ -117,7 +118,11 @@ function CameraScreen({
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, backgroundColor: darkColors.background },
+  screen: {
+    flex: 1,
+    alignSelf: 'stretch',
+    backgroundColor: darkColors.background,
+  },
   stage: {
     flex: 1,
     justifyContent: 'center',

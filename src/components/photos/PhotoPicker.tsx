@@ -6,6 +6,7 @@ import React from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useExternalLinks } from '../../hooks/use-external-links';
 import { usePlatform, type CameraViewProps } from '../../platform';
 import { spacing } from '../../themes';
 import IconButton from '../buttons/IconButton';
@@ -34,7 +35,8 @@ function PhotoPicker({
   size = 104,
 }: PhotoPickerProps): React.JSX.Element {
   const { t } = useTranslation();
-  const { photos, links } = usePlatform();
+  const { photos } = usePlatform();
+  const links = useExternalLinks();
   const { problem, isCameraOpen, requestCamera, closeCamera, importPhoto } =
     usePhotoPicker(onChange);
   const isDenied = problem === 'cameraDenied' || problem === 'galleryDenied';

@@ -15,6 +15,7 @@ import { getErrorCode } from './get-error-code';
 
 // Bounds the memory that the cropper needs on a low-end phone.
 const SOURCE_MAX_PIXELS = 2048;
+const PICKER_DISMISSAL_MS = 500;
 
 async function requestCameraPermission(): Promise<PermissionResult> {
   const status = await request(
@@ -38,6 +39,12 @@ async function pickFromGallery(): Promise<PhotoResult> {
   const uri = response.assets?.[0]?.uri;
   if (uri === undefined) {
     throw new Error(`Image picker failed: ${response.errorMessage}`);
+  }
+  if (Platform.OS === 'ios') {
+    // The picker resolves during its dismissal, when iOS cannot present the cropper.
+    await new Promise<void>(resolve =>
+      setTimeout(resolve, PICKER_DISMISSAL_MS),
+    );
   }
   return { status: 'selected', uri };
 }

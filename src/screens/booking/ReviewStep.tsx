@@ -19,6 +19,7 @@ const SLOT_ERROR_CODES = [
   'slot_unavailable',
   'slot_too_soon',
   'slot_too_short',
+  'procedure_not_offered',
   'appointment_overlap',
 ];
 

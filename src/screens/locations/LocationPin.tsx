@@ -20,7 +20,12 @@ function LocationPin({ kind }: LocationPinProps): React.JSX.Element {
 
   return (
     <View style={styles.pin}>
-      <Svg viewBox="0 0 56 56" style={StyleSheet.absoluteFill}>
+      <Svg
+        width={MARKER_SIZE}
+        height={MARKER_SIZE}
+        viewBox="0 0 56 56"
+        style={StyleSheet.absoluteFill}
+      >
         <Path
           d={PIN_PATH}
           fill={colors[tones[tone].stripe]}

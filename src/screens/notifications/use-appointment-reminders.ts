@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 
 import { useIsSignedIn } from '../../hooks';
 import { usePlatform } from '../../platform';
-import { useListAppointmentsQuery } from '../../services/api';
+import { appointmentsApi } from '../../services/appointments/appointments-api';
 import { replaceReminders } from '../../services/notifications/appointment-reminders';
 import { useNotificationsSetting } from './use-notifications-setting';
 
@@ -11,14 +11,16 @@ export function useAppointmentReminders(): void {
   const { push } = usePlatform();
   const isSignedIn = useIsSignedIn();
   const { isEnabled } = useNotificationsSetting();
-  const { currentData } = useListAppointmentsQuery(
-    { period: 'upcoming' },
+  const { currentData } = appointmentsApi.useListAppointmentPagesInfiniteQuery(
+    'upcoming',
     { skip: !isSignedIn || !isEnabled },
   );
   const isTurnedOff = !isSignedIn || isEnabled === false;
 
   useEffect(() => {
-    const appointments = isTurnedOff ? [] : currentData?.items;
+    const appointments = isTurnedOff
+      ? []
+      : currentData?.pages.flatMap(page => page.items);
     if (appointments) {
       void replaceReminders(push, appointments);
     }
