@@ -4,6 +4,5 @@ export interface PdfViewProps {
   /** The `uri` of a `LocalFile`. */
   uri: string;
   style?: StyleProp<ViewStyle>;
-  onLoad(pageCount: number): void;
   onError(): void;
 }

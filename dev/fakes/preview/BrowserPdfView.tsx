@@ -12,7 +12,6 @@ import type { PdfViewProps } from '../../../src/platform';
 export function BrowserPdfView({
   uri,
   style,
-  onLoad,
   onError,
 }: PdfViewProps): ReactElement {
   const pagesRef = useRef<HTMLDivElement>(null);
@@ -20,7 +19,6 @@ export function BrowserPdfView({
   const showPages = useEffectEvent((pages: HTMLCanvasElement[]) => {
     pages.forEach(page => (page.style.width = '100%'));
     pagesRef.current?.replaceChildren(...pages);
-    onLoad(pages.length);
   });
 
   useEffect(() => {

@@ -9,9 +9,9 @@ import type { AddressFormValues } from '../../services/address/address-values';
 import { spacing, useTheme } from '../../themes';
 import { formatPostalCode, STATE_CODES } from '../../utils';
 import Banner from '../feedback/Banner';
-import FieldRow from '../inputs/FieldRow';
 import SelectField from '../inputs/SelectField';
 import TextField from '../inputs/TextField';
+import WrappingRow from '../layout/WrappingRow';
 import { usePostalCodeLookup } from './use-postal-code-lookup';
 
 const STATE_OPTIONS = STATE_CODES.map(code => ({ value: code, label: code }));
@@ -64,7 +64,7 @@ function AddressFields(): React.JSX.Element {
         autoComplete="address-line1"
         nextField="address.number"
       />
-      <FieldRow>
+      <WrappingRow>
         <TextField
           {...textProps}
           name="address.number"
@@ -80,14 +80,14 @@ function AddressFields(): React.JSX.Element {
           autoComplete="address-line2"
           nextField="address.district"
         />
-      </FieldRow>
+      </WrappingRow>
       <TextField
         {...textProps}
         name="address.district"
         label={t('address.district')}
         nextField="address.city"
       />
-      <FieldRow>
+      <WrappingRow>
         <TextField
           {...textProps}
           name="address.city"
@@ -101,7 +101,7 @@ function AddressFields(): React.JSX.Element {
           options={STATE_OPTIONS}
           rules={rules.text}
         />
-      </FieldRow>
+      </WrappingRow>
     </>
   );
 }

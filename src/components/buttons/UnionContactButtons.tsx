@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useExternalLinks } from '../../hooks/use-external-links';
 import { useUnion } from '../../hooks/use-union';
-import { getWhatsAppUrl } from '../../services/union/channels';
+import { getCallUrl, getWhatsAppUrl } from '../../services/union/channels';
 import { spacing } from '../../themes';
 import { channelMarks } from '../brand/channel-marks';
 import PillButton from './PillButton';
@@ -22,7 +22,7 @@ function UnionContactButtons(): React.JSX.Element {
           variant="outline"
           icon={Phone}
           label={t('locations.call')}
-          onPress={() => openUrl(`tel:+55${phone}`)}
+          onPress={() => openUrl(getCallUrl(phone))}
           style={styles.button}
         />
       ) : null}

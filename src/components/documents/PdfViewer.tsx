@@ -1,12 +1,13 @@
 import Share2 from 'lucide-react-native/icons/share-2';
 import React from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useIsOffline } from '../../hooks/use-is-offline';
 import { usePlatform, type LocalFile } from '../../platform';
 import { useTheme } from '../../themes';
 import PillButton from '../buttons/PillButton';
+import LoadingRegion from '../feedback/LoadingRegion';
 import Skeleton from '../feedback/Skeleton';
 import StateView from '../feedback/StateView';
 import { showToast } from '../feedback/ToastHost';
@@ -51,9 +52,9 @@ function PdfViewer({ title, ...source }: PdfViewerProps): React.JSX.Element {
       scrollable={download.status !== 'loaded'}
     >
       {download.status === 'loading' && (
-        <View accessible role="progressbar" aria-label={t('common.loading')}>
+        <LoadingRegion>
           <Skeleton height={PAGE_SKELETON_HEIGHT} />
-        </View>
+        </LoadingRegion>
       )}
       {download.status === 'failed' && (
         <StateView
@@ -75,7 +76,6 @@ function PdfViewer({ title, ...source }: PdfViewerProps): React.JSX.Element {
         <PdfView
           uri={download.file.uri}
           style={[styles.document, { backgroundColor: colors.surface }]}
-          onLoad={() => undefined}
           onError={markUnreadable}
         />
       )}

@@ -1,7 +1,7 @@
 import React from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { radius, spacing, useTheme } from '../../themes';
+import LoadingRegion from './LoadingRegion';
 import Skeleton from './Skeleton';
 
 const leadingBlocks = {
@@ -20,16 +20,10 @@ function SkeletonList({
   shape = 'card',
   count = 5,
 }: SkeletonListProps): React.JSX.Element {
-  const { t } = useTranslation();
   const { colors } = useTheme();
 
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={t('common.loading')}
-      style={styles.list}
-    >
+    <LoadingRegion>
       {Array.from({ length: count }, (_, index) => (
         <View
           key={index}
@@ -46,12 +40,11 @@ function SkeletonList({
           </View>
         </View>
       ))}
-    </View>
+    </LoadingRegion>
   );
 }
 
 const styles = StyleSheet.create({
-  list: { gap: spacing.md },
   item: {
     flexDirection: 'row',
     alignItems: 'center',

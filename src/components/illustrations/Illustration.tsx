@@ -13,7 +13,6 @@ import {
 } from './member-scenes';
 import {
   BenefitsScene,
-  CameraScene,
   MailScene,
   MapScene,
   NewsScene,
@@ -41,7 +40,6 @@ const scenes = {
   tour: TourScene,
   map: MapScene,
   mail: MailScene,
-  camera: CameraScene,
   privacy: PrivacyScene,
   noResults: NoResultsScene,
   offline: OfflineScene,

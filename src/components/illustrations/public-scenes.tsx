@@ -120,22 +120,6 @@ export function MailScene(): React.JSX.Element {
   );
 }
 
-export function CameraScene(): React.JSX.Element {
-  return (
-    <>
-      <Rect x={37} y={43} width={16} height={12} rx={3} fill={paints.coral} />
-      <Path d="M68 36h24q5 0 7 5l6 14H55l6-14q2-5 7-5z" fill={paints.ink} />
-      <Rect x={26} y={50} width={108} height={74} rx={14} fill={paints.paper} />
-      <Path d="M26 74h108v28H26z" fill={paints.accent} />
-      <Circle cx={80} cy={88} r={28} fill={paints.brand} />
-      <Circle cx={80} cy={88} r={18} fill={paints.sky} />
-      <Circle cx={74} cy={82} r={5} fill={paints.paper} />
-      <Circle cx={119} cy={62} r={5} fill={paints.yellow} />
-      <Sparkle x={128} y={36} scale={1.2} />
-    </>
-  );
-}
-
 export function PrivacyScene(): React.JSX.Element {
   return (
     <>

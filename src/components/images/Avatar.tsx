@@ -1,11 +1,12 @@
 import React, { useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
+import { useApiUrl } from '../../hooks/use-api-url';
 import { palette, radius, useTheme } from '../../themes';
 import ThemedText from '../texts/ThemedText';
 
 interface AvatarProps {
   name: string;
-  /** An absolute or data URI. The initials show when it is missing or fails to load. */
+  /** Absolute, or relative to the API's address. The initials show when it is missing or fails to load. */
   uri?: string | null;
   size?: number;
   ringed?: boolean;
@@ -25,6 +26,7 @@ function Avatar({
   borderRadius = radius.pill,
 }: AvatarProps): React.JSX.Element {
   const { colors } = useTheme();
+  const toAbsoluteUrl = useApiUrl();
   const [failedUri, setFailedUri] = useState<string>();
   const dimensions = { width: size, height: size };
 
@@ -39,7 +41,7 @@ function Avatar({
       >
         {uri && uri !== failedUri ? (
           <Image
-            source={{ uri }}
+            source={{ uri: toAbsoluteUrl(uri) }}
             style={dimensions}
             onError={() => setFailedUri(uri)}
           />

@@ -8,7 +8,6 @@ const FIT_WIDTH = 0;
 export function NativePdfView({
   uri,
   style,
-  onLoad,
   onError,
 }: PdfViewProps): ReactElement {
   return (
@@ -17,7 +16,6 @@ export function NativePdfView({
       fitPolicy={FIT_WIDTH}
       trustAllCerts={false}
       style={style}
-      onLoadComplete={pageCount => onLoad(pageCount)}
       onError={() => onError()}
     />
   );

@@ -2,7 +2,6 @@ import React from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Avatar, SurfaceCard, ThemedText } from '../../components';
-import { useApiUrl } from '../../hooks';
 import type { LeaderProfile } from '../../services/api';
 import { spacing } from '../../themes';
 
@@ -14,19 +13,13 @@ function LeaderGrid({
 }: {
   leaders: LeaderProfile[];
 }): React.JSX.Element {
-  const toAbsoluteUrl = useApiUrl();
   const flexBasis = MINIMUM_CARD_WIDTH * useWindowDimensions().fontScale;
 
   return (
     <View style={styles.grid}>
       {leaders.map(({ id, name, role, photoUrl }) => (
         <SurfaceCard key={id} style={[styles.card, { flexBasis }]}>
-          <Avatar
-            ringed
-            name={name}
-            uri={photoUrl && toAbsoluteUrl(photoUrl)}
-            size={80}
-          />
+          <Avatar ringed name={name} uri={photoUrl} size={80} />
           <View accessible>
             <ThemedText variant="bodyStrong" centered>
               {name}

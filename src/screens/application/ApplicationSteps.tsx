@@ -6,16 +6,15 @@ import {
   AddressFields,
   ArticleSkeleton,
   ContactFields,
-  FormErrorBanner,
   OfflineBanner,
   PillButton,
   QueryView,
   ScreenLayout,
-  StepProgress,
+  StepHeading,
+  SubmitButton,
   ThemedText,
   TopBar,
   useDiscardGuard,
-  WriteButton,
 } from '../../components';
 import { useGetAgreementQuery } from '../../services/api';
 import {
@@ -44,7 +43,7 @@ function ApplicationSteps({
     agreementVersion,
     onFinish,
   );
-  const { isDirty, isSubmitting } = form.formState;
+  const { isDirty } = form.formState;
   const { discardDialog } = useDiscardGuard(isDirty && stepIndex === 0);
   const step = APPLICATION_STEPS[stepIndex] ?? 'agreement';
 
@@ -69,24 +68,22 @@ function ApplicationSteps({
       header={<TopBar title={t('application.title')} />}
       footer={
         step === 'agreement' ? (
-          <>
-            <FormErrorBanner form={form} />
-            <WriteButton
-              label={t('application.submit')}
-              disabled={!agreementVersion}
-              pending={isSubmitting}
-              onPress={submitStep}
-            />
-          </>
+          <SubmitButton
+            form={form}
+            label={t('application.submit')}
+            disabled={!agreementVersion}
+            onPress={submitStep}
+          />
         ) : (
           <PillButton label={t('common.continue')} onPress={submitStep} />
         )
       }
     >
-      <StepProgress step={stepIndex + 1} stepCount={APPLICATION_STEPS.length} />
-      <ThemedText variant="title" role="heading">
-        {t(`application.steps.${step}.title`)}
-      </ThemedText>
+      <StepHeading
+        steps={APPLICATION_STEPS}
+        step={step}
+        title={t(`application.steps.${step}.title`)}
+      />
       <ThemedText color="textMuted">
         {t(`application.steps.${step}.message`)}
       </ThemedText>

@@ -1,12 +1,10 @@
 import React from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { PillButton } from '../../components';
+import { PillButton, WrappingRow } from '../../components';
 import { useStackNavigation } from '../../hooks';
 import type { AppointmentDetailRead } from '../../services/api';
 import { getAppointmentState } from '../../services/appointments/appointment-state';
-import { spacing } from '../../themes';
 import AppointmentCard from './AppointmentCard';
 import CancelAppointmentButton from './CancelAppointmentButton';
 
@@ -33,28 +31,21 @@ function AppointmentListItem({
   }
   return (
     <AppointmentCard appointment={appointment} showStatus>
-      <View style={styles.actions}>
+      <WrappingRow minimumCellWidth={110}>
         <PillButton
           compact
           variant="outline"
           label={t('appointments.details')}
           onPress={openDetail}
-          style={styles.action}
         />
         <CancelAppointmentButton
           compact
           appointment={appointment}
           label={t('common.cancel')}
-          style={styles.action}
         />
-      </View>
+      </WrappingRow>
     </AppointmentCard>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  action: { flexGrow: 1, flexBasis: 110 },
-});
 
 export default AppointmentListItem;

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Avatar, DetailRows, ThemedText } from '../../components';
-import { useApiUrl } from '../../hooks';
 import type { AppointmentDetailRead } from '../../services/api';
 import { spacing } from '../../themes';
 import { formatTime } from '../../utils';
@@ -26,7 +25,6 @@ function AppointmentSummary({
   patientName,
 }: AppointmentSummaryProps): React.JSX.Element {
   const { t } = useTranslation();
-  const resolveUrl = useApiUrl();
   const getDayLabel = useDayLabel();
 
   return (
@@ -36,7 +34,7 @@ function AppointmentSummary({
           ringed
           size={88}
           name={professionalName}
-          uri={professionalPhotoUrl && resolveUrl(professionalPhotoUrl)}
+          uri={professionalPhotoUrl}
         />
         <ThemedText variant="heading" centered>
           {procedureName}

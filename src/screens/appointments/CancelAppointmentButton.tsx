@@ -2,10 +2,9 @@ import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Clock from 'lucide-react-native/icons/clock';
 import React, { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { StyleProp, ViewStyle } from 'react-native';
 
 import {
-  Banner,
+  ApiErrorBanner,
   ConfirmDialog,
   showToast,
   UnionContactButtons,
@@ -13,7 +12,6 @@ import {
 } from '../../components';
 import {
   readApiError,
-  translateError,
   useCancelAppointmentMutation,
   type AppointmentDetailRead,
 } from '../../services/api';
@@ -24,7 +22,6 @@ interface CancelAppointmentButtonProps {
   appointment: AppointmentDetailRead;
   label: string;
   compact?: boolean;
-  style?: StyleProp<ViewStyle>;
 }
 
 function CancelAppointmentButton({
@@ -85,7 +82,7 @@ function CancelAppointmentButton({
           onConfirm={confirmCancellation}
           onCancel={() => setIsOpen(false)}
         >
-          {error && <Banner tone="danger" message={translateError(error)} />}
+          <ApiErrorBanner error={error} />
         </ConfirmDialog>
       )}
     </>

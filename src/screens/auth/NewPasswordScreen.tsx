@@ -5,10 +5,10 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import {
-  FormErrorBanner,
   Illustration,
   OfflineBanner,
   showToast,
+  SubmitButton,
   TextField,
   WriteButton,
 } from '../../components';
@@ -86,10 +86,9 @@ function NewPasswordScreen({
         rules={rules.password}
         autoComplete="new-password"
       />
-      <FormErrorBanner form={form} />
-      <WriteButton
+      <SubmitButton
+        form={form}
         label={t('auth.savePassword')}
-        pending={form.formState.isSubmitting}
         onPress={submitForm}
       />
       {isCodeRequested && (

@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import {
   OfflineBanner,
   ScreenLayout,
-  StepProgress,
-  ThemedText,
+  StepHeading,
   TopBar,
 } from '../../components';
 import {
@@ -31,13 +30,11 @@ function BookingStepLayout({
       header={<TopBar title={t('booking.title')} />}
       footer={footer}
     >
-      <StepProgress
-        step={BOOKING_STEPS.indexOf(step) + 1}
-        stepCount={BOOKING_STEPS.length}
+      <StepHeading
+        steps={BOOKING_STEPS}
+        step={step}
+        title={t(`booking.steps.${step}`)}
       />
-      <ThemedText variant="title" role="heading">
-        {t(`booking.steps.${step}`)}
-      </ThemedText>
       <OfflineBanner message={t('appointments.offline')} />
       {children}
     </ScreenLayout>

@@ -2,10 +2,9 @@ import React from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { RowContent, SurfaceCard, TextLink } from '../../components';
+import { Avatar, RowContent, SurfaceCard, TextLink } from '../../components';
 import type { BookableProfessionalRead } from '../../services/api';
 import { spacing } from '../../themes';
-import ProfessionalAvatar from './ProfessionalAvatar';
 
 interface ChosenProfessionalProps {
   professional: BookableProfessionalRead;
@@ -22,7 +21,7 @@ function ChosenProfessional({
 
   return (
     <SurfaceCard style={styles.card}>
-      <ProfessionalAvatar professional={professional} size={40} />
+      <Avatar name={professional.name} uri={professional.photoUrl} size={40} />
       <RowContent
         title={professional.name}
         subtitle={subtitle}

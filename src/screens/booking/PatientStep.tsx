@@ -2,7 +2,7 @@ import React from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Avatar, OptionRow, QueryView } from '../../components';
-import { useApiUrl, useMemberCard } from '../../hooks';
+import { useMemberCard } from '../../hooks';
 import { useListDependentsQuery } from '../../services/api';
 import type { Patient } from '../../services/appointments/booking-draft';
 import BookingStepLayout from './BookingStepLayout';
@@ -14,7 +14,6 @@ interface PatientStepProps {
 
 function PatientStep({ flow }: PatientStepProps): React.JSX.Element {
   const { t } = useTranslation();
-  const resolveUrl = useApiUrl();
   const member = useMemberCard()?.member;
   const query = useListDependentsQuery();
 
@@ -48,7 +47,7 @@ function PatientStep({ flow }: PatientStepProps): React.JSX.Element {
             renderPatient(
               { dependentId: id, name },
               t('booking.dependent'),
-              photoUrl && resolveUrl(photoUrl),
+              photoUrl,
             ),
           )
         }

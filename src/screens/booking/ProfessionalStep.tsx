@@ -1,13 +1,12 @@
 import React from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { OptionRow, QueryView } from '../../components';
+import { Avatar, OptionRow, QueryView } from '../../components';
 import type { BookableProfessionalRead, Specialty } from '../../services/api';
 import { appointmentsApi } from '../../services/appointments/appointments-api';
 import { formatDate } from '../../utils';
 import BookingStepLayout from './BookingStepLayout';
 import NoSlotsView from './NoSlotsView';
-import ProfessionalAvatar from './ProfessionalAvatar';
 import type { BookingFlow } from './use-booking-flow';
 
 interface ProfessionalStepProps {
@@ -48,7 +47,11 @@ function ProfessionalStep({
               title={professional.name}
               subtitle={describeProfessional(professional)}
               leading={
-                <ProfessionalAvatar professional={professional} size={52} />
+                <Avatar
+                  name={professional.name}
+                  uri={professional.photoUrl}
+                  size={52}
+                />
               }
               disabled={!professional.nextFreeAt}
               selected={professional.id === flow.draft.professional?.id}

@@ -1,7 +1,12 @@
 import React from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, showToast, WriteButton } from '../../components';
+import {
+  ApiErrorBanner,
+  Banner,
+  showToast,
+  WriteButton,
+} from '../../components';
 import { useStackNavigation } from '../../hooks';
 import {
   readApiError,
@@ -67,7 +72,7 @@ function ReviewStep({
         />
       }
     >
-      {error && <Banner tone="danger" message={translateError(error)} />}
+      <ApiErrorBanner error={error} />
       <AppointmentSummary
         startsAt={slot.startsAt}
         procedureName={procedure.name}

@@ -1,14 +1,12 @@
 import Download from 'lucide-react-native/icons/download';
 import React from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { PillButton, StripedCard } from '../../components';
+import { PillButton, StripedCard, WrappingRow } from '../../components';
 import { useStackNavigation } from '../../hooks';
 import type { Declaration } from '../../services/api';
-import { DECLARATION_TONES } from '../../services/declarations/declaration-status';
-import { spacing } from '../../themes';
 import { formatDate } from '../../utils';
+import { DECLARATION_TONES } from './declaration-tones';
 
 interface DeclarationCardProps {
   declaration: Declaration;
@@ -41,13 +39,12 @@ function DeclarationCard({
       onPress={isReady ? undefined : openDetail}
     >
       {isReady && (
-        <View style={styles.actions}>
+        <WrappingRow minimumCellWidth={110}>
           <PillButton
             compact
             variant="outline"
             label={t('declarations.details')}
             onPress={openDetail}
-            style={styles.action}
           />
           <PillButton
             compact
@@ -56,17 +53,11 @@ function DeclarationCard({
             onPress={() =>
               navigation.navigate('DeclarationPdf', { declarationId: id })
             }
-            style={styles.action}
           />
-        </View>
+        </WrappingRow>
       )}
     </StripedCard>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  action: { flexGrow: 1, flexBasis: 120 },
-});
 
 export default DeclarationCard;

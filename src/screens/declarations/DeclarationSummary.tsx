@@ -4,11 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { Banner, DetailRows, StatusBadge, ThemedText } from '../../components';
 import type { Declaration } from '../../services/api';
-import {
-  DECLARATION_TONES,
-  listTimelineSteps,
-} from '../../services/declarations/declaration-status';
+import { listTimelineSteps } from '../../services/declarations/declaration-status';
 import { spacing } from '../../themes';
+import { DECLARATION_TONES } from './declaration-tones';
 import StatusTimeline from './StatusTimeline';
 
 interface DeclarationSummaryProps {

@@ -3,17 +3,16 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import {
-  FormErrorBanner,
   OfflineBanner,
   QueryView,
   ScreenLayout,
   showToast,
   SkeletonList,
   StateView,
+  SubmitButton,
   TextField,
   TopBar,
   useDiscardGuard,
-  WriteButton,
 } from '../../components';
 import { useStackNavigation } from '../../hooks';
 import {
@@ -36,7 +35,7 @@ function NewDeclarationScreen(): React.JSX.Element {
   const form = useForm({
     defaultValues: { typeId: '', dependentId: NO_DEPENDENT, notes: '' },
   });
-  const { isDirty, isSubmitting } = form.formState;
+  const { isDirty } = form.formState;
   const { discardDialog, allowLeaving } = useDiscardGuard(isDirty);
 
   const submitForm = form.handleSubmit(async values => {
@@ -91,15 +90,12 @@ function NewDeclarationScreen(): React.JSX.Element {
     <ScreenLayout
       header={<TopBar title={t('declarations.newRequest')} />}
       footer={
-        <>
-          <FormErrorBanner form={form} />
-          <WriteButton
-            label={t('declarations.submit')}
-            pending={isSubmitting}
-            disabled={!typesQuery.currentData?.items.length}
-            onPress={submitForm}
-          />
-        </>
+        <SubmitButton
+          form={form}
+          label={t('declarations.submit')}
+          disabled={!typesQuery.currentData?.items.length}
+          onPress={submitForm}
+        />
       }
     >
       <OfflineBanner message={t('declarations.offline')} />

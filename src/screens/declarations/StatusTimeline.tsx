@@ -7,12 +7,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { IconDisc, SurfaceCard, ThemedText } from '../../components';
-import {
-  DECLARATION_TONES,
-  type TimelineStep,
-} from '../../services/declarations/declaration-status';
+import type { TimelineStep } from '../../services/declarations/declaration-status';
 import { spacing, useTheme } from '../../themes';
 import { formatDate, formatTime } from '../../utils';
+import { DECLARATION_TONES } from './declaration-tones';
 
 const STEP_ICONS = {
   submitted: Send,

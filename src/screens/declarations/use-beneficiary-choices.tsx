@@ -2,7 +2,7 @@ import React from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Avatar } from '../../components';
-import { useApiUrl, useMemberCard } from '../../hooks';
+import { useMemberCard } from '../../hooks';
 import { useListDependentsQuery } from '../../services/api';
 import type { Choice } from './ChoiceField';
 
@@ -11,7 +11,6 @@ export const NO_DEPENDENT = '';
 
 export function useBeneficiaryChoices(): Choice[] {
   const { t } = useTranslation();
-  const toAbsoluteUrl = useApiUrl();
   const member = useMemberCard()?.member;
   const dependents = useListDependentsQuery().currentData?.items ?? [];
 
@@ -26,7 +25,7 @@ export function useBeneficiaryChoices(): Choice[] {
       value: id,
       title: name,
       subtitle: t('declarations.dependent'),
-      leading: <Avatar name={name} uri={photoUrl && toAbsoluteUrl(photoUrl)} />,
+      leading: <Avatar name={name} uri={photoUrl} />,
     })),
   ];
 }

@@ -2,12 +2,8 @@ import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import React, { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, ConfirmDialog, WriteButton } from '../../components';
-import {
-  isNotFound,
-  translateError,
-  type DependentDetail,
-} from '../../services/api';
+import { ApiErrorBanner, ConfirmDialog, WriteButton } from '../../components';
+import { isNotFound, type DependentDetail } from '../../services/api';
 import { dependentsApi } from '../../services/dependents/dependents-api';
 import { getFirstName } from '../../utils';
 
@@ -60,9 +56,7 @@ function DeleteDependentButton({
         onConfirm={confirmDeletion}
         onCancel={cancelDeletion}
       >
-        {deletion.error && (
-          <Banner tone="danger" message={translateError(deletion.error)} />
-        )}
+        <ApiErrorBanner error={deletion.error} />
       </ConfirmDialog>
     </>
   );

@@ -10,7 +10,7 @@ import {
   SurfaceCard,
   ThemedIcon,
 } from '../../components';
-import { useApiUrl, useStackNavigation, useUnionDay } from '../../hooks';
+import { useStackNavigation, useUnionDay } from '../../hooks';
 import type { DependentDetail } from '../../services/api';
 import {
   getAge,
@@ -25,7 +25,6 @@ function DependentCard({
 }): React.JSX.Element {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const toAbsoluteUrl = useApiUrl();
   const today = useUnionDay();
   const { name, birthDate, kinship, cpf, photoUrl } = dependent;
   const age = getAge(birthDate, today);
@@ -38,7 +37,7 @@ function DependentCard({
       style={styles.card}
       onPress={() => navigation.navigate('DependentForm', { dependent })}
     >
-      <Avatar name={name} uri={photoUrl && toAbsoluteUrl(photoUrl)} size={56} />
+      <Avatar name={name} uri={photoUrl} size={56} />
       <RowContent
         title={name}
         subtitle={`${t(`dependents.kinships.${kinship}`)} · ${ageText}`}

@@ -4,13 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import {
-  FormErrorBanner,
   OfflineBanner,
   ScreenLayout,
   showToast,
+  SubmitButton,
   TopBar,
   useDiscardGuard,
-  WriteButton,
 } from '../../components';
 import { useStackNavigation } from '../../hooks';
 import type { DependentDetail } from '../../services/api';
@@ -27,7 +26,7 @@ function DependentFormScreen({
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const { form, saveDependent } = useDependentForm(dependent);
-  const { dirtyFields, isSubmitting } = form.formState;
+  const { dirtyFields } = form.formState;
   const { discardDialog, allowLeaving } = useDiscardGuard(
     Object.keys(dirtyFields).length > 0,
   );
@@ -52,14 +51,11 @@ function DependentFormScreen({
         />
       }
       footer={
-        <>
-          <FormErrorBanner form={form} />
-          <WriteButton
-            label={t('common.save')}
-            pending={isSubmitting}
-            onPress={submitForm}
-          />
-        </>
+        <SubmitButton
+          form={form}
+          label={t('common.save')}
+          onPress={submitForm}
+        />
       }
     >
       <OfflineBanner message={t('dependents.offline')} />

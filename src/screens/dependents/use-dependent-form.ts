@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useApiUrl } from '../../hooks';
 import { useStoreDispatch } from '../../redux';
 import {
   setFormError,
@@ -32,14 +31,11 @@ interface DependentForm {
 export function useDependentForm(dependent?: DependentDetail): DependentForm {
   const { t } = useTranslation();
   const dispatch = useStoreDispatch();
-  const toAbsoluteUrl = useApiUrl();
   const [createDependent] = useCreateDependentMutation();
   const [updateDependent] = useUpdateDependentMutation();
   // Set on creation, so that a retry after a failed upload updates the same record.
   const [dependentId, setDependentId] = useState(dependent?.id);
-  const initialPhotoUri = dependent?.photoUrl
-    ? toAbsoluteUrl(dependent.photoUrl)
-    : null;
+  const initialPhotoUri = dependent?.photoUrl ?? null;
   const form = useForm<DependentValues>({
     defaultValues: {
       name: dependent?.name ?? '',

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import {
-  Banner,
+  ApiErrorBanner,
   OfflineBanner,
   ScreenLayout,
   TextField,
@@ -14,7 +14,6 @@ import {
   WriteButton,
 } from '../../components';
 import {
-  translateError,
   useVerifySlipMutation,
   type SlipVerificationInput,
 } from '../../services/api';
@@ -30,7 +29,7 @@ function SlipCheckScreen(): React.JSX.Element {
   });
   const [verifySlip, { data, error, isLoading, reset }] =
     useVerifySlipMutation();
-  const submit = form.handleSubmit(({ digitalLine }) => {
+  const submitForm = form.handleSubmit(({ digitalLine }) => {
     Keyboard.dismiss();
     verifySlip({
       slipVerificationInput: { digitalLine: extractDigits(digitalLine) },
@@ -45,7 +44,7 @@ function SlipCheckScreen(): React.JSX.Element {
           icon={ShieldCheck}
           label={t('slipCheck.submit')}
           pending={isLoading}
-          onPress={submit}
+          onPress={submitForm}
         />
       }
     >
@@ -65,7 +64,7 @@ function SlipCheckScreen(): React.JSX.Element {
             t('slipCheck.wrongLength'),
         }}
       />
-      {error && <Banner tone="danger" message={translateError(error)} />}
+      <ApiErrorBanner error={error} />
       {data && <SlipVerdictView verification={data} />}
     </ScreenLayout>
   );

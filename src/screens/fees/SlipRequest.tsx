@@ -1,8 +1,8 @@
 import React from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, WriteButton } from '../../components';
-import { translateError, useRequestSlipMutation } from '../../services/api';
+import { ApiErrorBanner, WriteButton } from '../../components';
+import { useRequestSlipMutation } from '../../services/api';
 
 interface SlipRequestProps {
   feeId: string;
@@ -14,7 +14,7 @@ function SlipRequest({ feeId }: SlipRequestProps): React.JSX.Element {
 
   return (
     <>
-      {error && <Banner tone="danger" message={translateError(error)} />}
+      <ApiErrorBanner error={error} />
       <WriteButton
         label={t('slip.request')}
         pending={isLoading}

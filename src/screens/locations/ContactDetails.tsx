@@ -9,6 +9,7 @@ import { StyleSheet, View } from 'react-native';
 import { PillButton, ThemedIcon, ThemedText } from '../../components';
 import { useExternalLinks } from '../../hooks';
 import type { Coordinates } from '../../platform';
+import { getCallUrl } from '../../services/union/channels';
 import { spacing } from '../../themes';
 import { formatPhone } from '../../utils';
 
@@ -61,7 +62,7 @@ function ContactDetails({
             icon={Phone}
             label={t('locations.call')}
             style={styles.action}
-            onPress={() => links.openUrl(`tel:+55${phone}`)}
+            onPress={() => links.openUrl(getCallUrl(phone))}
           />
         )}
       </View>

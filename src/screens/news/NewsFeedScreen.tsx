@@ -21,7 +21,7 @@ function NewsFeedScreen(): React.JSX.Element {
   const filter = useListFilter();
   const { categoryId, search } = filter;
   const categories = useListCategoriesQuery({ kind: 'news' }).currentData;
-  const query = newsApi.useNewsFeedInfiniteQuery({
+  const query = newsApi.useListNewsPagesInfiniteQuery({
     categoryId: categoryId || undefined,
     search: search || undefined,
   });

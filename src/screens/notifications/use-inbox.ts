@@ -21,7 +21,7 @@ interface Inbox {
 export function useInbox(): Inbox {
   const isMember = useIsSignedIn();
   const { noticesReadUntil } = useStoreSelector(selectSettings);
-  const query = inboxApi.useInboxInfiniteQuery({ isMember });
+  const query = inboxApi.useListInboxPagesInfiniteQuery({ isMember });
   const items = query.currentData?.pages.flatMap(page => page.items) ?? [];
   const unreadItems = items.filter(item =>
     isMember ? !item.isRead : Date.parse(item.createdAt) > noticesReadUntil,

@@ -4,15 +4,14 @@ import { useTranslation } from 'react-i18next';
 
 import {
   Banner,
-  FormErrorBanner,
   OfflineBanner,
   PhotoPicker,
   ScreenLayout,
   showToast,
+  SubmitButton,
   ThemedText,
   TopBar,
   useDiscardGuard,
-  WriteButton,
 } from '../../components';
 import { useMemberCard, useStackNavigation } from '../../hooks';
 import { FileTransferError } from '../../platform';
@@ -48,15 +47,12 @@ function CardPhotoScreen(): React.JSX.Element {
     <ScreenLayout
       header={<TopBar title={t('profile.photoTitle')} />}
       footer={
-        <>
-          <FormErrorBanner form={form} />
-          <WriteButton
-            label={t('profile.usePhoto')}
-            disabled={!uri}
-            pending={form.formState.isSubmitting}
-            onPress={submitPhoto}
-          />
-        </>
+        <SubmitButton
+          form={form}
+          label={t('profile.usePhoto')}
+          disabled={!uri}
+          onPress={submitPhoto}
+        />
       }
     >
       <OfflineBanner message={t('profile.offline')} />

@@ -3,15 +3,14 @@ import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import {
-  FormErrorBanner,
   FormSkeleton,
   OfflineBanner,
   QueryView,
   ScreenLayout,
   showToast,
+  SubmitButton,
   TopBar,
   useDiscardGuard,
-  WriteButton,
 } from '../../components';
 import { useStackNavigation } from '../../hooks';
 import {
@@ -36,7 +35,7 @@ function MyDataScreen(): React.JSX.Element {
     values: toProfileValues(query.currentData),
     resetOptions: { keepDirtyValues: true },
   });
-  const { dirtyFields, isSubmitting } = form.formState;
+  const { dirtyFields } = form.formState;
   const { discardDialog, allowLeaving } = useDiscardGuard(
     Object.keys(dirtyFields).length > 0,
   );
@@ -60,14 +59,11 @@ function MyDataScreen(): React.JSX.Element {
       header={<TopBar title={t('profile.title')} />}
       footer={
         query.currentData && (
-          <>
-            <FormErrorBanner form={form} />
-            <WriteButton
-              label={t('common.save')}
-              pending={isSubmitting}
-              onPress={submitForm}
-            />
-          </>
+          <SubmitButton
+            form={form}
+            label={t('common.save')}
+            onPress={submitForm}
+          />
         )
       }
     >

@@ -4,12 +4,11 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import {
-  FormErrorBanner,
   Illustration,
   OfflineBanner,
   showToast,
+  SubmitButton,
   TextField,
-  WriteButton,
 } from '../../components';
 import { useFieldRules, useStackNavigation } from '../../hooks';
 import { useStoreDispatch } from '../../redux';
@@ -59,10 +58,9 @@ function ReplacePasswordScreen(): React.JSX.Element {
         hint={t('auth.newPasswordHint')}
         rules={rules.password}
       />
-      <FormErrorBanner form={form} />
-      <WriteButton
+      <SubmitButton
+        form={form}
         label={t('profile.savePassword')}
-        pending={form.formState.isSubmitting}
         onPress={submitForm}
       />
     </AuthLayout>

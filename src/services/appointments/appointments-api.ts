@@ -13,8 +13,6 @@ export const appointmentsApi = generatedApi
       listProfessionals: { extraOptions: { saving: 'never' } },
       listProcedures: { extraOptions: { saving: 'never' } },
       getAppointment: { extraOptions: { saving: 'never' } },
-      // Deleting a dependent cancels their appointments.
-      deleteDependent: { invalidatesTags: ['Dependents', 'Appointments'] },
     },
   })
   .injectEndpoints({

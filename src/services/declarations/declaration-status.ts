@@ -1,4 +1,3 @@
-import type { Tone } from '../../themes';
 import { countDaysBetween } from '../../utils';
 import type {
   Declaration,
@@ -6,13 +5,6 @@ import type {
 } from '../api/endpoints.generated';
 
 const RECENT_DAY_COUNT = 7;
-
-export const DECLARATION_TONES: Record<DeclarationStatus, Tone> = {
-  submitted: 'info',
-  in_progress: 'warning',
-  ready: 'success',
-  rejected: 'danger',
-};
 
 export interface TimelineStep {
   status: DeclarationStatus;

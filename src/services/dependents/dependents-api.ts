@@ -3,6 +3,7 @@ import { generatedApi, type SavedDependent } from '../api';
 
 export const dependentsApi = generatedApi.enhanceEndpoints({
   endpoints: {
+    // Deleting a dependent cancels their appointments.
     deleteDependent: { invalidatesTags: ['Dependents', 'Appointments'] },
   },
 });

@@ -9,7 +9,7 @@ type NewsFilter = Pick<ListNewsApiArg, 'categoryId' | 'search'>;
 
 export const newsApi = generatedApi.injectEndpoints({
   endpoints: build => ({
-    newsFeed: build.infiniteQuery<NewsFeed, NewsFilter, string | null>({
+    listNewsPages: build.infiniteQuery<NewsFeed, NewsFilter, string | null>({
       infiniteQueryOptions: cursorPaging,
       query: ({ queryArg, pageParam }) => ({
         url: '/news',

@@ -3,15 +3,17 @@ import { generatedApi, type InboxPage } from '../api/endpoints.generated';
 
 export const inboxApi = generatedApi.injectEndpoints({
   endpoints: build => ({
-    inbox: build.infiniteQuery<InboxPage, { isMember: boolean }, string | null>(
-      {
-        infiniteQueryOptions: cursorPaging,
-        query: ({ queryArg, pageParam }) => ({
-          url: queryArg.isMember ? '/notifications' : '/notices',
-          params: { cursor: pageParam },
-        }),
-        providesTags: ['Notifications'],
-      },
-    ),
+    listInboxPages: build.infiniteQuery<
+      InboxPage,
+      { isMember: boolean },
+      string | null
+    >({
+      infiniteQueryOptions: cursorPaging,
+      query: ({ queryArg, pageParam }) => ({
+        url: queryArg.isMember ? '/notifications' : '/notices',
+        params: { cursor: pageParam },
+      }),
+      providesTags: ['Notifications'],
+    }),
   }),
 });

@@ -10,6 +10,11 @@ export function getWhatsAppUrl(phone: string): string {
   return `https://wa.me/55${phone}`;
 }
 
+/** `phone` is the area code and number, digits only. */
+export function getCallUrl(phone: string): string {
+  return `tel:+55${phone}`;
+}
+
 /** Returns the channels that the union has filled in, in display order. */
 export function listChannels(union: UnionProfileRead): Channel[] {
   const { whatsapp, email } = union;
