@@ -47,7 +47,8 @@ import { MainTabs } from './MainTabs';
 import MemberGate from './MemberGate';
 
 export const MainStack = createNativeStackNavigator({
-  screenOptions: { headerShown: false },
+  // iOS 26 would otherwise go back on a drag across the map, the tour or a pager.
+  screenOptions: { headerShown: false, fullScreenGestureEnabled: false },
   groups: {
     // The first available screen is the initial one.
     FirstLaunch: {

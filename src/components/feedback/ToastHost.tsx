@@ -1,5 +1,5 @@
 import React from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { radius, sizes, spacing, useTheme, type Tone } from '../../themes';
@@ -11,6 +11,8 @@ import { toneIcons } from './tone-icons';
 const BOTTOM_OFFSET = sizes.button + 2 * spacing.lg;
 
 export function showToast(message: string, tone: Tone = 'success'): void {
+  // The library moves a toast above the keyboard only on iOS.
+  Keyboard.dismiss();
   Toast.show({ type: 'message', text1: message, props: { tone } });
   AccessibilityInfo.announceForAccessibility(message);
 }

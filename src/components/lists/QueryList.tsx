@@ -18,6 +18,8 @@ interface QueryListProps<Item>
   items: Item[];
   /** An infinite query's result, which makes the list endless. */
   paging?: Paging;
+  /** What needs a connection on this screen; see OfflineBanner. */
+  offlineMessage?: string;
 }
 
 function ItemGap(): React.JSX.Element {
@@ -30,6 +32,7 @@ function QueryList<Item extends { id: string }>({
   items,
   renderItem,
   paging,
+  offlineMessage,
   skeleton,
   empty,
 }: QueryListProps<Item>): React.JSX.Element {
@@ -65,7 +68,7 @@ function QueryList<Item extends { id: string }>({
       ListHeaderComponent={
         <View style={styles.fill}>
           {query.currentData !== undefined && (
-            <OfflineBanner style={styles.banner} />
+            <OfflineBanner message={offlineMessage} style={styles.banner} />
           )}
           <QueryView
             query={query}

@@ -8,7 +8,6 @@ export const appointments: typeof portuguese.appointments = {
   next: 'Next on {{time}}',
   forDependent: '{{professionalName}} · for {{firstName}}',
   details: 'Details',
-  showOlder: 'Show older',
   day: 'Day',
   time: 'Time',
   patient: 'Patient',

@@ -6,7 +6,6 @@ export const appointments = {
   next: 'Próxima em {{time}}',
   forDependent: '{{professionalName}} · para {{firstName}}',
   details: 'Detalhes',
-  showOlder: 'Mostrar mais antigas',
   day: 'Dia',
   time: 'Horário',
   patient: 'Paciente',

@@ -2,20 +2,19 @@ import Plus from 'lucide-react-native/icons/plus';
 import React, { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { StyleSheet, View } from 'react-native';
 import {
-  OfflineBanner,
-  PillButton,
-  QueryView,
+  QueryList,
   ScreenLayout,
   SegmentedTabs,
-  SkeletonList,
   StateView,
   TopBar,
   WriteButton,
 } from '../../components';
-import { usePullToRefresh, useStackNavigation } from '../../hooks';
+import { useStackNavigation } from '../../hooks';
 import type { AppointmentPeriod } from '../../services/api';
 import { appointmentsApi } from '../../services/appointments/appointments-api';
+import { spacing } from '../../themes';
 import AppointmentListItem from './AppointmentListItem';
 
 const PERIODS: AppointmentPeriod[] = ['upcoming', 'past'];
@@ -25,7 +24,6 @@ function AppointmentsScreen(): React.JSX.Element {
   const navigation = useStackNavigation();
   const [period, setPeriod] = useState<AppointmentPeriod>('upcoming');
   const query = appointmentsApi.useListAppointmentPagesInfiniteQuery(period);
-  const pullToRefresh = usePullToRefresh(query);
 
   return (
     <ScreenLayout
@@ -37,21 +35,25 @@ function AppointmentsScreen(): React.JSX.Element {
           onPress={() => navigation.navigate('Booking')}
         />
       }
-      {...pullToRefresh}
+      scrollable={false}
     >
-      <OfflineBanner message={t('appointments.offline')} />
-      <SegmentedTabs
-        options={PERIODS.map(value => ({
-          value,
-          label: t(`appointments.periods.${value}.label`),
-        }))}
-        value={period}
-        onChange={setPeriod}
-      />
-      <QueryView
+      <View style={styles.tabs}>
+        <SegmentedTabs
+          options={PERIODS.map(value => ({
+            value,
+            label: t(`appointments.periods.${value}.label`),
+          }))}
+          value={period}
+          onChange={setPeriod}
+        />
+      </View>
+      <QueryList
+        key={period}
         query={query}
-        skeleton={<SkeletonList shape="card" />}
-        isEmpty={({ pages }) => pages[0]?.items.length === 0}
+        paging={query}
+        items={query.currentData?.pages.flatMap(page => page.items) ?? []}
+        offlineMessage={t('appointments.offline')}
+        renderItem={({ item }) => <AppointmentListItem appointment={item} />}
         empty={
           <StateView
             illustration="appointments"
@@ -59,25 +61,13 @@ function AppointmentsScreen(): React.JSX.Element {
             message={t(`appointments.periods.${period}.emptyMessage`)}
           />
         }
-      >
-        {({ pages }) =>
-          pages
-            .flatMap(page => page.items)
-            .map(item => (
-              <AppointmentListItem key={item.id} appointment={item} />
-            ))
-        }
-      </QueryView>
-      {query.hasNextPage && (
-        <PillButton
-          variant="outline"
-          label={t('appointments.showOlder')}
-          pending={query.isFetchingNextPage}
-          onPress={query.fetchNextPage}
-        />
-      )}
+      />
     </ScreenLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  tabs: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
+});
 
 export default AppointmentsScreen;

@@ -3,15 +3,13 @@ import React from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
-  OfflineBanner,
-  QueryView,
+  QueryList,
   ScreenLayout,
-  SkeletonList,
   StateView,
   TopBar,
   WriteButton,
 } from '../../components';
-import { usePullToRefresh, useStackNavigation } from '../../hooks';
+import { useStackNavigation } from '../../hooks';
 import { useListDeclarationsQuery } from '../../services/api';
 import DeclarationCard from './DeclarationCard';
 
@@ -19,7 +17,6 @@ function DeclarationsScreen(): React.JSX.Element {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const query = useListDeclarationsQuery();
-  const pullToRefresh = usePullToRefresh(query);
 
   return (
     <ScreenLayout
@@ -31,13 +28,13 @@ function DeclarationsScreen(): React.JSX.Element {
           onPress={() => navigation.navigate('NewDeclaration')}
         />
       }
-      {...pullToRefresh}
+      scrollable={false}
     >
-      <OfflineBanner message={t('declarations.offline')} />
-      <QueryView
+      <QueryList
         query={query}
-        skeleton={<SkeletonList shape="card" />}
-        isEmpty={({ items }) => items.length === 0}
+        items={query.currentData?.items ?? []}
+        offlineMessage={t('declarations.offline')}
+        renderItem={({ item }) => <DeclarationCard declaration={item} />}
         empty={
           <StateView
             illustration="declarations"
@@ -45,13 +42,7 @@ function DeclarationsScreen(): React.JSX.Element {
             message={t('declarations.emptyMessage')}
           />
         }
-      >
-        {({ items }) =>
-          items.map(item => (
-            <DeclarationCard key={item.id} declaration={item} />
-          ))
-        }
-      </QueryView>
+      />
     </ScreenLayout>
   );
 }
