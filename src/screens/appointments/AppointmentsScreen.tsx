@@ -1,8 +1,8 @@
 import Plus from 'lucide-react-native/icons/plus';
 import React, { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { StyleSheet, View } from 'react-native';
+
 import {
   QueryList,
   ScreenLayout,
