@@ -2,6 +2,7 @@
 
 import asyncio
 from datetime import timedelta
+from smtplib import SMTPDataError, SMTPNotSupportedError, SMTPRecipientsRefused
 from typing import Protocol
 
 import structlog
@@ -17,6 +18,8 @@ from balcao.mail.models import OutgoingEmail
 from balcao.union.service import get_union_settings
 
 RETRY_INTERVAL = timedelta(minutes=2)
+# The server refused one message, such as for a mistyped recipient, and can accept the others.
+MESSAGE_ERRORS = (SMTPRecipientsRefused, SMTPDataError, SMTPNotSupportedError)
 
 logger = structlog.get_logger()
 
@@ -74,7 +77,7 @@ async def claim_due_email(runtime: Runtime) -> OutgoingEmail | None:
 
 
 async def deliver_due_emails(runtime: Runtime) -> None:
-    """Send due e-mails until none remains or one fails."""
+    """Send due e-mails until none remains or the SMTP server is unavailable."""
     while outgoing := await claim_due_email(runtime):
         body = create_secret_box(runtime).decrypt(outgoing.encrypted_body).decode()
         try:
@@ -83,6 +86,8 @@ async def deliver_due_emails(runtime: Runtime) -> None:
             )
         except OSError as error:
             logger.warning("email_delivery_failed", error_type=type(error).__name__)
+            if isinstance(error, MESSAGE_ERRORS):
+                continue
             return
         async with open_transaction(runtime) as session:
             await session.execute(delete(OutgoingEmail).where(OutgoingEmail.id == outgoing.id))

@@ -4,6 +4,7 @@ import subprocess
 from datetime import timedelta
 from email import message_from_string
 from pathlib import Path
+from smtplib import SMTPRecipientsRefused
 
 import pytest
 from sqlalchemy import select
@@ -12,6 +13,7 @@ from balcao.core.settings import SmtpSettings
 from balcao.mail.mailer import SmtpMailer
 from balcao.mail.models import OutgoingEmail
 from balcao.mail.service import deliver_due_emails
+from dev.factories import create_member
 from dev.fakes import RecordingMailer
 from tests.support.auth import extract_access_code
 from tests.support.clock import travel_by
@@ -20,6 +22,13 @@ from tests.support.clock import travel_by
 class UnreachableMailer:
     def send(self, _email):
         raise ConnectionRefusedError
+
+
+class RecipientRefusingMailer(RecordingMailer):
+    def send(self, email):
+        if email.recipient == "unknown@example.org":
+            raise SMTPRecipientsRefused({email.recipient: (550, b"No such user")})
+        super().send(email)
 
 
 @pytest.fixture
@@ -75,3 +84,14 @@ async def test_email_with_an_expired_code_is_not_sent(runtime, response_during_o
 
 async def test_waiting_email_is_stored_encrypted(session, response_during_outage):
     assert b"aplicativo" not in await session.scalar(select(OutgoingEmail.encrypted_body))
+
+
+async def test_refused_recipient_does_not_delay_later_emails(client, runtime, session, member):
+    runtime.mailer = RecipientRefusingMailer()
+    other_member = await create_member(session, email="unknown@example.org")
+    await client.post("/auth/reset", json={"cpf": other_member.cpf})
+
+    with travel_by(timedelta(minutes=3)):
+        await client.post("/auth/reset", json={"cpf": member.cpf})
+
+    assert [email.recipient for email in runtime.mailer.sent_emails] == [member.email]
