@@ -8,7 +8,7 @@ import balcao.declarations.privacy
 import balcao.dependents.privacy
 import balcao.fees.privacy
 import balcao.notifications.privacy
-from balcao.auth.service import remove_member_credentials
+from balcao.auth.service import find_member_with_own_email, remove_member_credentials
 from balcao.brazil.address import PartialAddressInput
 from balcao.core.clock import get_now
 from balcao.core.runtime import Runtime
@@ -16,12 +16,13 @@ from balcao.mail.service import queue_email
 from balcao.members.models import Member, MemberStatus
 from balcao.members.photos import remove_member_photo
 
+# Fees come first, so that no slot stays locked while an import holds the ledger lock.
 # Appointments and declarations refer to dependents, so they come before them.
 ERASURE_STEPS = [
+    balcao.fees.privacy.erase_member_data,
     balcao.appointments.privacy.erase_member_data,
     balcao.declarations.privacy.erase_member_data,
     balcao.dependents.privacy.erase_member_data,
-    balcao.fees.privacy.erase_member_data,
     balcao.notifications.privacy.erase_member_data,
     balcao.applications.privacy.erase_member_data,
 ]
@@ -34,7 +35,9 @@ parte da contabilidade do sindicato."""
 
 
 async def erase_account(runtime: Runtime, session: AsyncSession, member: Member) -> None:
-    await queue_email(runtime, session, member, "Sua conta foi excluída", CONFIRMATION_TEXT)
+    # A shared address is often the employer's, who must not learn of the membership.
+    if await find_member_with_own_email(session, member.cpf):
+        await queue_email(runtime, session, member, "Sua conta foi excluída", CONFIRMATION_TEXT)
     for erase_member_data in ERASURE_STEPS:
         await erase_member_data(session, member.id)
     await remove_member_credentials(session, member)

@@ -8,7 +8,6 @@ from uuid import UUID
 
 from pydantic import AliasPath, Field
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import joinedload
 
 import balcao.applications.privacy
 import balcao.appointments.privacy
@@ -35,7 +34,8 @@ class ExportedMember(MemberProfile):
 
 
 async def export_member_record(session: AsyncSession, member_id: UUID) -> ExportedMember:
-    member = await session.get_one(Member, member_id, options=[joinedload(Member.employer)])
+    member = await session.get_one(Member, member_id)
+    await session.refresh(member, ["employer"])
     return ExportedMember.model_validate(member)
 
 

@@ -15,9 +15,9 @@ router = APIRouter(prefix="/me", tags=["Privacy"], responses=declare_errors(Unau
 
 
 @router.get("/data-export")
-async def export_my_data(claims: CurrentClaims, session: ReadSession) -> dict[str, Any]:
+async def export_my_data(member: CurrentMember, session: TransactionSession) -> dict[str, Any]:
     """Return the member's records as one document, with a section per feature."""
-    return await collect_member_data(session, claims.member_id)
+    return await collect_member_data(session, member.id)
 
 
 @router.get("/deletion-request")

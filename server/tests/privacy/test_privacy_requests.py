@@ -1,12 +1,13 @@
 import pytest
 from sqlalchemy import func, select
 
+from balcao.auth.sessions import end_all_sessions
 from balcao.core.models import Base
 from balcao.dependents.photos import set_dependent_photo
 from balcao.members.photos import set_member_photo
 from balcao.staff.models import StaffRole
 from dev.clinic_factories import create_appointment, create_practice, create_slot
-from dev.factories import create_dependent
+from dev.factories import create_dependent, create_member
 from tests.support.auth import UNKNOWN_CPF, sign_in
 from tests.support.clinic import add_hours
 from tests.support.images import create_image_bytes
@@ -113,6 +114,24 @@ async def test_erasure_keeps_rows_only_in_the_documented_tables(session, member,
 
 async def test_erasure_is_confirmed_by_email(mailer, erased_account):
     assert [email.subject for email in mailer.sent_emails] == ["Sua conta foi excluída"]
+
+
+async def test_erasure_sends_no_email_to_a_shared_address(
+    session, member, member_client, front_desk, mailer
+):
+    await create_member(session, email=member.email)
+    await member_client.put("/me/deletion-request")
+
+    response = await complete_first_request(front_desk)
+
+    assert (response.status_code, mailer.sent_emails) == (204, [])
+
+
+async def test_access_token_of_an_ended_session_cannot_export(session, member, member_client):
+    await end_all_sessions(session, member.id)
+    await session.commit()
+
+    assert (await member_client.get("/me/data-export")).status_code == 401
 
 
 async def test_export_has_the_familys_records(member_client, family):
