@@ -2,16 +2,18 @@
 
 import hmac
 import secrets
+from collections.abc import Iterable
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import delete, update
+from sqlalchemy import delete, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from balcao.auth.errors import InvalidAccessCodeError
 from balcao.auth.models import AccessCode, CodeChannel
+from balcao.core.bulk import match_any
 from balcao.core.clock import get_now
 from balcao.core.settings import Settings
 from balcao.members.models import Member
@@ -60,28 +62,40 @@ async def issue_access_code(
 
 async def consume_access_code(
     session: AsyncSession, settings: Settings, cpf: str, code: str
-) -> UUID:
-    """Delete the matching code and return its member's id. A mismatch commits the attempt."""
-    live_codes = await session.execute(
+) -> Member:
+    """Delete the matching code and return its locked member. A mismatch commits the attempt."""
+    # The member is locked before the codes, as in every other write to them.
+    member = await session.scalar(
+        select(Member).filter_by(cpf=cpf, erased_at=None).with_for_update(key_share=True)
+    )
+    if member is None:
+        raise InvalidAccessCodeError
+    code_digests = await session.scalars(
         update(AccessCode)
         .where(
-            AccessCode.member_id == Member.id,
-            Member.cpf == cpf,
-            Member.erased_at.is_(None),
+            AccessCode.member_id == member.id,
             AccessCode.expires_at > get_now(),
             AccessCode.attempt_count < MAX_CODE_ATTEMPTS,
         )
         .values(attempt_count=AccessCode.attempt_count + 1)
-        .returning(AccessCode.member_id, AccessCode.code_digest)
+        .returning(AccessCode.code_digest)
     )
     expected_digest = compute_code_digest(settings, cpf, code)
-    for member_id, code_digest in live_codes:
-        if hmac.compare_digest(code_digest, expected_digest):
-            await revoke_access_codes(session, member_id)
-            return member_id
-    await session.commit()
-    raise InvalidAccessCodeError
+    if not any(hmac.compare_digest(digest, expected_digest) for digest in code_digests):
+        await session.commit()
+        raise InvalidAccessCodeError
+    await revoke_access_codes(session, member.id)
+    return member
 
 
 async def revoke_access_codes(session: AsyncSession, member_id: UUID) -> None:
     await session.execute(delete(AccessCode).where(AccessCode.member_id == member_id))
+
+
+async def revoke_emailed_codes(session: AsyncSession, member_ids: Iterable[UUID]) -> None:
+    """Call when an e-mail address changes: the previous one can belong to someone else."""
+    await session.execute(
+        delete(AccessCode).where(
+            AccessCode.channel == CodeChannel.EMAIL, match_any(AccessCode.member_id, member_ids)
+        )
+    )

@@ -10,10 +10,8 @@ from balcao.auth.schemas import (
     RefreshTokenInput,
     TokenPair,
 )
-from balcao.core.database import get_record
 from balcao.core.dependencies import ClientAddress, CurrentRuntime, TransactionSession
 from balcao.core.errors import declare_errors
-from balcao.members.models import Member
 from balcao.rate_limits.errors import AccountLockedError, InvalidCredentialsError, RateLimitedError
 
 router = APIRouter(prefix="/auth", tags=["Auth"])
@@ -55,7 +53,6 @@ async def redeem_access_code(
     body: AccessCodeRedemption, session: TransactionSession, runtime: CurrentRuntime
 ) -> TokenPair:
     """Set the password with a code from an e-mail or the front desk, and sign in."""
-    member_id = await consume_access_code(session, runtime.settings, body.cpf, body.code)
-    member = await get_record(session, Member, member_id)
+    member = await consume_access_code(session, runtime.settings, body.cpf, body.code)
     await service.set_member_password(session, member, body.password)
-    return await sessions.start_session(session, runtime.settings, member_id)
+    return await sessions.start_session(session, runtime.settings, member.id)

@@ -1,7 +1,7 @@
-from sqlalchemy import delete, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from balcao.auth.models import AccessCode, CodeChannel
+from balcao.auth.access_codes import revoke_emailed_codes
 from balcao.core.bulk import insert_rows, match_any, update_rows
 from balcao.imports.execution import BATCH_SIZE
 from balcao.imports.kinds import ImportContext, ImportKind
@@ -77,13 +77,7 @@ async def write_plan(session: AsyncSession, plan: MemberPlan) -> None:
     await update_rows(session, Member, plan.updates)
     numbered = [values for values in plan.creations if values["registration_number"]]
     await insert_rows(session, Member, numbered)
-    # A code sent to the previous address could be in someone else's inbox.
-    await session.execute(
-        delete(AccessCode).where(
-            AccessCode.channel == CodeChannel.EMAIL,
-            match_any(AccessCode.member_id, plan.changed_email_ids),
-        )
-    )
+    await revoke_emailed_codes(session, plan.changed_email_ids)
     await publish_event(session, LiveTopic.CARD, *(values["id"] for values in plan.updates))
 
 

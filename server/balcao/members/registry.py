@@ -2,10 +2,9 @@
 
 from uuid import UUID
 
-from sqlalchemy import delete
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from balcao.auth.models import AccessCode, CodeChannel
+from balcao.auth.access_codes import revoke_emailed_codes
 from balcao.core.clock import get_union_today
 from balcao.core.database import get_record, translate_constraint_errors
 from balcao.live.events import LiveTopic, publish_event
@@ -50,10 +49,7 @@ async def lock_editable_member(session: AsyncSession, member_id: UUID) -> Member
 
 async def replace_member_data(session: AsyncSession, member: Member, values: MemberInput) -> None:
     if values.email != member.email:
-        # The previous address may belong to someone else.
-        await session.execute(
-            delete(AccessCode).filter_by(member_id=member.id, channel=CodeChannel.EMAIL)
-        )
+        await revoke_emailed_codes(session, [member.id])
     for name, value in values.model_dump(exclude={"address"}).items():
         setattr(member, name, value)
     member.set_address(values.address)

@@ -25,6 +25,8 @@ async def check_password_with_lockout(
     is_locked = attempt.number > PASSWORD_ATTEMPTS.max_attempts
     if not is_locked and await verify_password(password, password_hash):
         await clear_lockout(session, login)
+        # Releases the counter, which other writers lock after the account.
+        await session.commit()
     elif attempt.number >= PASSWORD_ATTEMPTS.max_attempts:
         raise AccountLockedError(retry_after=attempt.seconds_until_reset)
     else:

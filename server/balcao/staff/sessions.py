@@ -2,12 +2,13 @@ import secrets
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import delete, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from balcao.core.clock import get_now
 from balcao.core.digests import compute_digest
 from balcao.core.errors import UnauthenticatedError
+from balcao.rate_limits.errors import InvalidCredentialsError
 from balcao.rate_limits.lockout import check_password_with_lockout
 from balcao.staff.models import StaffAccount, StaffSession
 from balcao.staff.schemas import StaffCredentials
@@ -17,14 +18,17 @@ RENEWAL_INTERVAL = timedelta(minutes=1)
 
 
 async def authenticate_staff(session: AsyncSession, credentials: StaffCredentials) -> StaffAccount:
-    account = await session.scalar(
-        select(StaffAccount).where(StaffAccount.email == credentials.email, StaffAccount.is_active)
-    )
-    password_hash = account.password_hash if account else None
+    statement = select(StaffAccount).filter_by(email=credentials.email, is_active=True)
+    password_hash = await session.scalar(statement.with_only_columns(StaffAccount.password_hash))
     await check_password_with_lockout(
         session, credentials.email, credentials.password, password_hash
     )
-    assert account is not None
+    # A password reset during the check must not leave a session from the old password.
+    account = await session.scalar(
+        statement.filter_by(password_hash=password_hash).with_for_update(read=True)
+    )
+    if account is None:
+        raise InvalidCredentialsError
     return account
 
 
@@ -57,7 +61,12 @@ async def resume_staff_session(session: AsyncSession, token: str) -> StaffAccoun
         raise UnauthenticatedError
     staff_session, account = row
     if now + IDLE_TIMEOUT - staff_session.expires_at > RENEWAL_INTERVAL:
-        staff_session.expires_at = now + IDLE_TIMEOUT
+        # An ORM flush would raise if a concurrent sign-out had deleted the row.
+        await session.execute(
+            update(StaffSession)
+            .filter_by(token_digest=staff_session.token_digest)
+            .values(expires_at=now + IDLE_TIMEOUT)
+        )
         await session.commit()
     return account
 

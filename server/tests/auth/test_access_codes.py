@@ -5,9 +5,12 @@ import pytest
 
 from balcao.auth.access_codes import issue_access_code
 from balcao.auth.models import CodeChannel
+from balcao.auth.service import remove_member_credentials
+from balcao.members.registry import lock_editable_member
 from dev.factories import create_member
 from tests.support.auth import UNKNOWN_CPF, extract_access_code, fail_sign_ins, refresh, sign_in
 from tests.support.clock import travel_by
+from tests.support.database import wait_until_lock_is_awaited
 
 NEW_PASSWORD = "nova senha segura"
 
@@ -123,3 +126,14 @@ async def test_emailed_code_does_not_void_a_printed_one(client, session, setting
     await request_code(client, member.cpf)
 
     assert (await redeem_code(client, member.cpf, printed.code)).status_code == 200
+
+
+async def test_code_revoked_during_its_redemption_is_refused(client, session, member, code):
+    await lock_editable_member(session, member.id)
+    redemption = asyncio.create_task(redeem_code(client, member.cpf, code))
+    await wait_until_lock_is_awaited(session)
+
+    await remove_member_credentials(session, member)
+    await session.commit()
+
+    assert (await redemption).json()["code"] == "invalid_access_code"

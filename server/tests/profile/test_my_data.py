@@ -1,7 +1,8 @@
 import pytest
 
+from balcao.members.models import Member
 from dev.factories import FACTORY_PASSWORD
-from tests.support.auth import extract_access_code, refresh, sign_in
+from tests.support.auth import change_password_during_check, extract_access_code, refresh, sign_in
 from tests.support.forms import ADDRESS
 from tests.support.images import create_image_bytes
 
@@ -112,3 +113,12 @@ async def test_member_cannot_replace_the_card_photo(client, member_client):
     await upload_photo(client, upload_url)
 
     assert (await upload_photo(client, upload_url)).json()["code"] == "photo_already_set"
+
+
+async def test_password_changed_during_its_check_is_refused(member_client, runtime, monkeypatch):
+    change_password_during_check(monkeypatch, runtime, Member)
+
+    body = {"currentPassword": FACTORY_PASSWORD, "newPassword": "nova senha segura"}
+    response = await member_client.put("/me/password", json=body)
+
+    assert response.json()["code"] == "current_password_incorrect"

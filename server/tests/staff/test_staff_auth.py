@@ -1,10 +1,14 @@
+import asyncio
 from datetime import timedelta
 
 import pytest
+from sqlalchemy import delete
 
-from balcao.staff.models import StaffRole
+from balcao.staff.models import StaffAccount, StaffRole, StaffSession
 from dev.factories import FACTORY_PASSWORD, create_staff
+from tests.support.auth import change_password_during_check
 from tests.support.clock import travel_by
+from tests.support.database import wait_until_lock_is_awaited
 
 
 @pytest.fixture
@@ -85,3 +89,21 @@ async def test_same_origin_write_is_accepted(client, account):
     response = await sign_in_staff(client, headers={"Origin": "http://localhost"})
 
     assert response.status_code == 200
+
+
+async def test_password_reset_during_a_sign_in_refuses_it(client, runtime, account, monkeypatch):
+    change_password_during_check(monkeypatch, runtime, StaffAccount)
+
+    assert (await sign_in_staff(client)).status_code == 401
+
+
+async def test_sign_out_during_a_session_renewal_does_not_fail_it(client, session, account):
+    await sign_in_staff(client)
+    await session.execute(delete(StaffSession))
+
+    with travel_by(timedelta(minutes=5)):
+        request = asyncio.create_task(client.get("/staff/auth/me"))
+        await wait_until_lock_is_awaited(session)
+        await session.commit()
+
+        assert (await request).status_code == 200

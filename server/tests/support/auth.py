@@ -1,5 +1,9 @@
 import re
 
+from sqlalchemy import update
+
+from balcao.core.runtime import open_transaction
+from balcao.rate_limits import lockout
 from dev.factories import FACTORY_PASSWORD
 
 UNKNOWN_CPF = "52998224725"
@@ -19,3 +23,14 @@ async def refresh(client, refresh_token):
 
 def extract_access_code(email_body):
     return re.search(r"\b[0-9]{6}\b", email_body).group()
+
+
+def change_password_during_check(monkeypatch, runtime, model):
+    """Make every `model` row get another password while the next one is being verified."""
+
+    async def verify_and_change_password(_password, _password_hash):
+        async with open_transaction(runtime) as session:
+            await session.execute(update(model).values(password_hash="another hash"))
+        return True
+
+    monkeypatch.setattr(lockout, "verify_password", verify_and_change_password)

@@ -1,5 +1,7 @@
 """Returns the test database to its freshly migrated state between tests."""
 
+import asyncio
+
 from sqlalchemy import exists, select, text
 
 from balcao.core.models import Base
@@ -40,3 +42,14 @@ async def create_reset_script(engine):
             *(f"ALTER TABLE {table} ENABLE TRIGGER USER" for table in append_only_tables),
         ]
     )
+
+
+async def wait_until_lock_is_awaited(session):
+    """Return once another connection is blocked by a lock that `session` holds."""
+    is_blocking = text(
+        "SELECT bool_or(pg_backend_pid() = ANY(pg_blocking_pids(pid)))"
+        " FROM pg_locks WHERE NOT granted"
+    )
+    async with asyncio.timeout(30):
+        while not await session.scalar(is_blocking):
+            continue
