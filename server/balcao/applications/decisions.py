@@ -4,7 +4,11 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from balcao.applications import emails
-from balcao.applications.errors import AlreadyMemberError, ApplicationDecidedError
+from balcao.applications.errors import (
+    AlreadyMemberError,
+    ApplicationDecidedError,
+    EmployerAmbiguousError,
+)
 from balcao.applications.models import ApplicationStatus, MembershipApplication
 from balcao.applications.schemas import ApplicationApproval
 from balcao.applications.submission import find_member_by_cpf
@@ -32,8 +36,11 @@ async def decide_application(
 
 
 async def find_or_create_employer(session: AsyncSession, name: str) -> Employer:
-    statement = select(Employer).where(Employer.search_name == normalize_search_text(name)).limit(1)
-    return await session.scalar(statement) or await add_record(session, Employer(name=name))
+    statement = select(Employer).where(Employer.search_name == normalize_search_text(name))
+    employers = (await session.scalars(statement)).all()
+    if len(employers) > 1:
+        raise EmployerAmbiguousError
+    return employers[0] if employers else await add_record(session, Employer(name=name))
 
 
 async def reactivate_member(session: AsyncSession, member: Member, values: MemberInput) -> None:

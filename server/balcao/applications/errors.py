@@ -27,3 +27,10 @@ class ApplicationDecidedError(ApiError):
 
     code = "application_decided"
     status_code = 409
+
+
+class EmployerAmbiguousError(ApiError):
+    """Several employers have the application's employer name, so employerId is required."""
+
+    code = "employer_ambiguous"
+    field = "employerId"

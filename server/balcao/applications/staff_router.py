@@ -4,7 +4,11 @@ from fastapi import APIRouter
 from sqlalchemy import select
 
 from balcao.applications import agreements, decisions, schemas
-from balcao.applications.errors import AlreadyMemberError, ApplicationDecidedError
+from balcao.applications.errors import (
+    AlreadyMemberError,
+    ApplicationDecidedError,
+    EmployerAmbiguousError,
+)
 from balcao.applications.models import ApplicationStatus, MembershipApplication
 from balcao.applications.submission import find_member_by_cpf
 from balcao.audit.service import record_audit
@@ -51,7 +55,9 @@ async def get_application(
 
 @router.post(
     "/applications/{application_id}/approval",
-    responses=declare_errors(*DECISION_ERRORS, AlreadyMemberError, IdentityUnconfirmedError),
+    responses=declare_errors(
+        *DECISION_ERRORS, AlreadyMemberError, EmployerAmbiguousError, IdentityUnconfirmedError
+    ),
 )
 async def approve_application(
     application_id: UUID,

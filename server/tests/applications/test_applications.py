@@ -4,7 +4,7 @@ import pytest
 from sqlalchemy import select
 
 from balcao.audit.models import AuditEntry
-from balcao.members.models import MemberStatus
+from balcao.members.models import Employer, MemberStatus
 from balcao.staff.models import StaffRole
 from dev.factories import create_member, generate_cpf
 from tests.support.auth import extract_access_code, sign_in
@@ -137,3 +137,12 @@ async def test_reactivation_removes_the_former_password(client, front_desk, canc
     await apply_and_decide(client, front_desk, "approval", identityConfirmed=True)
 
     assert (await sign_in(client, CPF)).status_code == 401
+
+
+async def test_approval_does_not_choose_between_employers_of_one_name(client, session, front_desk):
+    session.add_all([Employer(name="Lojas Girassol"), Employer(name="LOJAS GIRASSOL")])
+    await session.commit()
+
+    response = await apply_and_decide(client, front_desk, "approval")
+
+    assert response.json()["fieldErrors"] == {"employerId": "employer_ambiguous"}
