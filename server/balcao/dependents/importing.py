@@ -8,7 +8,7 @@ from balcao.brazil.text import normalize_search_text
 from balcao.core.bulk import AnyRow
 from balcao.core.clock import get_union_today
 from balcao.dependents.models import Dependent, Kinship
-from balcao.dependents.rules import CPF_REQUIRED_AGE, is_cpf_required
+from balcao.dependents.rules import CPF_REQUIRED_AGE, MAX_DEPENDENTS, is_cpf_required
 from balcao.imports.columns import Column
 from balcao.imports.kinds import ImportContext, ImportKind
 from balcao.imports.rows import ImportRow, RowOutcome
@@ -123,6 +123,8 @@ def import_row(
         row.reject(f"CPF do dependente: é necessário a partir dos {CPF_REQUIRED_AGE} anos.")
     elif stored:
         update_dependent(context, row, stored, select_changes(stored, values, member.has_password))
+    elif sum(dependent.deleted_at is None for dependent in family) >= MAX_DEPENDENTS:
+        row.reject(f"O sócio já tem {MAX_DEPENDENTS} dependentes, que é o limite.")
     else:
         family.append(Dependent(member_id=member.id, **values))
         row.mark(RowOutcome.CREATED)

@@ -1,6 +1,7 @@
 from datetime import date
 
 CPF_REQUIRED_AGE = 12
+MAX_DEPENDENTS = 20
 
 
 def is_cpf_required(birth_date: date, today: date) -> bool:

@@ -9,12 +9,10 @@ from balcao.dependents import errors
 from balcao.dependents.lookup import find_member_dependents
 from balcao.dependents.models import Dependent
 from balcao.dependents.photos import remove_dependent_photo
-from balcao.dependents.rules import is_cpf_required
+from balcao.dependents.rules import MAX_DEPENDENTS, is_cpf_required
 from balcao.dependents.schemas import DependentInput
 from balcao.live.events import LiveTopic, publish_event
 from balcao.members.models import Member
-
-MAX_DEPENDENTS = 20
 
 
 async def save_dependent(

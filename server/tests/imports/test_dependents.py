@@ -71,3 +71,12 @@ async def test_file_only_fills_blanks_for_a_member_with_a_password(driver, sessi
 )
 async def test_row_that_breaks_a_dependent_rule_is_rejected(driver, member, row, cause):
     assert list_causes(await driver.preview("dependents", HEADER + row)) == [cause]
+
+
+async def test_dependent_past_the_limit_of_twenty_is_rejected(driver, member):
+    birth_year = get_union_today().year - 5
+    rows = [f"52998224725;Filho {index};01/01/{birth_year};Filho;\n" for index in range(21)]
+
+    causes = list_causes(await driver.preview("dependents", HEADER + "".join(rows)))
+
+    assert causes == ["O sócio já tem 20 dependentes, que é o limite."]
