@@ -8,6 +8,7 @@ from sqlalchemy import select
 from balcao.banking.cnab.return_file import ReturnEvent, ReturnFile, ReturnMovement
 from balcao.fees.ledger import BALANCE_COLUMNS, FeeBalance
 from balcao.fees.models import Fee
+from balcao.fees.notifications import publish_fee_changes
 from balcao.payments.intake import IncomingPayment, PaymentIntake
 from balcao.payments.models import Payment, PaymentStatus
 from balcao.payments.settlement import undo_settlement
@@ -89,4 +90,5 @@ async def reverse_bank_payment(
     payment.note = BANK_REVERSAL_REASON
     # The slip can be paid again on the same day, with the same key.
     payment.import_key = None
+    await publish_fee_changes(session, [payment.fee_id])
     return True
