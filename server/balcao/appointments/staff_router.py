@@ -65,11 +65,12 @@ async def create_staff_appointment(
     idempotency: Idempotency,
 ) -> StaffAppointment:
     member = await get_record(session, Member, booking.member_id, for_update=True)
-    earliest_start = get_now() - WALK_IN_ALLOWANCE
-    appointment = await idempotency.create_once(
-        Appointment, staff.id, lambda: book_appointment(session, member, booking, earliest_start)
-    )
-    record_audit(session, staff, "Marcou uma consulta", member_id=member.id)
+
+    async def create() -> Appointment:
+        record_audit(session, staff, "Marcou uma consulta", member_id=member.id)
+        return await book_appointment(session, member, booking, get_now() - WALK_IN_ALLOWANCE)
+
+    appointment = await idempotency.create_once(Appointment, staff.id, create)
     return await listing.get_staff_appointment(session, appointment.id)
 
 

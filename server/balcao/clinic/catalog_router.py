@@ -46,10 +46,11 @@ async def create_professional(
     session: TransactionSession,
     idempotency: Idempotency,
 ) -> ProfessionalProfile:
-    professional = await idempotency.create_once(
-        Professional, staff.id, lambda: add_record(session, Professional(**dict(body)))
-    )
-    record_audit(session, staff, f"Cadastrou o profissional {professional.name}")
+    async def create() -> Professional:
+        record_audit(session, staff, f"Cadastrou o profissional {body.name}")
+        return await add_record(session, Professional(**dict(body)))
+
+    professional = await idempotency.create_once(Professional, staff.id, create)
     return ProfessionalProfile.model_validate(professional)
 
 
@@ -102,10 +103,11 @@ async def list_staff_procedures(
 async def create_procedure(
     body: ProcedureInput, staff: CurrentStaff, session: TransactionSession, idempotency: Idempotency
 ) -> ProcedureDetail:
-    procedure = await idempotency.create_once(
-        Procedure, staff.id, lambda: add_record(session, Procedure(**dict(body)))
-    )
-    record_audit(session, staff, f"Cadastrou o procedimento {procedure.name}")
+    async def create() -> Procedure:
+        record_audit(session, staff, f"Cadastrou o procedimento {body.name}")
+        return await add_record(session, Procedure(**dict(body)))
+
+    procedure = await idempotency.create_once(Procedure, staff.id, create)
     return ProcedureDetail.model_validate(procedure)
 
 

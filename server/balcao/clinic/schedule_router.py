@@ -6,7 +6,7 @@ from fastapi import APIRouter, Query
 from balcao.audit.service import record_audit
 from balcao.clinic import agenda, blocks, slot_generation
 from balcao.clinic.errors import ProcedureMismatchError, SlotInUseError
-from balcao.clinic.models import ScheduleBlock
+from balcao.clinic.models import Professional, ScheduleBlock
 from balcao.clinic.schedule_schemas import (
     AgendaSlot,
     ScheduleBlockDetail,
@@ -76,12 +76,14 @@ async def create_schedule_block(
     session: TransactionSession,
     idempotency: Idempotency,
 ) -> ScheduleBlockDetail:
-    block = await idempotency.create_once(
-        ScheduleBlock, staff.id, lambda: blocks.create_block(session, body)
-    )
-    detail = await blocks.build_block_detail(session, block.id)
-    record_audit(session, staff, f"Bloqueou a agenda de {detail.professional_name}")
-    return detail
+    professional = await get_record(session, Professional, body.professional_id)
+
+    async def create() -> ScheduleBlock:
+        record_audit(session, staff, f"Bloqueou a agenda de {professional.name}")
+        return await blocks.create_block(session, body)
+
+    block = await idempotency.create_once(ScheduleBlock, staff.id, create)
+    return await blocks.build_block_detail(session, block.id)
 
 
 @router.get("/schedule-blocks/{block_id}")

@@ -3,7 +3,9 @@ from uuid import UUID
 
 from fastapi import APIRouter, Depends, UploadFile
 
+from balcao.audit.member_views import record_member_view
 from balcao.audit.service import record_audit
+from balcao.core.database import get_record
 from balcao.core.dependencies import CurrentRuntime, TransactionSession
 from balcao.core.errors import NotFoundError, declare_errors
 from balcao.core.schemas import ItemList
@@ -16,6 +18,7 @@ from balcao.media.errors import ImageTooLargeError, InvalidImageError
 from balcao.media.images import MAX_IMAGE_BYTES
 from balcao.media.uploads import read_upload
 from balcao.members.front_desk_router import EditableMember
+from balcao.members.models import Member
 from balcao.staff.dependencies import CurrentStaff, require_roles
 from balcao.staff.models import StaffRole
 
@@ -38,8 +41,9 @@ EditableDependent = Annotated[Dependent, Depends(get_editable_dependent)]
 
 @router.get("", dependencies=[require_roles(StaffRole.FRONT_DESK, StaffRole.CLINIC)])
 async def list_member_dependents(
-    member_id: UUID, session: TransactionSession, runtime: CurrentRuntime
+    member_id: UUID, staff: CurrentStaff, session: TransactionSession, runtime: CurrentRuntime
 ) -> ItemList[DependentDetail]:
+    await record_member_view(session, staff, await get_record(session, Member, member_id))
     dependents = await lookup.find_member_dependents(session, member_id)
     return ItemList(
         items=[lookup.build_dependent_detail(runtime.media, item) for item in dependents]
@@ -60,10 +64,11 @@ async def create_member_dependent(
     runtime: CurrentRuntime,
     idempotency: Idempotency,
 ) -> DependentDetail:
-    dependent = await idempotency.create_once(
-        Dependent, staff.id, lambda: service.add_dependent(session, member, values)
-    )
-    record_audit(session, staff, "Cadastrou um dependente", member_id=member.id)
+    async def create() -> Dependent:
+        record_audit(session, staff, "Cadastrou um dependente", member_id=member.id)
+        return await service.add_dependent(session, member, values)
+
+    dependent = await idempotency.create_once(Dependent, staff.id, create)
     return lookup.build_dependent_detail(runtime.media, dependent)
 
 

@@ -4,7 +4,9 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from balcao.audit.member_views import record_member_view
 from balcao.audit.service import record_audit
+from balcao.core.database import get_record
 from balcao.core.dependencies import TransactionSession
 from balcao.core.errors import NotFoundError, declare_errors
 from balcao.core.pagination import Page, Pagination
@@ -27,6 +29,7 @@ from balcao.fees.statement import list_statement_items
 from balcao.idempotency.dependencies import Idempotency
 from balcao.jobs.schemas import JobDetail
 from balcao.jobs.service import enqueue_job
+from balcao.members.models import Member
 from balcao.slips.lifecycle import reissue_slip
 from balcao.staff.dependencies import CurrentStaff, require_roles
 from balcao.staff.models import StaffAccount, StaffRole
@@ -143,9 +146,10 @@ async def reissue_fee_slip(
     return await get_staff_fee(session, fee_id)
 
 
-@router.get("/members/{member_id}/statement")
+@router.get("/members/{member_id}/statement", responses=declare_errors(NotFoundError))
 async def list_member_statement(
-    member_id: UUID, session: TransactionSession, page_range: Pagination
+    member_id: UUID, session: TransactionSession, staff: CurrentStaff, page_range: Pagination
 ) -> Page[StatementItem]:
+    await record_member_view(session, staff, await get_record(session, Member, member_id))
     items = await list_statement_items(session, member_id)
     return Page(items=items[page_range.offset :][: page_range.limit], total=len(items))

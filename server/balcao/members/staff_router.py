@@ -78,7 +78,7 @@ async def get_member_record(
     member_id: UUID, staff: CurrentStaff, session: TransactionSession, runtime: CurrentRuntime
 ) -> StaffMember:
     member = await get_record(session, Member, member_id)
-    await record_member_view(session, staff, member.id)
+    await record_member_view(session, staff, member)
     return await build_staff_member(session, runtime.media, member)
 
 
