@@ -12,6 +12,7 @@ from balcao.auth.errors import InvalidRefreshTokenError
 from balcao.auth.models import MemberSession, RefreshToken
 from balcao.auth.schemas import TokenPair
 from balcao.core.clock import get_now
+from balcao.core.database import add_record
 from balcao.core.digests import compute_digest
 from balcao.core.settings import Settings
 from balcao.live.events import LiveTopic, publish_event
@@ -40,8 +41,7 @@ async def start_session(session: AsyncSession, settings: Settings, member_id: UU
     member_session = MemberSession(
         member_id=member_id, expires_at=get_now() + SESSION_IDLE_LIFETIME
     )
-    session.add(member_session)
-    await session.flush()
+    await add_record(session, member_session)
     return issue_tokens(session, settings, member_session, generation=0)
 
 

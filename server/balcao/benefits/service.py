@@ -24,13 +24,7 @@ def select_benefits(category_id: UUID | None, search: str) -> Select[Benefit]:
 
 
 async def save_benefit(session: AsyncSession, benefit: Benefit, values: BenefitInput) -> Benefit:
-    benefit.partner_name = values.partner_name
-    benefit.discount = values.discount
-    benefit.description = values.description
-    benefit.conditions = values.conditions
-    benefit.address = values.address
-    benefit.phone = values.phone
-    benefit.is_published = values.is_published
+    benefit.assign_values(values.model_dump(exclude={"category_id", "logo"}))
     benefit.category_record = await resolve_category(
         session, values.category_id, CategoryKind.BENEFIT
     )

@@ -1,6 +1,6 @@
 from sqlalchemy.orm import Mapped
 
-from balcao.brazil.fields import PostalCode, State
+from balcao.brazil.fields import PostalCode, StateCode
 from balcao.core.schemas import ApiModel, ShortText
 
 
@@ -23,7 +23,7 @@ class PartialAddressInput(ApiModel):
     complement: ShortText | None = None
     district: ShortText | None = None
     city: ShortText | None = None
-    state: State | None = None
+    state: StateCode | None = None
 
 
 class AddressInput(PartialAddressInput):
@@ -32,7 +32,7 @@ class AddressInput(PartialAddressInput):
     number: ShortText
     district: ShortText
     city: ShortText
-    state: State
+    state: StateCode
 
 
 class AddressColumns:

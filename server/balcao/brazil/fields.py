@@ -36,4 +36,4 @@ Phone = Annotated[
 PostalCode = Annotated[
     MaskedValue, create_validator(identifiers.is_valid_postal_code, "invalid_postal_code")
 ]
-State = Annotated[MaskedValue, create_validator(STATES.__contains__, "invalid_state")]
+StateCode = Annotated[MaskedValue, create_validator(STATES.__contains__, "invalid_state")]

@@ -10,7 +10,7 @@ from balcao.categories.errors import (
 )
 from balcao.categories.models import Category, CategoryKind
 from balcao.categories.schemas import CategoryInput
-from balcao.core.database import translate_constraint_errors
+from balcao.core.database import add_record, translate_constraint_errors
 
 
 def select_categories(kind: CategoryKind | None) -> Select[Category]:
@@ -35,10 +35,8 @@ async def save_category(
     """Save the name and position. A category's kind is fixed at creation."""
     category.name = values.name
     category.position = values.position
-    session.add(category)
     with translate_constraint_errors({"categories_kind_search_name_key": DuplicateCategoryError}):
-        await session.flush()
-    return category
+        return await add_record(session, category)
 
 
 async def delete_unused_category(session: AsyncSession, category: Category) -> None:

@@ -10,7 +10,7 @@ from balcao.clinic.availability import BLOCK_COVERS_SLOT
 from balcao.clinic.models import Professional, ScheduleBlock, Slot
 from balcao.clinic.schedule_schemas import ScheduleBlockDetail, ScheduleBlockInput
 from balcao.core.clock import get_now
-from balcao.core.database import get_record
+from balcao.core.database import add_record, get_record
 from balcao.core.errors import NotFoundError
 
 SELECT_BLOCKS = select(
@@ -22,8 +22,7 @@ async def create_block(session: AsyncSession, block_input: ScheduleBlockInput) -
     """Block the range, and cancel its appointments that have not ended."""
     await get_record(session, Professional, block_input.professional_id, for_update=True)
     block = ScheduleBlock(**dict(block_input))
-    session.add(block)
-    await session.flush()
+    await add_record(session, block)
     covered_slot_ids = select(Slot.id).join(
         ScheduleBlock, and_(BLOCK_COVERS_SLOT, ScheduleBlock.id == block.id)
     )

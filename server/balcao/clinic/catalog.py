@@ -25,8 +25,7 @@ async def apply_changes(
         select(exists().where(slot_refers_to_record))
     ):
         raise SpecialtyLockedError
-    for name, value in changes:
-        setattr(record, name, value)
+    record.assign_values(dict(changes))
 
 
 async def set_professional_photo(

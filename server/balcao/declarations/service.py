@@ -6,6 +6,7 @@ from uuid import UUID
 from sqlalchemy import Row, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from balcao.core.database import add_record
 from balcao.core.errors import NotFoundError
 from balcao.declarations.errors import DeclarationTypeUnavailableError, TooManyOpenDeclarationsError
 from balcao.declarations.models import OPEN_STATUSES, DeclarationRequest, DeclarationType
@@ -82,7 +83,6 @@ async def submit_request(
     request = DeclarationRequest(
         member_id=member_id, type=declaration_type.name, **values.model_dump()
     )
-    session.add(request)
-    await session.flush()
+    await add_record(session, request)
     await publish_event(session, LiveTopic.DECLARATIONS, member_id)
     return request

@@ -70,7 +70,7 @@ async def get_declaration_request(
 
 @router.get("/{request_id}/draft", responses=declare_errors(NotFoundError))
 async def get_declaration_draft(request_id: UUID, session: TransactionSession) -> DeclarationDraft:
-    return DeclarationDraft(text=await workflow.draft_text(session, request_id))
+    return DeclarationDraft(text=await workflow.build_draft_text(session, request_id))
 
 
 @router.get(

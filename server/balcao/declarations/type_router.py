@@ -7,7 +7,7 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from balcao.audit.service import record_audit
-from balcao.core.database import get_record, translate_constraint_errors
+from balcao.core.database import add_record, get_record, translate_constraint_errors
 from balcao.core.dependencies import TransactionSession
 from balcao.core.errors import NotFoundError, declare_errors
 from balcao.core.pagination import Page, Pagination, fetch_page
@@ -31,11 +31,9 @@ async def save_type(
     declaration_type: DeclarationType,
     values: DeclarationTypeInput,
 ) -> DeclarationType:
-    for name, value in values:
-        setattr(declaration_type, name, value)
-    session.add(declaration_type)
+    declaration_type.assign_values(dict(values))
     with translate_constraint_errors({"declaration_types_name_key": DeclarationTypeNameTakenError}):
-        await session.flush()
+        await add_record(session, declaration_type)
     record_audit(session, staff, f"Salvou o tipo de declaração “{values.name}”")
     return declaration_type
 

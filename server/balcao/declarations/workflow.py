@@ -100,7 +100,7 @@ async def attach_document(
     await change_status(session, staff, request, DeclarationStatus.READY)
 
 
-async def draft_text(session: AsyncSession, request_id: UUID) -> str:
+async def build_draft_text(session: AsyncSession, request_id: UUID) -> str:
     request = await get_request(session, request_id)
     declaration_type = await session.get_one(DeclarationType, request.type_id)
     union = await get_union_settings(session)

@@ -163,8 +163,7 @@ def update_dependent(
     if changes:
         row.mark(RowOutcome.UPDATED, f"Muda: {', '.join(FIELD_LABELS[name] for name in changes)}.")
     if not context.is_preview:
-        for name, value in changes.items():
-            setattr(stored, name, value)
+        stored.assign_values(changes)
 
 
 DEPENDENT_IMPORT = ImportKind(

@@ -22,8 +22,7 @@ async def save_dependent(
         raise errors.DependentCpfRequiredError
     if values.cpf == member.cpf:
         raise errors.FamilyCpfRepeatedError
-    for name, value in values:
-        setattr(dependent, name, value)
+    dependent.assign_values(dict(values))
     with translate_constraint_errors(
         {"dependents_family_cpf_index": errors.FamilyCpfRepeatedError}
     ):

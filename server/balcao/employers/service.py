@@ -4,7 +4,7 @@ from sqlalchemy import Select, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from balcao.brazil.text import remove_punctuation
-from balcao.core.database import translate_constraint_errors
+from balcao.core.database import add_record, translate_constraint_errors
 from balcao.core.search import match_words
 from balcao.employers.errors import CnpjTakenError, EmployerInUseError
 from balcao.employers.schemas import EmployerInput
@@ -33,9 +33,8 @@ def select_employers(search_text: str | None) -> Select[UUID, str, str | None, i
 async def save_employer(session: AsyncSession, employer: Employer, values: EmployerInput) -> None:
     employer.name = values.name
     employer.cnpj = values.cnpj
-    session.add(employer)
     with translate_constraint_errors({"employers_cnpj_key": CnpjTakenError}):
-        await session.flush()
+        await add_record(session, employer)
     # The card shows the employer's name.
     member_ids = await session.scalars(select(Member.id).where(Member.employer_id == employer.id))
     await publish_event(session, LiveTopic.CARD, *member_ids)

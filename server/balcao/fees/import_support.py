@@ -8,7 +8,6 @@ from sqlalchemy import and_, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from balcao.core.bulk import bind_array
-from balcao.core.clock import get_union_today
 from balcao.fees.ledger import BALANCE_COLUMNS, FeeBalance
 from balcao.fees.locking import lock_ledger
 from balcao.fees.models import Fee
@@ -17,7 +16,7 @@ from balcao.imports.kinds import ImportContext
 from balcao.imports.rows import ImportRow
 from balcao.members.models import Member
 from balcao.spreadsheets.cells import parse_cpf
-from balcao.spreadsheets.dates import parse_date, parse_month
+from balcao.spreadsheets.dates import parse_date, parse_month, parse_past_date
 from balcao.spreadsheets.errors import CellError
 from balcao.spreadsheets.money import parse_money
 
@@ -29,13 +28,6 @@ def parse_positive_money(text: str) -> Decimal:
     if amount := parse_money(text):
         return amount
     raise CellError("é zero")
-
-
-def parse_payment_date(text: str) -> date:
-    day = parse_date(text)
-    if day > get_union_today():
-        raise CellError("é uma data futura")
-    return day
 
 
 CPF_COLUMN = Column("cpf", "CPF", parse_cpf, ("CPF do sócio", "CPF do pagador"), is_required=True)
@@ -52,7 +44,7 @@ AMOUNT_COLUMN = Column(
 )
 DUE_DATE_COLUMN = Column("due_date", "Vencimento", parse_date, ("Data de vencimento",))
 PAID_AT_COLUMN = Column(
-    "paid_at", "Data do pagamento", parse_payment_date, ("Pago em", "Pagamento", "Data do repasse")
+    "paid_at", "Data do pagamento", parse_past_date, ("Pago em", "Pagamento", "Data do repasse")
 )
 
 

@@ -38,8 +38,8 @@ def find_contradiction(values: dict[str, Any]) -> str | None:
     if values["reference_month"] > get_union_today():
         return "A competência é futura."
     if "paid_at" not in values:
-        seems_paid = values.get("status") == FeeStatus.PAID or values.get("paid_amount")
-        return "A mensalidade está paga, mas falta a data do pagamento." if seems_paid else None
+        is_marked_paid = values.get("status") == FeeStatus.PAID or values.get("paid_amount")
+        return "A mensalidade está paga, mas falta a data do pagamento." if is_marked_paid else None
     if values.get("status") == FeeStatus.OPEN or values.get("paid_amount") == 0:
         return "Há data de pagamento, mas a mensalidade não está paga."
     return None

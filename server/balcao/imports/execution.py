@@ -17,7 +17,6 @@ from balcao.imports.report import ImportReport
 from balcao.imports.rows import ImportRow, RowOutcome, RowParser
 from balcao.spreadsheets.errors import SpreadsheetError
 from balcao.spreadsheets.reader import Table
-from balcao.staff.models import StaffAccount
 
 # Small enough for an IN list: PostgreSQL takes 32,767 parameters in a statement.
 BATCH_SIZE = 5_000
@@ -30,7 +29,6 @@ class ImportRequest:
     table: Table
     mapping: ColumnMapping
     is_preview: bool
-    staff: StaffAccount | None = None
     parameters: dict[str, Any] = field(default_factory=dict)
     report_progress: Callable[[int, int], Awaitable[None]] | None = None
 
@@ -52,7 +50,6 @@ async def execute_import(session: AsyncSession, request: ImportRequest) -> Impor
     report = ImportReport(request.table.header.cells, summary_indexes)
     context = ImportContext(
         session=session,
-        staff=request.staff,
         parameters=request.parameters,
         mapped_column_names=frozenset(mapping),
         is_preview=request.is_preview,

@@ -71,7 +71,6 @@ async def preview_or_commit(context: JobContext, file_import: FileImport, table:
         table=table,
         mapping=file_import.mapping,
         is_preview=file_import.step is ImportStep.PREVIEW,
-        staff=context.staff,
         parameters=parse_parameters(kind, file_import.parameters),
         report_progress=context.report_progress,
     )

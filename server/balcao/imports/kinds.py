@@ -12,7 +12,7 @@ from balcao.imports.columns import Column, build_header_predicate
 from balcao.imports.rows import ImportRow
 from balcao.spreadsheets.limits import Limits
 from balcao.spreadsheets.reader import HeaderPredicate, Table, open_table
-from balcao.staff.models import StaffAccount, StaffRole
+from balcao.staff.models import StaffRole
 
 TableOpener = Callable[[Path, HeaderPredicate, Limits], AbstractContextManager[Table]]
 
@@ -32,7 +32,6 @@ class Parameter:
 @dataclass(frozen=True)
 class ImportContext:
     session: AsyncSession
-    staff: StaffAccount | None
     parameters: dict[str, Any]
     mapped_column_names: frozenset[str]
     is_preview: bool

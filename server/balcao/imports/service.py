@@ -9,7 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from balcao.audit.service import record_audit
 from balcao.core.clock import get_now
-from balcao.core.database import get_record
+from balcao.core.database import add_record, get_record
 from balcao.core.errors import PayloadTooLargeError, ValidationFailedError
 from balcao.core.runtime import Runtime, open_transaction
 from balcao.imports.errors import ImportExpiredError, ImportStepError
@@ -22,12 +22,11 @@ from balcao.imports.schemas import FileLayout, ImportMappingInput
 from balcao.jobs.models import JobStatus
 from balcao.jobs.service import enqueue_job
 from balcao.media.cleanup import delete_file_after_commit
-from balcao.spreadsheets.reader import clean_cell
+from balcao.media.uploads import get_file_name
 from balcao.staff.dependencies import check_role
 from balcao.staff.models import StaffAccount
 
 FILE_LIFETIME = timedelta(days=7)
-MAX_FILE_NAME_LENGTH = 120
 
 
 async def create_import(
@@ -43,13 +42,12 @@ async def create_import(
         id=uuid4(),
         kind=kind.name,
         staff=staff,
-        file_name=clean_cell(upload.filename or "")[-MAX_FILE_NAME_LENGTH:],
+        file_name=get_file_name(upload),
         file_path=await runtime.media.save(upload.file, ".upload"),
         expires_at=get_now() + FILE_LIFETIME,
     )
     await start_step(session, staff, file_import, ImportStep.MAPPING)
-    session.add(file_import)
-    await session.flush()
+    await add_record(session, file_import)
     record_audit(session, staff, f"Enviou um arquivo para importar “{kind.title}”")
     return file_import
 

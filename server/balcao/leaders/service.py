@@ -13,8 +13,6 @@ def select_leaders() -> Select[Leader]:
 
 
 async def save_leader(session: AsyncSession, leader: Leader, values: LeaderInput) -> Leader:
-    leader.name = values.name
-    leader.role = values.role
-    leader.position = values.position
+    leader.assign_values(values.model_dump(exclude={"photo"}))
     leader.photo = await resolve_file(session, values.photo, FilePurpose.PORTRAIT)
     return await add_record(session, leader)

@@ -16,12 +16,6 @@ def select_locations() -> Select[Location]:
 async def save_location(
     session: AsyncSession, location: Location, values: LocationInput
 ) -> Location:
-    location.name = values.name
-    location.kind = values.kind
-    location.lat = values.lat
-    location.lng = values.lng
-    location.phone = values.phone
-    location.hours = values.hours
-    location.is_published = values.is_published
+    location.assign_values(values.model_dump(exclude={"address"}))
     location.set_address(values.address)
     return await add_record(session, location)

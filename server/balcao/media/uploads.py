@@ -9,6 +9,12 @@ from balcao.media.errors import InvalidPdfError
 
 MAX_PHONE_PHOTO_BYTES = 300 * 1024
 MAX_PDF_BYTES = 10 * 1024 * 1024
+MAX_FILE_NAME_LENGTH = 120
+
+
+def get_file_name(upload: UploadFile) -> str:
+    """Return the client's file name, printable and shortened at the start, for display."""
+    return "".join(filter(str.isprintable, upload.filename or ""))[-MAX_FILE_NAME_LENGTH:]
 
 
 async def read_upload(upload: UploadFile, max_bytes: int) -> bytes:

@@ -46,23 +46,23 @@ class EmployerIndex:
             if cnpj:
                 raise RowRejectedError("Empresa: informe o nome, pois o CNPJ não está cadastrado.")
             return current_id
-        namesakes = self.entries_by_name[normalize_employer_name(name)]
-        if cnpj or not namesakes:
-            return self.add_entry(name, cnpj, namesakes).id
-        if len(namesakes) == 1:
-            return namesakes[0].id
-        if any(entry.id == current_id for entry in namesakes):
+        name_matches = self.entries_by_name[normalize_employer_name(name)]
+        if cnpj or not name_matches:
+            return self.add_entry(name, cnpj, name_matches).id
+        if len(name_matches) == 1:
+            return name_matches[0].id
+        if any(entry.id == current_id for entry in name_matches):
             return current_id
         raise RowRejectedError(f"Empresa: há mais de uma “{name}”; informe o CNPJ.")
 
     def add_entry(
-        self, name: str, cnpj: str | None, namesakes: list[EmployerEntry]
+        self, name: str, cnpj: str | None, name_matches: list[EmployerEntry]
     ) -> EmployerEntry:
-        """Give `cnpj` to a namesake that has none, or else create an employer."""
-        entry = next((entry for entry in namesakes if entry.cnpj is None), None)
+        """Give `cnpj` to an employer of the same name that has none, or else create an employer."""
+        entry = next((entry for entry in name_matches if entry.cnpj is None), None)
         if entry is None:
             entry = EmployerEntry(uuid4(), name, None)
-            namesakes.append(entry)
+            name_matches.append(entry)
         if cnpj:
             entry.cnpj = cnpj
             self.entries_by_cnpj[cnpj] = entry

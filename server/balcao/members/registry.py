@@ -6,7 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from balcao.auth.access_codes import revoke_emailed_codes
 from balcao.core.clock import get_union_today
-from balcao.core.database import get_record, translate_constraint_errors
+from balcao.core.database import add_record, get_record, translate_constraint_errors
 from balcao.live.events import LiveTopic, publish_event
 from balcao.members import errors
 from balcao.members.defaults import get_default_card_expiry
@@ -34,10 +34,8 @@ async def register_member(session: AsyncSession, creation: MemberCreation) -> Me
         [member.registration_number] = await allocate_registration_numbers(session, 1)
     else:
         await lock_registration_numbers(session)
-    session.add(member)
     with translate_constraint_errors(CONSTRAINT_ERRORS):
-        await session.flush()
-    return member
+        return await add_record(session, member)
 
 
 async def lock_editable_member(session: AsyncSession, member_id: UUID) -> Member:
@@ -50,8 +48,7 @@ async def lock_editable_member(session: AsyncSession, member_id: UUID) -> Member
 async def replace_member_data(session: AsyncSession, member: Member, values: MemberInput) -> None:
     if values.email != member.email:
         await revoke_emailed_codes(session, [member.id])
-    for name, value in values.model_dump(exclude={"address"}).items():
-        setattr(member, name, value)
+    member.assign_values(values.model_dump(exclude={"address"}))
     member.set_address(values.address)
     with translate_constraint_errors(CONSTRAINT_ERRORS):
         await session.flush()

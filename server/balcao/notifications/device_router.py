@@ -65,7 +65,7 @@ async def create_device(
         await enforce_rate_limit(session, VISITOR_REGISTRATION_LIMIT, client_address)
     else:
         await lock_current_member(claims, session)
-    return DeviceCredential(token=await devices.register_device(session, registration, claims))
+    return DeviceCredential(token=await devices.add_device(session, registration, claims))
 
 
 @router.put("/current", status_code=204)

@@ -18,7 +18,7 @@ from balcao.notifications.schemas import DeviceRegistration
 VISITOR_DEVICE_IDLE_LIFETIME = timedelta(days=180)
 
 
-async def register_device(
+async def add_device(
     session: AsyncSession, registration: DeviceRegistration, claims: AccessClaims | None
 ) -> str:
     """Create a device and return its token. It replaces any device of the same session."""

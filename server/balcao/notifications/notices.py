@@ -4,6 +4,7 @@ from sqlalchemy import exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from balcao.audit.service import record_audit
+from balcao.core.database import add_record
 from balcao.core.errors import ValidationFailedError
 from balcao.core.runtime import run_after_commit
 from balcao.members.models import Member
@@ -55,8 +56,7 @@ async def send_notice(
         target_id=notice_input.news_item_id,
         sender_name=staff.name,
     )
-    session.add(notice)
-    await session.flush()
+    await add_record(session, notice)
     record_audit(session, staff, f"Enviou o aviso “{notice.title}”")
     run_after_commit(session, deliver_pending_notifications)
     return notice

@@ -17,7 +17,7 @@ from balcao.partners.models import PartnerKey
 KEY_BYTES = 10
 GROUP_LENGTH = 4
 # Base32 lacks these digits, so whoever types one means the letter that it resembles.
-LOOKALIKE_DIGITS = str.maketrans("018", "OIB")
+CONFUSABLE_DIGITS = str.maketrans("018", "OIB")
 
 
 def derive_key(settings: Settings, key_id: UUID) -> str:
@@ -28,7 +28,7 @@ def derive_key(settings: Settings, key_id: UUID) -> str:
 
 
 def compute_key_digest(key: str) -> bytes:
-    return compute_digest(remove_punctuation(key).upper().translate(LOOKALIKE_DIGITS))
+    return compute_digest(remove_punctuation(key).upper().translate(CONFUSABLE_DIGITS))
 
 
 def add_partner_key(session: AsyncSession, settings: Settings, partner_name: str) -> PartnerKey:

@@ -19,6 +19,7 @@ from balcao.banking.cnab.return_file import (
 )
 from balcao.banking.cnab.return_records import ReturnFileError, ReturnFileProblem
 from balcao.core.bulk import analyze_tables
+from balcao.core.database import add_record
 from balcao.core.digests import compute_digest
 from balcao.fees.locking import lock_ledger
 from balcao.fees.models import Fee
@@ -127,8 +128,7 @@ async def import_return_file(
         record_count=len(file.events),
         **await apply_events(PaymentIntake(session, PaymentSource.BANK_RETURN, file_name), file),
     )
-    session.add(return_import)
-    await session.flush()
+    await add_record(session, return_import)
     return return_import, True
 
 

@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from balcao.banking.amounts import ZERO
-from balcao.core.database import get_record
+from balcao.core.database import add_record, get_record
 from balcao.fees.locking import lock_ledger, lock_open_fee
 from balcao.fees.notifications import notify_payments, publish_fee_changes
 from balcao.payments.errors import (
@@ -47,8 +47,7 @@ async def apply_payment(
     payment.status = PaymentStatus.APPLIED
     payment.fee_id = fee.id
     payment.settled_amount = fee.outstanding_amount
-    session.add(payment)
-    await session.flush()
+    await add_record(session, payment)
     await settle_fees(session, [build_settlement(payment, fee, assignment.difference_reason)])
     await notify_payments(session, [fee])
 

@@ -1,4 +1,3 @@
-import re
 from typing import Annotated
 from uuid import UUID
 
@@ -19,7 +18,7 @@ from balcao.idempotency.dependencies import Idempotency
 from balcao.jobs.schemas import JobDetail
 from balcao.jobs.service import enqueue_job
 from balcao.media.errors import StorageUnavailableError
-from balcao.media.uploads import read_upload
+from balcao.media.uploads import get_file_name, read_upload
 from balcao.payments import errors, service
 from balcao.payments.models import Payment, PaymentSource, PaymentStatus, ReturnImport
 from balcao.payments.queries import get_payment_item, select_payments
@@ -37,7 +36,6 @@ from balcao.staff.models import StaffAccount, StaffRole
 router = APIRouter(tags=["Payments"], dependencies=[require_roles(StaffRole.TREASURY)])
 
 SETTLEMENT_ERRORS = (NotFoundError, FeeNotOpenError, errors.AmountMismatchError)
-MAX_FILE_NAME_LENGTH = 120
 
 
 async def audit_payment(
@@ -149,8 +147,7 @@ async def start_return_import(
     A bad file fails it with `job_refused` and a cause that names the line.
     """
     media_path = await runtime.media.save(await read_upload(file, MAX_RETURN_FILE_BYTES), ".ret")
-    file_name = re.sub(r"[\x00-\x1f]", "", file.filename or "")[:MAX_FILE_NAME_LENGTH]
-    parameters = {"media_path": media_path, "file_name": file_name}
+    parameters = {"media_path": media_path, "file_name": get_file_name(file)}
     return JobDetail.model_validate(
         await enqueue_job(session, RETURN_IMPORT_JOB, staff, parameters)
     )

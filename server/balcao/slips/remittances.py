@@ -22,7 +22,7 @@ from balcao.banking.cnab.remittance import (
 from balcao.banking.digital_line import build_barcode, build_digital_line
 from balcao.core.bulk import AnyRow, AnySelect, analyze_tables, update_rows
 from balcao.core.clock import convert_to_union_zone, get_now, get_union_today
-from balcao.core.database import get_record
+from balcao.core.database import add_record, get_record
 from balcao.fees.locking import lock_ledger
 from balcao.fees.models import Fee
 from balcao.jobs.kinds import JobContext, JobKind
@@ -144,9 +144,7 @@ async def store_remittance(
         write_off_count=len(instructions) - len(amounts),
         registered_amount=sum(amounts),
     )
-    session.add(remittance)
-    await session.flush()
-    return remittance
+    return await add_record(session, remittance)
 
 
 async def export_remittance(

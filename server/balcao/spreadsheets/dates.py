@@ -53,7 +53,7 @@ def parse_birth_date(text: str) -> date:
 
 def parse_month(text: str) -> date:
     """Return the first day of a month such as `03/2026`, `2026-03` or `mar/26`."""
-    if match := match_any(MONTH_PATTERNS, text):
+    if match := find_first_match(MONTH_PATTERNS, text):
         year = parse_year(match["year"], years_back=80, years_ahead=10)
         with suppress(ValueError):
             return date(year, parse_month_number(match["month"]), 1)
@@ -64,7 +64,7 @@ def parse_month(text: str) -> date:
 
 
 def parse_date_near_today(text: str, years_back: int, years_ahead: int) -> date:
-    match = match_any(DATE_PATTERNS, text)
+    match = find_first_match(DATE_PATTERNS, text)
     if match is None:
         # Either Excel's day count or a date without separators, such as 50390 for 5/03/90.
         if text.isdecimal():
@@ -86,7 +86,7 @@ def reject_future_date(value: date) -> date:
     return value
 
 
-def match_any(patterns: tuple[re.Pattern[str], ...], text: str) -> re.Match[str] | None:
+def find_first_match(patterns: tuple[re.Pattern[str], ...], text: str) -> re.Match[str] | None:
     return next((match for pattern in patterns if (match := pattern.fullmatch(text))), None)
 
 

@@ -1,10 +1,10 @@
 import re
 from decimal import Decimal
 
+from balcao.banking.amounts import MAX_AMOUNT
 from balcao.spreadsheets.errors import CellError
 
 CENT = Decimal("0.01")
-MAX_AMOUNT = Decimal("99999999.99")
 AMOUNT_PATTERNS = (
     re.compile(r"(?P<units>\d+)(?:[.,](?P<cents>\d\d?)0*)?"),
     re.compile(r"(?P<units>\d{1,3}(?:\.\d{3})+)(?:,(?P<cents>\d\d?)0*)?"),

@@ -88,7 +88,7 @@ def list_grids(path: Path, file: IO[bytes], limits: Limits) -> list[Grid]:
 def find_table(grids: list[Grid], is_known_header: HeaderPredicate) -> Table:
     """Take as header the first row with the most known column names, then the most text."""
     candidates = [
-        rate_header(grid, row, is_known_header) for grid in grids for row in read_top_rows(grid)
+        score_header(grid, row, is_known_header) for grid in grids for row in read_top_rows(grid)
     ]
     best = max(candidates, key=lambda row: (row.known_count, row.text_count), default=None)
     if best is None or not (best.known_count or has_only_labels(best.row)):
@@ -112,7 +112,7 @@ def read_top_rows(grid: Grid) -> Iterator[Row]:
         yield from islice(read_clean_rows(grid), HEADER_SEARCH_ROW_COUNT)
 
 
-def rate_header(grid: Grid, row: Row, is_known_header: HeaderPredicate) -> HeaderCandidate:
+def score_header(grid: Grid, row: Row, is_known_header: HeaderPredicate) -> HeaderCandidate:
     labels = {cell for cell in row.cells[:MAX_COLUMN_COUNT] if cell[:1].isalpha()}
     return HeaderCandidate(grid, row, sum(map(is_known_header, labels)), len(labels))
 

@@ -37,7 +37,9 @@ def write_xlsx(
             for column_index, value in enumerate(row):
                 match value:
                     case str():
-                        worksheet.write_string(row_index, column_index, guard_markup(value))
+                        worksheet.write_string(
+                            row_index, column_index, escape_rich_text_markup(value)
+                        )
                     case date():
                         worksheet.write_datetime(row_index, column_index, value, date_format)
                     case Decimal():
@@ -47,6 +49,6 @@ def write_xlsx(
     return output.getvalue()
 
 
-def guard_markup(text: str) -> str:
+def escape_rich_text_markup(text: str) -> str:
     """XlsxWriter copies a string of the form `<r>...</r>` into the sheet as raw XML."""
     return f"{text} " if text.startswith("<r>") and text.endswith("</r>") else text

@@ -3,7 +3,7 @@ from uuid import UUID
 from sqlalchemy import Select, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from balcao.core.database import get_record, translate_constraint_errors
+from balcao.core.database import add_record, get_record, translate_constraint_errors
 from balcao.core.passwords import hash_password
 from balcao.core.search import match_words
 from balcao.rate_limits.lockout import clear_lockout
@@ -36,9 +36,8 @@ def select_staff_accounts(search_text: str) -> Select[StaffAccount]:
 
 
 async def save_account(session: AsyncSession, account: StaffAccount) -> None:
-    session.add(account)
     with translate_constraint_errors({"staff_accounts_email_key": StaffEmailTakenError}):
-        await session.flush()
+        await add_record(session, account)
 
 
 async def create_staff_account(
@@ -72,8 +71,7 @@ async def update_staff_account(
     if is_last_administrator and not (values.is_active and values.role is StaffRole.ADMINISTRATOR):
         raise LastAdministratorError
     account = await get_record(session, StaffAccount, account_id, for_update=True)
-    for name, value in values:
-        setattr(account, name, value)
+    account.assign_values(dict(values))
     await save_account(session, account)
     if not account.is_active:
         await end_account_sessions(session, account.id)

@@ -1,6 +1,7 @@
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from balcao.core.database import add_record
 from balcao.fees.locking import lock_ledger
 from balcao.treasury.errors import BankAccountMissingError, UnionDetailsMissingError
 from balcao.treasury.models import BankAccount, TreasurySettings
@@ -38,8 +39,7 @@ async def save_treasury_settings(
         await get_beneficiary(session)
     account = await save_bank_account(session, fields.bank_account) if fields.bank_account else None
     settings = await get_treasury_settings(session)
-    for name, value in fields.model_dump(exclude={"bank_account"}).items():
-        setattr(settings, name, value)
+    settings.assign_values(fields.model_dump(exclude={"bank_account"}))
     settings.bank_account = account
     await session.flush()
     return await get_treasury_settings(session)
@@ -51,12 +51,10 @@ async def save_bank_account(session: AsyncSession, fields: BankAccountFields) ->
             bank_code=fields.bank_code, beneficiary_code=fields.beneficiary_code
         )
     )
+    values = fields.model_dump()
     if account is None:
-        account = BankAccount(**fields.model_dump())
-        session.add(account)
-    for name, value in fields:
-        # A form opened before the last remittance must not make the bank see a number twice.
-        setattr(
-            account, name, max(value, getattr(account, name)) if name in COUNTER_NAMES else value
-        )
+        return await add_record(session, BankAccount(**values))
+    # A form opened before the last remittance must not make the bank see a number twice.
+    counters = {name: max(values[name], getattr(account, name)) for name in COUNTER_NAMES}
+    account.assign_values(values | counters)
     return account

@@ -19,7 +19,6 @@ async def update_union_settings(
     values: EditableUnionSettings, staff: CurrentStaff, session: TransactionSession
 ) -> None:
     union = await get_union_settings(session)
-    for name, value in values.model_dump(exclude={"address"}).items():
-        setattr(union, name, value)
+    union.assign_values(values.model_dump(exclude={"address"}))
     union.set_address(values.address)
     record_audit(session, staff, "Alterou os dados do sindicato")

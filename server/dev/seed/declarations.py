@@ -6,7 +6,7 @@ from balcao.core.clock import convert_to_union_zone, get_now
 from balcao.declarations.document import DeclarationDocument
 from balcao.declarations.models import DeclarationRequest, DeclarationStatus, DeclarationType
 from balcao.declarations.verification import generate_verification_code
-from balcao.declarations.workflow import draft_text, issue_document
+from balcao.declarations.workflow import build_draft_text, issue_document
 from balcao.dependents.models import Dependent
 from balcao.members.models import Member
 from balcao.notifications.models import NotificationKind
@@ -56,7 +56,7 @@ def advance_request(demo: Demo, request: DeclarationRequest, status: Declaration
 
 
 async def finish_request(demo: Demo, request: DeclarationRequest) -> None:
-    text = await draft_text(demo.session, request.id)
+    text = await build_draft_text(demo.session, request.id)
     union = await get_union_settings(demo.session)
     advance_request(demo, request, DeclarationStatus.READY)
     document = DeclarationDocument(

@@ -56,7 +56,7 @@ async def test_email_of_another_account_is_refused(administrator, clerk):
     assert response.json()["code"] == "staff_email_taken"
 
 
-async def test_deactivation_ends_sessions_for_good(administrator, clerk):
+async def test_deactivation_ends_sessions_permanently(administrator, clerk):
     profile = await get_profile(clerk)
 
     await update_account(administrator, profile, isActive=False)

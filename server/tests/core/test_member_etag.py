@@ -16,7 +16,7 @@ async def test_changed_member_read_answers_the_new_body(member_client, member, s
     assert response.json()["member"]["name"] == "Mariana Rocha"
 
 
-async def test_member_read_is_barred_from_http_caches(member_client):
+async def test_member_read_is_excluded_from_http_caches(member_client):
     response = await member_client.get("/me/card")
 
     assert response.headers["cache-control"] == "no-store"

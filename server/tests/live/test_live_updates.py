@@ -13,7 +13,7 @@ from balcao.staff.models import StaffRole
 from dev.api_process import run_api_process
 from dev.factories import create_member
 from dev.live_client import TIMEOUT_SECONDS, connect_device, receive_topic
-from tests.support.notifications import register_device, send_notice
+from tests.support.notifications import create_device_token, send_notice
 
 
 @pytest.fixture(scope="module")
@@ -28,7 +28,7 @@ async def open_connection(addresses):
     connections = []
 
     async def open_connection(client):
-        connections.append(await connect_device(addresses[0], await register_device(client)))
+        connections.append(await connect_device(addresses[0], await create_device_token(client)))
         return connections[-1]
 
     yield open_connection

@@ -7,7 +7,7 @@ from balcao.auth.sessions import end_all_sessions
 from balcao.core.clock import get_now
 from balcao.notifications.devices import delete_idle_visitor_devices
 from dev.factories import create_member
-from tests.support.notifications import notify, register_device, send_notice
+from tests.support.notifications import create_device_token, notify, send_notice
 
 
 @pytest.fixture
@@ -28,7 +28,7 @@ def poll_kinds(poll):
 async def test_member_device_receives_own_notifications_and_notices(
     runtime, member, member_client, editor_client, poll_kinds
 ):
-    token = await register_device(member_client)
+    token = await create_device_token(member_client)
     await notify(runtime, member)
     await send_notice(editor_client, audience="members")
 
@@ -38,7 +38,7 @@ async def test_member_device_receives_own_notifications_and_notices(
 async def test_device_receives_nothing_of_another_member(
     runtime, session, member_client, poll_kinds
 ):
-    token = await register_device(member_client)
+    token = await create_device_token(member_client)
     await notify(runtime, await create_member(session))
 
     assert await poll_kinds(token) == []
@@ -47,7 +47,7 @@ async def test_device_receives_nothing_of_another_member(
 async def test_visitor_device_receives_only_notices_to_everyone(
     runtime, member, client, editor_client, poll
 ):
-    token = await register_device(client)
+    token = await create_device_token(client)
     await notify(runtime, member)
     await send_notice(editor_client, title="Aos sócios", audience="members")
     await send_notice(editor_client, title="A todos")
@@ -60,13 +60,13 @@ async def test_device_receives_nothing_from_before_its_registration(
 ):
     await notify(runtime, member)
 
-    assert await poll_kinds(await register_device(member_client)) == []
+    assert await poll_kinds(await create_device_token(member_client)) == []
 
 
 async def test_notification_read_in_the_inbox_is_not_pushed(
     runtime, member, member_client, editor_client, poll_kinds
 ):
-    token = await register_device(member_client)
+    token = await create_device_token(member_client)
     await notify(runtime, member)
     notice = await send_notice(editor_client)
 
@@ -78,7 +78,7 @@ async def test_notification_read_in_the_inbox_is_not_pushed(
 async def test_enabling_a_device_skips_what_arrived_while_it_was_disabled(
     runtime, member, client, member_client, editor_client, poll_kinds
 ):
-    token = await register_device(member_client, enabled=False)
+    token = await create_device_token(member_client, enabled=False)
     await notify(runtime, member)
 
     await client.put("/devices/current", json={"enabled": True}, headers={"X-Device-Token": token})
@@ -90,7 +90,7 @@ async def test_enabling_a_device_skips_what_arrived_while_it_was_disabled(
 async def test_enabling_an_enabled_device_keeps_its_pending_notifications(
     runtime, member, client, member_client, poll_kinds
 ):
-    token = await register_device(member_client)
+    token = await create_device_token(member_client)
     await notify(runtime, member)
 
     await client.put("/devices/current", json={"enabled": True}, headers={"X-Device-Token": token})
@@ -99,7 +99,7 @@ async def test_enabling_an_enabled_device_keeps_its_pending_notifications(
 
 
 async def test_device_credential_ends_with_its_session(session, member, member_client, poll):
-    token = await register_device(member_client)
+    token = await create_device_token(member_client)
 
     await end_all_sessions(session, member.id)
     await session.commit()
@@ -117,8 +117,8 @@ async def test_ended_session_cannot_register_a_device(session, member, member_cl
 
 
 async def test_second_registration_in_a_session_replaces_the_first(member_client, poll):
-    first_token = await register_device(member_client)
-    second_token = await register_device(member_client)
+    first_token = await create_device_token(member_client)
+    second_token = await create_device_token(member_client)
 
     statuses = [(await poll(token)).status_code for token in (first_token, second_token)]
 
@@ -126,7 +126,7 @@ async def test_second_registration_in_a_session_replaces_the_first(member_client
 
 
 async def test_deleted_device_is_refused(client, poll):
-    token = await register_device(client)
+    token = await create_device_token(client)
 
     await client.delete("/devices/current", headers={"X-Device-Token": token})
 
@@ -134,7 +134,7 @@ async def test_deleted_device_is_refused(client, poll):
 
 
 async def test_cleanup_deletes_only_idle_visitor_devices(runtime, client, member_client, poll):
-    tokens = [await register_device(client), await register_device(member_client)]
+    tokens = [await create_device_token(client), await create_device_token(member_client)]
 
     with time_machine.travel(get_now() + timedelta(days=181)):
         await delete_idle_visitor_devices(runtime)

@@ -5,7 +5,7 @@ from balcao.notifications import privacy
 from balcao.notifications.models import NotificationKind
 from balcao.notifications.service import notify_members
 from dev.factories import create_member
-from tests.support.notifications import notify, register_device, send_notice
+from tests.support.notifications import create_device_token, notify, send_notice
 
 
 async def list_items(client, path="/notifications"):
@@ -87,7 +87,7 @@ async def test_cancelled_member_gets_no_notice_to_members(
 
 
 async def test_export_lists_notifications_and_devices(runtime, session, member, member_client):
-    await register_device(member_client)
+    await create_device_token(member_client)
     await notify(runtime, member)
 
     export = await privacy.export_member_data(session, member.id)
@@ -97,7 +97,7 @@ async def test_export_lists_notifications_and_devices(runtime, session, member, 
 
 
 async def test_erasure_deletes_notifications_and_devices(runtime, session, member, member_client):
-    await register_device(member_client)
+    await create_device_token(member_client)
     await notify(runtime, member)
 
     await privacy.erase_member_data(session, member.id)

@@ -6,7 +6,7 @@ from balcao.members.models import MemberStatus
 from balcao.notifications.models import Notification
 from balcao.staff.models import StaffRole
 from dev.factories import create_member
-from tests.support.notifications import NOTICE, register_device, send_notice
+from tests.support.notifications import NOTICE, create_device_token, send_notice
 
 
 async def count_notifications(session):
@@ -18,8 +18,8 @@ async def test_audience_counts_members_reachable_members_and_visitors(
 ):
     await create_member(session, status=MemberStatus.SUSPENDED)
     await create_member(session, status=MemberStatus.CANCELLED)
-    await register_device(member_client)
-    await register_device(client)
+    await create_device_token(member_client)
+    await create_device_token(client)
 
     response = await editor_client.get("/staff/notices/audience")
 
@@ -28,7 +28,7 @@ async def test_audience_counts_members_reachable_members_and_visitors(
 
 async def test_notice_is_stored_once_for_its_whole_audience(session, member, client, editor_client):
     await create_member(session)
-    await register_device(client)
+    await create_device_token(client)
 
     notice = await send_notice(editor_client)
 

@@ -124,7 +124,7 @@ async def test_paying_a_replaced_slip_settles_the_fee_and_withdraws_the_new_slip
     assert await treasury.list_slip_statuses(fee.id) == ["paid", "discarded"]
 
 
-async def test_a_late_registration_does_not_revive_a_withdrawn_slip(treasury, fee, remittance):
+async def test_a_late_registration_does_not_restore_a_withdrawn_slip(treasury, fee, remittance):
     await treasury.pay_at_counter(fee.id)
 
     await treasury.answer(remittance, BankAction.REGISTER)

@@ -119,5 +119,7 @@ async def test_verification_does_not_recognize_another_members_slip(
 @pytest.mark.parametrize(
     ("line", "expected_verdict"), [(CAIXA_LINE, "not_issued"), (CAIXA_LINE[1:], "invalid")]
 )
-async def test_verification_tells_a_foreign_line_from_a_typo(member_client, line, expected_verdict):
+async def test_verification_distinguishes_an_unknown_line_from_an_invalid_one(
+    member_client, line, expected_verdict
+):
     assert await get_verdict(member_client, line) == expected_verdict

@@ -7,7 +7,7 @@ from balcao.notifications.service import notify_member
 NOTICE = {"title": "Assembleia", "body": "Sexta-feira, às 19h.", "audience": "everyone"}
 
 
-async def register_device(client, enabled=True):
+async def create_device_token(client, enabled=True):
     response = await client.post("/devices", json={"platform": "android", "enabled": enabled})
     return response.json()["token"]
 
