@@ -788,6 +788,7 @@ export type ErrorCode =
   | "dependent_limit_reached"
   | "dependent_not_found"
   | "duplicate_category"
+  | "employer_ambiguous"
   | "employer_in_use"
   | "employer_not_found"
   | "expiry_out_of_range"
