@@ -40,10 +40,10 @@ for (const theme of ['light', 'dark'] as const) {
     app,
     member,
   }) => {
-    await app.signIn(member, { theme });
     const cardResponse = app.page.waitForResponse('**/me/card');
-    await app.pressButton('Card');
+    await app.signIn(member, { theme });
     const { qrPayload } = await (await cardResponse).json();
+    await app.pressButton('Card');
     await expect(app.page.getByLabel('Card QR code')).toBeVisible();
 
     const symbols = await decodeSymbols(await app.page.screenshot());
