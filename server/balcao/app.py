@@ -39,6 +39,8 @@ def create_api() -> FastAPI:
         openapi_url=None,
         generate_unique_id_function=generate_operation_id,
         lifespan=manage_resources,
+        # Spans would record paths and queries, which can hold a signed URL or a CPF.
+        telemetry={"tracing": False, "metrics": False, "logs": False},
     )
     include_routers(api.router)
     add_error_handlers(api)

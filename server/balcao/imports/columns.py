@@ -3,6 +3,7 @@
 import re
 from collections.abc import Callable, Sequence
 from dataclasses import dataclass
+from typing import Any
 
 from balcao.brazil.text import normalize_search_text
 from balcao.spreadsheets.cells import parse_text
@@ -19,7 +20,7 @@ class Column:
     name: str
     label: str
     """The header in the template and in the panel."""
-    parse: Callable[[str], object] = parse_text
+    parse: Callable[[str], Any] = parse_text
     """Receives non-empty text and raises `CellError`."""
     synonyms: tuple[str, ...] = ()
     """Other headers, the preferred first. Case, accents, punctuation and "de" are ignored."""

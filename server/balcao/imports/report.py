@@ -4,7 +4,7 @@ from balcao.imports.rows import ImportRow, RowOutcome
 from balcao.imports.schemas import ImportSampleRow
 from balcao.spreadsheets.errors import SpreadsheetError
 from balcao.spreadsheets.limits import format_count
-from balcao.spreadsheets.writer import write_xlsx
+from balcao.spreadsheets.writer import CellValue, write_xlsx
 
 SAMPLE_ROWS_PER_OUTCOME = 50
 MAX_SUMMARY_LENGTH = 160
@@ -58,7 +58,9 @@ class ImportReport:
 
     def write_rejected_rows(self) -> bytes:
         """Return a workbook with the file's own columns, which can be corrected and imported."""
-        rows = ((row.number, row.detail, *row.cells) for row in self.rejected_rows)
+        rows: Iterable[list[CellValue]] = (
+            [row.number, row.detail, *row.cells] for row in self.rejected_rows
+        )
         return write_xlsx("Linhas recusadas", ["Linha", "Motivo", *self.headers], rows)
 
     def describe_commit(self, title: str) -> str:

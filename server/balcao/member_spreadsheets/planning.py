@@ -61,9 +61,7 @@ class MemberPlan:
         if "name" not in values:
             raise RowRejectedError("Nome: está em branco, e este CPF ainda não é de um sócio.")
         self.check_registration_number(values)
-        values["employer_id"] = self.employers.resolve_id(
-            *map(row.values.get, EMPLOYER_COLUMNS), current_id=None
-        )
+        values["employer_id"] = self.resolve_employer_id(row, current_id=None)
         self.creations.append({**self.defaults, **values, "id": uuid4()})
         row.mark(RowOutcome.CREATED)
 
@@ -75,9 +73,7 @@ class MemberPlan:
             name: value for name, value in differences.items() if can_update(name, value, stored)
         }
         self.check_registration_number(changes)
-        employer_id = self.employers.resolve_id(
-            *map(row.values.get, EMPLOYER_COLUMNS), current_id=stored["employer_id"]
-        )
+        employer_id = self.resolve_employer_id(row, stored["employer_id"])
         if employer_id != stored["employer_id"]:
             changes["employer_id"] = employer_id
         if changes:
@@ -89,6 +85,10 @@ class MemberPlan:
             RowOutcome.UPDATED if changes else RowOutcome.UNCHANGED,
             describe_update(list(changes), kept_names),
         )
+
+    def resolve_employer_id(self, row: ImportRow, current_id: UUID | None) -> UUID | None:
+        name, cnpj = map(row.values.get, EMPLOYER_COLUMNS)
+        return self.employers.resolve_id(name, cnpj, current_id)
 
     def check_registration_number(self, values: MemberValues) -> None:
         number = values.get("registration_number")
