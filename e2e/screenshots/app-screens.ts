@@ -19,6 +19,18 @@ function openTab(screen: string): AppScreen {
   return openRoute('Tabs', { screen }, screen);
 }
 
+function openOverlay(
+  screen: AppScreen,
+  name: string,
+  buttonName: RegExp,
+): AppScreen {
+  return {
+    ...screen,
+    name,
+    prepare: page => page.getByRole('button', { name: buttonName }).click(),
+  };
+}
+
 /** Advances the booking by choosing the first option `choiceCount` times. */
 function openBookingStep(name: string, choiceCount: number): AppScreen {
   const scheduleStepIndex = 3;
@@ -57,6 +69,10 @@ export async function listAppScreens(
   const articleId = (await findItem('/news')).id;
   const { coverUrl } = await getJson(`/news/${articleId}`);
   const { pdfUrl } = await getJson('/pages/bylaws');
+  const imminentAppointment = {
+    ...appointment,
+    cancellableUntil: new Date(0).toISOString(),
+  };
   const visitorScreens = [
     openRoute('TutorialReplay'),
     openRoute('Tabs', { screen: 'Home' }, 'HomeSignedOut'),
@@ -93,6 +109,18 @@ export async function listAppScreens(
       'Locations',
     ].map(route => openRoute(route)),
     openRoute('Appointment', { appointment }),
+    openOverlay(
+      openRoute('Appointment', { appointment }),
+      'AppointmentCancel',
+      /^Cancel/,
+    ),
+    openOverlay(
+      openRoute('Appointment', { appointment: imminentAppointment }),
+      'AppointmentTooLate',
+      /^Cancel/,
+    ),
+    openOverlay(openRoute('RestrictedArea'), 'SignOut', /^(Sair|Sign out)$/),
+    openOverlay(openRoute('Settings'), 'Language', /^(Idioma|Language)/),
     openBookingStep('BookingProfessional', 1),
     openBookingStep('BookingProcedure', 2),
     openBookingStep('BookingSchedule', 3),

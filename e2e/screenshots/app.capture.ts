@@ -9,6 +9,14 @@ import { Camera, simulateDataState, type DataState } from './capture';
 const API_READ_PATTERN = /\/api\/(?!media|files|slips\/|portal|union|devices)/;
 const LONG_NAME =
   'Maria Aparecida dos Santos Albuquerque Vasconcelos Gonçalves';
+const ACCOUNT_SCREEN_NAMES = [
+  'Home',
+  'MembershipCard',
+  'Booking',
+  'NewDeclaration',
+  'Fees',
+  'Statement',
+];
 
 interface Variant {
   name: string;
@@ -18,6 +26,8 @@ interface Variant {
   textScale?: number;
   memberName?: string;
   settings?: Partial<Settings>;
+  /** The demo member to sign in as; only `ACCOUNT_SCREEN_NAMES` are captured. */
+  scenario?: string;
 }
 
 const VARIANTS: Variant[] = [
@@ -32,6 +42,10 @@ const VARIANTS: Variant[] = [
   { name: 'english', settings: { language: 'en' } },
   { name: 'narrow-long-name', width: 320, memberName: LONG_NAME },
   { name: 'large-text', textScale: 2 },
+  ...['new', 'expired', 'suspended', 'payroll'].map(scenario => ({
+    name: `member-${scenario}`,
+    scenario,
+  })),
 ];
 
 /** Approximates the phone's font setting. Unlike a phone, it ignores `maxFontSizeMultiplier`. */
@@ -46,6 +60,11 @@ function scaleText(scale: number): void {
     element.dataset.scaled = 'true';
     element.style.cssText += styles[index];
   });
+}
+
+function getDemoMember(scenario = 'active'): { cpf: string; password: string } {
+  const { cpf, password } = demoAccounts.members.find(member => member.scenario === scenario)!;
+  return { cpf, password };
 }
 
 async function replaceMemberName(page: Page, name: string): Promise<void> {
@@ -69,14 +88,14 @@ for (const variant of VARIANTS) {
   const { state = 'loaded', isOffline = false, width = 390 } = variant;
 
   test(`app ${variant.name}`, async ({ page, request }) => {
-    const { cpf, password } = demoAccounts.members[0]!;
+    const { cpf, password } = getDemoMember(variant.scenario);
     const signIn = await request.post(`${API_URL}/auth/login`, {
-      data: { cpf, password },
+      data: getDemoMember(),
     });
     const hasData = state === 'loaded' && !isOffline;
     const screens = (
       await listAppScreens(request, (await signIn.json()).accessToken)
-    ).filter(screen => hasData || !screen.prepare);
+    ).filter(screen => variant.scenario ? ACCOUNT_SCREEN_NAMES.includes(screen.name) : hasData || !screen.prepare);
     const app = new MemberApp(page);
     const camera = new Camera(page, `app/${variant.name}`, state);
 
