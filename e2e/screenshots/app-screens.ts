@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import type { APIRequestContext, Page } from '@playwright/test';
 
 import { API_URL } from '../support';
@@ -71,6 +73,8 @@ export async function listAppScreens(
   const { pdfUrl } = await getJson('/pages/bylaws');
   const imminentAppointment = {
     ...appointment,
+    // An unknown id keeps the server's record from replacing this copy.
+    id: randomUUID(),
     cancellableUntil: new Date(0).toISOString(),
   };
   const visitorScreens = [

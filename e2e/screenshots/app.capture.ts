@@ -63,7 +63,9 @@ function scaleText(scale: number): void {
 }
 
 function getDemoMember(scenario = 'active'): { cpf: string; password: string } {
-  const { cpf, password } = demoAccounts.members.find(member => member.scenario === scenario)!;
+  const { cpf, password } = demoAccounts.members.find(
+    member => member.scenario === scenario,
+  )!;
   return { cpf, password };
 }
 
@@ -84,6 +86,8 @@ async function openScreen(page: Page, screen: AppScreen): Promise<void> {
   await screen.prepare?.(page);
 }
 
+test.use({ timezoneId: 'America/Sao_Paulo' });
+
 for (const variant of VARIANTS) {
   const { state = 'loaded', isOffline = false, width = 390 } = variant;
 
@@ -95,7 +99,11 @@ for (const variant of VARIANTS) {
     const hasData = state === 'loaded' && !isOffline;
     const screens = (
       await listAppScreens(request, (await signIn.json()).accessToken)
-    ).filter(screen => variant.scenario ? ACCOUNT_SCREEN_NAMES.includes(screen.name) : hasData || !screen.prepare);
+    ).filter(screen =>
+      variant.scenario
+        ? ACCOUNT_SCREEN_NAMES.includes(screen.name)
+        : hasData || !screen.prepare,
+    );
     const app = new MemberApp(page);
     const camera = new Camera(page, `app/${variant.name}`, state);
 

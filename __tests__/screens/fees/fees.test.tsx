@@ -107,6 +107,19 @@ test('a line that the union did not issue gets a warning', async () => {
   expect(await screen.findByText('Do not pay this slip')).toBeVisible();
 });
 
+test('a copied line is pasted and verified with one press', async () => {
+  const { platform } = await renderApp({
+    signedIn: true,
+    replies: { 'POST /slips/verification': { verdict: 'not_issued' } },
+  });
+  await platform.clipboard.copyText(fee.slipFormattedLine);
+  await openScreen('SlipCheck');
+
+  await pressButton('Paste and check');
+
+  expect(await screen.findByText('Do not pay this slip')).toBeVisible();
+});
+
 test('a statement row shows the balance after it', async () => {
   const charge = {
     id: 'entry-1',

@@ -41,6 +41,7 @@ function createMemoryClipboard(): MemoryClipboard {
     async copyText(text) {
       clipboard.text = text;
     },
+    readText: async () => clipboard.text ?? '',
   };
   return clipboard;
 }

@@ -43,7 +43,10 @@ export function createPreviewPlatform(options: {
     locale: { getLanguageTags: () => [...navigator.languages] },
     splash: { hide: async () => {} },
     brightness: createFakeBrightness(),
-    clipboard: { copyText: text => navigator.clipboard.writeText(text) },
+    clipboard: {
+      copyText: text => navigator.clipboard.writeText(text),
+      readText: () => navigator.clipboard.readText(),
+    },
     links: browserLinks,
     photos: browserPhotos,
     files: createBrowserFiles(),

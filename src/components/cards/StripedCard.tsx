@@ -65,12 +65,17 @@ function StripedCard({
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.md, padding: spacing.md, overflow: 'hidden' },
+  card: {
+    gap: spacing.md,
+    padding: spacing.md,
+    paddingLeft: spacing.lg,
+    overflow: 'hidden',
+  },
   stripe: { position: 'absolute', top: 0, bottom: 0, left: 0, width: 5 },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   date: {
     alignItems: 'center',
-    minWidth: 54,
+    minWidth: 50,
     paddingRight: spacing.sm,
     borderRightWidth: 1,
   },

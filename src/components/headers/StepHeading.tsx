@@ -1,5 +1,7 @@
 import React from 'react';
+import { StyleSheet } from 'react-native';
 
+import { spacing } from '../../themes';
 import StepProgress from '../feedback/StepProgress';
 import ThemedText from '../texts/ThemedText';
 
@@ -17,11 +19,15 @@ function StepHeading<Step>({
   return (
     <>
       <StepProgress step={steps.indexOf(step) + 1} stepCount={steps.length} />
-      <ThemedText variant="title" role="heading">
+      <ThemedText variant="title" role="heading" style={styles.title}>
         {title}
       </ThemedText>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  title: { marginVertical: spacing.xs },
+});
 
 export default StepHeading;

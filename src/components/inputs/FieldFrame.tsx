@@ -44,7 +44,7 @@ function FieldFrame({
 }
 
 const styles = StyleSheet.create({
-  frame: { gap: 6 },
+  frame: { gap: 6, marginBottom: spacing.xs },
   error: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   errorText: { flex: 1 },
 });

@@ -75,6 +75,7 @@ export const slipCheck: typeof portuguese.slipCheck = {
   hint: 'The numbers printed above the barcode.',
   wrongLength: 'A digital line has 47 or 48 digits.',
   offline: 'Connect to check a slip.',
+  paste: 'Paste and check',
   submit: 'Check slip',
   openFee: 'View fee',
   verdicts: {

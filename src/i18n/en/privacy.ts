@@ -5,7 +5,7 @@ export const privacy: typeof portuguesePrivacy = {
     title: 'Download my data',
     heading: 'Your data is yours',
     message:
-      'One JSON file with your record, dependents, appointments, declarations, fees and notifications.',
+      'One file with your record, dependents, appointments, declarations, fees and notifications.',
     caution: 'The file holds personal and health data. Keep it somewhere safe.',
     action: 'Download file',
     offline: 'Connect to download your data.',

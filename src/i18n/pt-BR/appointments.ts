@@ -72,7 +72,7 @@ export const booking = {
   nextMonth: 'Próximo mês',
   self: 'Para mim',
   dependent: 'Dependente',
-  cancellationRule: 'Você pode cancelar pelo aplicativo até 24 horas antes.',
+  cancellationRule: 'Dá para cancelar por aqui até 24 horas antes.',
   confirm: 'Confirmar consulta',
   successTitle: 'Consulta marcada!',
   viewAppointments: 'Ver minhas consultas',

@@ -75,6 +75,7 @@ export const slipCheck = {
   hint: 'São os números que ficam acima do código de barras.',
   wrongLength: 'A linha digitável tem 47 ou 48 números.',
   offline: 'Conecte-se para conferir um boleto.',
+  paste: 'Colar e conferir',
   submit: 'Conferir boleto',
   openFee: 'Ver mensalidade',
   verdicts: {

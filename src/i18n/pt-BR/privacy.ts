@@ -3,7 +3,7 @@ export const privacy = {
     title: 'Baixar meus dados',
     heading: 'Seus dados são seus',
     message:
-      'Um arquivo JSON com seu cadastro, dependentes, consultas, declarações, mensalidades e notificações.',
+      'Um arquivo com seu cadastro, dependentes, consultas, declarações, mensalidades e notificações.',
     caution: 'O arquivo tem dados pessoais e de saúde. Guarde em lugar seguro.',
     action: 'Baixar arquivo',
     offline: 'Conecte-se para baixar seus dados.',

@@ -37,7 +37,10 @@ export async function createNativePlatform(): Promise<DevicePlatform> {
     },
     splash: { hide: () => BootSplash.hide({ fade: true }) },
     brightness: createScreenBrightness(),
-    clipboard: { copyText: async text => SystemClipboard.setString(text) },
+    clipboard: {
+      copyText: async text => SystemClipboard.setString(text),
+      readText: () => SystemClipboard.getString(),
+    },
     links: systemLinks,
     photos: devicePhotos,
     files: deviceFiles,

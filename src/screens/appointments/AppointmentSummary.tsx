@@ -36,7 +36,7 @@ function AppointmentSummary({
           name={professionalName}
           uri={professionalPhotoUrl}
         />
-        <ThemedText variant="heading" centered>
+        <ThemedText variant="heading" centered style={styles.title}>
           {procedureName}
         </ThemedText>
         <ThemedText color="textMuted" centered>
@@ -60,6 +60,7 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     paddingVertical: spacing.sm,
   },
+  title: { marginTop: spacing.sm },
 });
 
 export default AppointmentSummary;

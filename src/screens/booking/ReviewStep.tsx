@@ -13,6 +13,7 @@ import {
   translateError,
   useCreateAppointmentMutation,
 } from '../../services/api';
+import { isWithinCancellationNotice } from '../../services/appointments/appointment-state';
 import type { BookingChoices } from '../../services/appointments/booking-draft';
 import AppointmentSummary from '../appointments/AppointmentSummary';
 import BookingStepLayout from './BookingStepLayout';
@@ -80,7 +81,14 @@ function ReviewStep({
         professionalPhotoUrl={professional.photoUrl}
         patientName={patient.name}
       />
-      <Banner tone="info" message={t('booking.cancellationRule')} />
+      {isWithinCancellationNotice(slot.startsAt) ? (
+        <Banner
+          tone="warning"
+          message={t('appointments.cancellation.tooLate')}
+        />
+      ) : (
+        <Banner tone="info" message={t('booking.cancellationRule')} />
+      )}
     </BookingStepLayout>
   );
 }

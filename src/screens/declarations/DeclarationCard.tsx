@@ -26,7 +26,7 @@ function DeclarationCard({
     <StripedCard
       tone={DECLARATION_TONES[status]}
       date={{
-        primary: formatDate(createdAt, 'DD'),
+        primary: formatDate(createdAt, 'D'),
         secondary: formatDate(createdAt, 'MMM').toUpperCase(),
       }}
       title={type}

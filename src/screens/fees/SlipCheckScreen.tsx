@@ -1,11 +1,13 @@
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import React from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import {
   ApiErrorBanner,
+  Illustration,
   OfflineBanner,
   ScreenLayout,
   TextField,
@@ -13,10 +15,12 @@ import {
   TopBar,
   WriteButton,
 } from '../../components';
+import { usePlatform } from '../../platform';
 import {
   useVerifySlipMutation,
   type SlipVerificationInput,
 } from '../../services/api';
+import { spacing } from '../../themes';
 import { extractDigits } from '../../utils';
 import SlipVerdictView from './SlipVerdictView';
 
@@ -24,6 +28,7 @@ const LINE_LENGTHS = [47, 48];
 
 function SlipCheckScreen(): React.JSX.Element {
   const { t } = useTranslation();
+  const { clipboard } = usePlatform();
   const form = useForm<SlipVerificationInput>({
     defaultValues: { digitalLine: '' },
   });
@@ -35,6 +40,12 @@ function SlipCheckScreen(): React.JSX.Element {
       slipVerificationInput: { digitalLine: extractDigits(digitalLine) },
     });
   });
+
+  async function pasteAndVerify(): Promise<void> {
+    reset();
+    form.setValue('digitalLine', await clipboard.readText());
+    await submitForm();
+  }
 
   return (
     <ScreenLayout
@@ -49,7 +60,12 @@ function SlipCheckScreen(): React.JSX.Element {
       }
     >
       <OfflineBanner message={t('slipCheck.offline')} />
-      <ThemedText color="textMuted">{t('slipCheck.introduction')}</ThemedText>
+      <View style={styles.introduction}>
+        <Illustration name="privacy" size={112} />
+        <ThemedText color="textMuted" centered>
+          {t('slipCheck.introduction')}
+        </ThemedText>
+      </View>
       <TextField
         form={form}
         name="digitalLine"
@@ -65,9 +81,26 @@ function SlipCheckScreen(): React.JSX.Element {
         }}
       />
       <ApiErrorBanner error={error} />
-      {data && <SlipVerdictView verification={data} />}
+      {data ? (
+        <SlipVerdictView verification={data} />
+      ) : (
+        <WriteButton
+          variant="outline"
+          icon={ClipboardPaste}
+          label={t('slipCheck.paste')}
+          onPress={pasteAndVerify}
+        />
+      )}
     </ScreenLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  introduction: {
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+});
 
 export default SlipCheckScreen;

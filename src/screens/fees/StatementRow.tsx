@@ -19,7 +19,7 @@ function StatementRow({ entry }: StatementRowProps): React.JSX.Element {
   const month = formatDate(entry.referenceMonth, 'MMM/YY');
 
   return (
-    <View accessible style={styles.row}>
+    <View accessible tabIndex={0} style={styles.row}>
       <IconDisc
         icon={isCharge ? ArrowUpRight : ArrowDownLeft}
         tone={isCharge ? 'neutral' : 'success'}
