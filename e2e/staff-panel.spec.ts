@@ -18,17 +18,23 @@ test('signing in shows only the departments of the role', async ({
   await expect(panel.getLink('Equipe')).toBeHidden();
 });
 
-test('an ended session returns to the sign-in page', async ({
+test('an expired session asks for the password and keeps the form', async ({
   createPanel,
 }) => {
-  const panel = await createPanel('administrator');
-  await panel.open('/accounts');
-  await expect(panel.getLink('Sônia Barreto')).toBeVisible();
+  const panel = await createPanel('front_desk');
+  await panel.open('/members/create');
+  await panel.fillField('Nome completo', 'Olga Teles');
+  await panel.fillField('CPF', generateCpf());
 
   await panel.page.context().clearCookies();
-  await panel.getLink('Dados do sindicato').click();
+  await panel.pressButton('Salvar');
+  await panel.fillField('Senha', getStaffCredentials('front_desk').password);
+  await panel.pressButton('Entrar');
+  await panel.pressButton('Salvar');
 
-  await expect(panel.getButton('Entrar')).toBeVisible();
+  await expect(
+    panel.page.getByRole('heading', { name: 'Olga Teles' }),
+  ).toBeVisible();
 });
 
 test('a clerk corrects a refused CPF without losing the form', async ({

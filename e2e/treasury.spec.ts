@@ -38,10 +38,10 @@ test('a month is issued, remitted and paid, and the statement balances in the ap
   await panel.pressButton('Gerar remessa');
   await panel.pressButton('Gerar arquivo');
   await expect(panel.getText(/^Remessa gerada/)).toBeVisible();
-  await panel.pressButton('Fechar');
   const download = panel.page.waitForEvent('download');
-  await panel.getButton('Baixar').first().click();
+  await panel.page.getByRole('button', { name: /^Baixar remessa/ }).click();
   expect((await download).suggestedFilename()).toMatch(/\.rem$/);
+  await panel.pressButton('Fechar');
 
   await importBankAnswer(panel, request, 'register', member.id);
   await importBankAnswer(panel, request, 'pay', member.id);

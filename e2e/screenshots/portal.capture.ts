@@ -9,7 +9,9 @@ const STATES = ['loaded', 'loading', 'empty', 'error'] as const;
 
 /** Replaces record ids, so that one record stands for all of its kind. */
 function getScreenName(route: string): string {
-  const path = route.replace(/[0-9a-f-]{36}/g, 'record');
+  const path = route
+    .replace(/\/?(\?.*)?$/, '')
+    .replace(/[0-9a-f-]{36}/g, 'record');
   return path.slice(1).replaceAll('/', '-') || 'dashboard';
 }
 
@@ -17,7 +19,7 @@ async function findLinkedRoutes(page: Page): Promise<string[]> {
   const links = await page
     .locator('a[href*="#/"]')
     .evaluateAll(anchors => anchors.map(anchor => anchor.getAttribute('href')));
-  return links.map(link => link!.replace(/^.*#/, '').replace(/\?.*/, ''));
+  return links.map(link => link!.replace(/^.*#/, ''));
 }
 
 test.use({ viewport: PANEL_VIEWPORT, locale: 'pt-BR' });

@@ -9,6 +9,7 @@ import { FeaturesContext } from './features/feature';
 import { features } from './features/registry';
 import { i18nProvider } from './i18n/i18n-provider';
 import { Dashboard } from './layout/Dashboard';
+import { LatestNotification } from './layout/LatestNotification';
 import { NotFoundPage } from './layout/NotFoundPage';
 import { PanelLayout } from './layout/PanelLayout';
 import { darkTheme, lightTheme } from './theme/panel-theme';
@@ -34,6 +35,7 @@ export function Panel(): ReactElement {
         theme={lightTheme}
         darkTheme={darkTheme}
         layout={PanelLayout}
+        notification={LatestNotification}
         loginPage={SignInPage}
         dashboard={Dashboard}
         catchAll={NotFoundPage}

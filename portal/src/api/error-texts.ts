@@ -16,6 +16,22 @@ function formatWait({ retryAfter }: ErrorBody): string {
   return minutes > 1 ? `${minutes} minutos` : '1 minuto';
 }
 
+/** The codes of rules that span several fields, which no single input displays. */
+const CROSS_FIELD_CODES = [
+  'date_out_of_range',
+  'end_before_start',
+  'incomplete_bank_account',
+  'invalid_beneficiary_code',
+  'range_too_long',
+];
+
+function describeValidationFailure({ fieldErrors }: ErrorBody): string {
+  const code = Object.values(fieldErrors ?? {}).find(fieldCode =>
+    CROSS_FIELD_CODES.includes(fieldCode),
+  );
+  return code ? getFieldErrorText(code) : 'Confira os dados informados.';
+}
+
 const commonErrorTexts: ErrorTexts = {
   account_locked: body =>
     `Muitas tentativas com a senha errada. Tente de novo em ${formatWait(body)}.`,
@@ -26,6 +42,8 @@ const commonErrorTexts: ErrorTexts = {
   forbidden: 'Seu perfil de acesso não permite esta ação.',
   image_too_large:
     'A imagem tem resolução alta demais. Reduza o tamanho e envie de novo.',
+  internal_error:
+    'O servidor falhou. Tente de novo e, se continuar, avise o suporte técnico.',
   invalid_credentials: 'E-mail ou senha incorretos.',
   invalid_image: 'Envie uma imagem JPEG, PNG ou WebP.',
   invalid_pdf: 'O arquivo não é um PDF que possa ser aberto.',
@@ -40,8 +58,8 @@ const commonErrorTexts: ErrorTexts = {
     'O servidor está fora do ar. Tente de novo em instantes.',
   storage_unavailable:
     'O servidor não conseguiu guardar o arquivo. Avise o suporte técnico.',
-  unauthenticated: 'Sua sessão terminou. Entre de novo.',
-  validation_failed: 'Confira os dados informados.',
+  unauthenticated: 'A sessão tinha terminado. Tente de novo.',
+  validation_failed: describeValidationFailure,
 };
 
 /** Pydantic's error types, and those of the server's shared field types. */
@@ -50,10 +68,12 @@ const commonFieldErrorTexts: ErrorTexts = {
   date_in_future: 'A data não pode estar no futuro.',
   greater_than: 'O valor é baixo demais.',
   greater_than_equal: 'O valor está abaixo do permitido.',
+  int_from_float: 'Digite um número inteiro.',
   invalid_cnpj: 'CNPJ inválido.',
   invalid_cpf: 'CPF inválido.',
   invalid_phone: 'Digite o DDD e o número.',
   invalid_postal_code: 'O CEP tem 8 dígitos.',
+  invalid_state: 'Escolha o estado.',
   less_than_equal: 'O valor está acima do permitido.',
   missing: 'Preencha este campo.',
   string_pattern_mismatch: 'O formato não é válido.',

@@ -1,30 +1,27 @@
-import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
+import {
+  MutationCache,
+  QueryCache,
+  QueryClient,
+  queryOptions,
+  skipToken,
+} from '@tanstack/react-query';
 import { isSessionExpired } from './api-error';
 
-/** Repeats react-admin's session check, whose failure opens the sign-in page. */
-async function recheckSession(): Promise<void> {
-  await queryClient.invalidateQueries({
-    queryKey: ['session'],
-    refetchType: 'none',
-  });
-  await queryClient.invalidateQueries({ queryKey: ['auth', 'checkAuth'] });
+/** Holds true from a request's 401 until the person signs in again. */
+export const sessionExpiryQuery = queryOptions<boolean>({
+  queryKey: ['session', 'is-expired'],
+  queryFn: skipToken,
+});
+
+function recordSessionExpiry(error: Error): void {
+  if (isSessionExpired(error)) {
+    queryClient.setQueryData(sessionExpiryQuery.queryKey, true);
+  }
 }
 
 export const queryClient: QueryClient = new QueryClient({
-  queryCache: new QueryCache({
-    onError: (error, { queryKey: [scope] }) => {
-      if (isSessionExpired(error) && scope !== 'session' && scope !== 'auth') {
-        recheckSession();
-      }
-    },
-  }),
-  mutationCache: new MutationCache({
-    onError: error => {
-      if (isSessionExpired(error)) {
-        recheckSession();
-      }
-    },
-  }),
+  queryCache: new QueryCache({ onError: recordSessionExpiry }),
+  mutationCache: new MutationCache({ onError: recordSessionExpiry }),
   defaultOptions: {
     // A failure is shown at once with a retry button, offline too.
     queries: {

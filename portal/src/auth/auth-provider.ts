@@ -1,12 +1,12 @@
 import type { AuthProvider } from 'react-admin';
-import { isSessionExpired } from '../api/api-error';
 import { api } from '../api/client';
-import { queryClient } from '../api/query-client';
+import { queryClient, sessionExpiryQuery } from '../api/query-client';
 import { staffAccountQuery, unionQuery } from './session';
 
 export const authProvider: AuthProvider = {
   async login({ email, password }: { email: string; password: string }) {
     await api.POST('/staff/auth/login', { body: { email, password } });
+    queryClient.setQueryData(sessionExpiryQuery.queryKey, false);
   },
 
   // react-admin also calls this when the server is unreachable, so "Sair" ends the session itself.
@@ -19,11 +19,8 @@ export const authProvider: AuthProvider = {
     ]);
   },
 
-  async checkError(error: unknown) {
-    if (isSessionExpired(error)) {
-      throw error;
-    }
-  },
+  // `SessionExpiryDialog` handles a 401 without unmounting the page's form.
+  checkError: () => Promise.resolve(),
 
   getPermissions: () =>
     queryClient.fetchQuery(staffAccountQuery).then(

@@ -21,6 +21,8 @@ export type Department = keyof typeof DEPARTMENT_LABELS;
  */
 export interface Section extends ResourceProps, RoleRestricted {
   menu?: { department: Department; label: string; icon: LucideIcon };
+  /** For a section without `menu`: the section whose menu entry stays highlighted. */
+  parentName?: string;
 }
 
 export interface DashboardEntry extends RoleRestricted {

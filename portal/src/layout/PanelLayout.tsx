@@ -9,6 +9,7 @@ import {
 import { Menu } from 'lucide-react';
 import { Suspense, useState, type ReactElement, type ReactNode } from 'react';
 import { SkipNavigationButton } from 'react-admin';
+import { SessionExpiryDialog } from '../auth/SessionExpiryDialog';
 import { LoadingSkeleton } from '../components/feedback/LoadingSkeleton';
 import { Sidebar } from './Sidebar';
 import { Wordmark } from './Wordmark';
@@ -29,6 +30,7 @@ export function PanelLayout({ children }: PanelLayoutProps): ReactElement {
     <Suspense>
       <CssBaseline enableColorScheme />
       <SkipNavigationButton />
+      <SessionExpiryDialog />
       <Drawer
         variant={isWide ? 'permanent' : 'temporary'}
         open={isMenuOpen}

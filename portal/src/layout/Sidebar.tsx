@@ -1,56 +1,29 @@
-import { Box, ListItemButton, Stack, Typography } from '@mui/material';
-import { House, type LucideIcon } from 'lucide-react';
+import { Box, Stack } from '@mui/material';
+import { House } from 'lucide-react';
 import type { ReactElement } from 'react';
-import { LinkBase, useLocation } from 'react-admin';
+import { useLocation } from 'react-admin';
 import { DEPARTMENT_LABELS, useContributions } from '../features/feature';
 import { AccountMenu } from './AccountMenu';
+import { SidebarGroup } from './SidebarGroup';
+import { SidebarLink } from './SidebarLink';
 import { Wordmark } from './Wordmark';
 
-interface SidebarLinkProps {
-  path: string;
-  label: string;
-  icon: LucideIcon;
-}
-
-function SidebarLink({
-  path,
-  label,
-  icon: Icon,
-}: SidebarLinkProps): ReactElement {
-  const { pathname } = useLocation();
-  const isCurrent = pathname === path || pathname.startsWith(`${path}/`);
-  return (
-    <ListItemButton
-      component={LinkBase}
-      to={path}
-      aria-current={isCurrent ? 'page' : undefined}
-      sx={{
-        gap: 1.5,
-        minHeight: 38,
-        py: 0.5,
-        px: 1.5,
-        borderRadius: 99,
-        typography: 'body2',
-        fontWeight: 600,
-        '&[aria-current]': {
-          bgcolor: 'tokens.accent',
-          color: 'tokens.onAccent',
-        },
-      }}
-    >
-      <Icon size={19} style={{ flexShrink: 0 }} />
-      {label}
-    </ListItemButton>
-  );
-}
+/** A longer menu expands only the department of the open page, or the first one. */
+const MAX_EXPANDED_LINK_COUNT = 12;
 
 interface SidebarProps {
   onNavigate: () => void;
 }
 
 export function Sidebar({ onNavigate }: SidebarProps): ReactElement {
-  const links = useContributions('sections').flatMap(({ name, menu }) =>
-    menu ? [{ ...menu, path: `/${name}` }] : [],
+  const sections = useContributions('sections');
+  const [, routeName] = useLocation().pathname.split('/');
+  const currentName =
+    sections.find(({ name }) => name === routeName)?.parentName ?? routeName;
+  const links = sections.flatMap(({ name, menu }) =>
+    menu
+      ? [{ ...menu, path: `/${name}`, isCurrent: name === currentName }]
+      : [],
   );
   const groups = Object.entries(DEPARTMENT_LABELS)
     .map(([department, label]) => ({
@@ -75,23 +48,23 @@ export function Sidebar({ onNavigate }: SidebarProps): ReactElement {
           scrollbarWidth: 'thin',
         }}
       >
-        <SidebarLink path="/" label="Início" icon={House} />
-        {groups.map(({ label, groupLinks }) => (
-          <Box key={label} role="group" aria-label={label} mt={2}>
-            <Typography
-              variant="caption"
-              component="p"
-              color="textSecondary"
-              fontWeight={600}
-              px={1.5}
-              mb={0.5}
-            >
-              {label}
-            </Typography>
-            {groupLinks.map(link => (
-              <SidebarLink key={link.path} {...link} />
-            ))}
-          </Box>
+        <SidebarLink
+          path="/"
+          label="Início"
+          icon={House}
+          isCurrent={!routeName}
+        />
+        {groups.map(({ label, groupLinks }, index) => (
+          <SidebarGroup
+            key={label}
+            label={label}
+            links={groupLinks}
+            isExpandedByDefault={
+              links.length <= MAX_EXPANDED_LINK_COUNT ||
+              groupLinks.some(link => link.isCurrent) ||
+              (!routeName && index === 0)
+            }
+          />
         ))}
       </Box>
       <AccountMenu />

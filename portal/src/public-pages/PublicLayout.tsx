@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { api, unwrapData } from '../api/client';
+import { api, unwrapData, type Schemas } from '../api/client';
 import { useAsyncResult } from './use-async-result';
 
 interface PublicLayoutProps {
@@ -7,7 +7,9 @@ interface PublicLayoutProps {
   children: ReactNode;
 }
 
-const fetchUnion = () => unwrapData(api.GET('/union'));
+function fetchUnion(): Promise<Schemas['UnionProfile']> {
+  return unwrapData(api.GET('/union'));
+}
 
 /** The phone-width column of a public page, under the union's name. */
 export function PublicLayout({

@@ -51,13 +51,33 @@ export function createInputStyles(
       },
     },
     MuiFormHelperText: {
-      styleOverrides: { root: { margin: '3px 0 6px' } },
+      styleOverrides: { root: { margin: '2px 0 10px' } },
+    },
+    // react-admin's row checkbox puts `aria-label` on the wrapper, where screen readers ignore it.
+    MuiCheckbox: {
+      defaultProps: {
+        slotProps: {
+          root: { 'aria-label': undefined },
+          input: props => ({
+            'aria-label': props['aria-label'],
+            ...props.inputProps,
+          }),
+        },
+      },
     },
     MuiSelect: { defaultProps: { displayEmpty: true } },
     RaSelectInput: { defaultProps: { variant: 'outlined', margin: 'none' } },
     RaRadioButtonGroupInput: {
       styleOverrides: {
         root: { '& .RaRadioButtonGroupInput-label': labelStyle },
+      },
+    },
+    RaCheckboxGroupInput: {
+      styleOverrides: { root: { '& .RaCheckboxGroupInput-label': labelStyle } },
+    },
+    RaSimpleFormIterator: {
+      styleOverrides: {
+        root: { '& .RaSimpleFormIterator-action': { visibility: 'visible' } },
       },
     },
     RaFileInput: {

@@ -1,3 +1,4 @@
+import type { PaletteColorOptions } from '@mui/material';
 import type { RaThemeOptions } from 'react-admin';
 import { createControlStyles } from './control-styles';
 import { createInputStyles } from './input-styles';
@@ -24,7 +25,7 @@ function createPanelTheme(
   mode: 'light' | 'dark',
   colors: ThemeColors,
 ): RaThemeOptions {
-  const createToneColor = (main: string) => ({
+  const createToneColor = (main: string): PaletteColorOptions => ({
     main,
     contrastText: colors.background,
   });

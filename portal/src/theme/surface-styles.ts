@@ -1,3 +1,4 @@
+import type { AlertColor } from '@mui/material';
 import type { RaThemeOptions } from 'react-admin';
 import type { ThemeColors } from '../../../src/themes/colors';
 
@@ -6,10 +7,13 @@ export function createSurfaceStyles(
   colors: ThemeColors,
 ): RaThemeOptions['components'] {
   const createAlertVariant = (
-    severity: 'success' | 'error' | 'warning' | 'info',
+    severity: AlertColor,
     color: string,
     backgroundColor: string,
-  ) => ({ props: { severity }, style: { color, backgroundColor } });
+  ): {
+    props: { severity: AlertColor };
+    style: { color: string; backgroundColor: string };
+  } => ({ props: { severity }, style: { color, backgroundColor } });
   return {
     MuiCssBaseline: {
       styleOverrides: {
@@ -40,6 +44,12 @@ export function createSurfaceStyles(
             createAlertVariant('info', colors.info, colors.infoTint),
           ],
         },
+      },
+    },
+    MuiLinearProgress: {
+      styleOverrides: {
+        root: { height: 10, borderRadius: 5, backgroundColor: colors.input },
+        bar: { backgroundColor: colors.accent },
       },
     },
     MuiTableCell: {
@@ -83,13 +93,6 @@ export function createSurfaceStyles(
             color: colors.success,
             backgroundColor: colors.successTint,
           },
-        },
-      },
-    },
-    RaNotification: {
-      styleOverrides: {
-        root: {
-          '& .MuiSnackbarContent-root': { borderRadius: 16, fontWeight: 600 },
         },
       },
     },

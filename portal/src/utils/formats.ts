@@ -26,6 +26,15 @@ export function formatCount(count: number): string {
   return count.toLocaleString('pt-BR');
 }
 
+/** Formats `count` with its noun, as in "1 sócio" and "1.200 sócios". */
+export function formatQuantity(
+  count: number,
+  singular: string,
+  plural = `${singular}s`,
+): string {
+  return `${formatCount(count)} ${count === 1 ? singular : plural}`;
+}
+
 type AddressPart =
   | 'street'
   | 'number'

@@ -15,6 +15,8 @@ export interface PanelDialogProps extends Pick<DialogProps, 'maxWidth'> {
   tone?: Tone;
   title: string;
   description?: ReactNode;
+  /** Makes the backdrop opaque. */
+  hidesPage?: boolean;
   onClose: () => void;
   children?: ReactNode;
 }
@@ -26,6 +28,7 @@ export function PanelDialog({
   title,
   description,
   maxWidth = 'xs',
+  hidesPage,
   onClose,
   children,
 }: PanelDialogProps): ReactElement {
@@ -35,6 +38,9 @@ export function PanelDialog({
       open
       fullWidth
       maxWidth={maxWidth}
+      slotProps={{
+        backdrop: { sx: hidesPage ? { bgcolor: 'tokens.surface' } : {} },
+      }}
       aria-labelledby={titleId}
       onClose={(_event, reason) => reason === 'escapeKeyDown' && onClose()}
       // React events bubble out of the portal, to the table row that holds the dialog's button.

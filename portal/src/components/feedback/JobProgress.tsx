@@ -37,12 +37,6 @@ export function JobProgress({ job, label }: JobProgressProps): ReactElement {
         aria-label={label}
         variant={percentage === undefined ? 'indeterminate' : 'determinate'}
         value={percentage}
-        sx={{
-          height: 10,
-          borderRadius: 5,
-          bgcolor: 'tokens.input',
-          '& .MuiLinearProgress-bar': { bgcolor: 'tokens.accent' },
-        }}
       />
     </Box>
   );

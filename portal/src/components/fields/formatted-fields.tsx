@@ -1,12 +1,7 @@
 import type { ComponentType, ReactElement } from 'react';
 import { useFieldValue } from 'react-admin';
 import { formatDate, formatDateTime } from '../../utils/dates';
-import {
-  formatCnpj,
-  formatCpf,
-  formatMoney,
-  formatPhone,
-} from '../../utils/formats';
+import { formatCnpj, formatCpf, formatMoney } from '../../utils/formats';
 
 interface FieldProps {
   source: string;
@@ -28,7 +23,6 @@ function createField(
 
 export const CpfField = createField(formatCpf);
 export const CnpjField = createField(formatCnpj);
-export const PhoneField = createField(formatPhone);
 export const MoneyField = createField(formatMoney);
 export const UnionDateField = createField(formatDate);
 export const UnionDateTimeField = createField(formatDateTime);

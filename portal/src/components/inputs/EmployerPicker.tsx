@@ -12,7 +12,12 @@ export function EmployerPicker({
 }: AutocompleteInputProps): ReactElement {
   return (
     <ReferenceInput source={source} reference="employers" perPage={15}>
-      <AutocompleteInput label="Empresa" optionText="name" {...props} />
+      <AutocompleteInput
+        label="Empresa"
+        optionText="name"
+        TextFieldProps={{ placeholder: 'Nome ou CNPJ' }}
+        {...props}
+      />
     </ReferenceInput>
   );
 }

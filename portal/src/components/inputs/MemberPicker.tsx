@@ -31,6 +31,8 @@ export function MemberPicker({
     >
       <AutocompleteInput
         label={label}
+        className="search-filter"
+        TextFieldProps={{ placeholder: 'Nome, CPF ou matrícula' }}
         optionText={getOptionText}
         noOptionsText="Digite o nome, o CPF ou a matrícula"
         validate={isRequired ? required() : undefined}

@@ -40,7 +40,7 @@ export function DashboardTile({
         to={to}
         sx={{
           height: '100%',
-          p: 2.5,
+          p: 2,
           '&.Mui-focusVisible': { outlineOffset: -2 },
         }}
       >
@@ -50,10 +50,10 @@ export function DashboardTile({
           justifyContent="space-between"
           color="text.secondary"
         >
-          <IconDisc icon={icon} tone={tone} />
+          <IconDisc icon={icon} tone={value === '0' ? 'neutral' : tone} />
           <ChevronRight size={20} />
         </Stack>
-        <Typography variant="h1" component="p" mt={2}>
+        <Typography variant="h1" component="p" mt={1.5}>
           {value ?? <Skeleton width={64} />}
         </Typography>
         <Typography color="textSecondary">{label}</Typography>

@@ -1,10 +1,13 @@
-import { Button, Card, Stack } from '@mui/material';
+import { Button, Card } from '@mui/material';
 import { SearchX } from 'lucide-react';
 import type { ReactElement, ReactNode } from 'react';
-import { FilterLiveForm, Pagination, useListContext } from 'react-admin';
+import { Pagination, useListContext } from 'react-admin';
 import { EmptyState, type EmptyStateProps } from '../feedback/EmptyState';
 import { ErrorState } from '../feedback/ErrorState';
 import { LoadingSkeleton } from '../feedback/LoadingSkeleton';
+import { ListFilters } from './ListFilters';
+
+export const PAGE_SIZES = [25, 50, 100] as const;
 
 export interface ListContentProps {
   /** Inputs whose `source` is a query parameter of the list. */
@@ -48,32 +51,15 @@ export function ListContent({
   empty,
   children,
 }: ListContentProps): ReactElement {
-  const { error } = useListContext();
+  const { error, total = 0, page } = useListContext();
+  const isPaginated = !error && (total > PAGE_SIZES[0] || page > 1);
   return (
     <>
-      {filters && (
-        <FilterLiveForm debounce={250}>
-          <Stack
-            role="search"
-            direction="row"
-            alignItems="flex-end"
-            flexWrap="wrap"
-            gap={1.5}
-            mb={2}
-            sx={{
-              '& > *': { flex: { xs: '1 1 160px', sm: '0 1 200px' } },
-              '& > .search-filter': { flex: '1 1 280px' },
-              '& .MuiFormHelperText-root': { display: 'none' },
-            }}
-          >
-            {filters}
-          </Stack>
-        </FilterLiveForm>
-      )}
+      {filters && <ListFilters>{filters}</ListFilters>}
       <Card>
         <ListRows empty={empty}>{children}</ListRows>
       </Card>
-      {!error && <Pagination rowsPerPageOptions={[25, 50, 100]} />}
+      {isPaginated && <Pagination rowsPerPageOptions={[...PAGE_SIZES]} />}
     </>
   );
 }

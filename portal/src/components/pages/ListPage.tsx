@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ListBase, type ListBaseProps } from 'react-admin';
 import { LIST_META } from '../../api/data-provider';
-import { ListContent, type ListContentProps } from './ListContent';
+import { ListContent, PAGE_SIZES, type ListContentProps } from './ListContent';
 import { PageHeader, type PageHeaderProps } from './PageHeader';
 
 type ListQueryProps = Pick<
@@ -10,7 +10,7 @@ type ListQueryProps = Pick<
 >;
 
 const listDefaults = {
-  perPage: 25,
+  perPage: PAGE_SIZES[0],
   storeKey: false,
   // `ListContent` shows a failure, so react-admin's notification would repeat it.
   queryOptions: { meta: LIST_META, onError: (): void => {} },

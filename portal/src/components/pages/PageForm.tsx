@@ -2,6 +2,7 @@ import { Stack } from '@mui/material';
 import { Check } from 'lucide-react';
 import type { ReactElement, ReactNode } from 'react';
 import { Form, SaveButton, type FormProps } from 'react-admin';
+import { StickyActionBar } from './StickyActionBar';
 
 interface PageFormProps extends Omit<FormProps, 'children'> {
   /** Buttons beside "Salvar". */
@@ -19,19 +20,11 @@ export function PageForm({
     <Form noValidate warnWhenUnsavedChanges {...formProps}>
       <Stack gap={2}>
         {children}
-        <Stack
-          direction="row"
-          flexWrap="wrap"
-          gap={1}
-          py={1.5}
-          position="sticky"
-          bottom={0}
-          zIndex={2}
-          bgcolor="background.default"
-        >
+        <StickyActionBar>
+          {' '}
           <SaveButton icon={<Check size={18} />} sx={{ gap: 1 }} alwaysEnable />
           {secondaryActions}
-        </Stack>
+        </StickyActionBar>
       </Stack>
     </Form>
   );

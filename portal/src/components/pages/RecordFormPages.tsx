@@ -10,6 +10,9 @@ import { QueryView } from '../feedback/QueryView';
 import { PageForm } from './PageForm';
 import { PageHeader, type PageHeaderProps } from './PageHeader';
 
+/** A refetch of the record, as after a photo upload, would otherwise reset the form. */
+const KEEP_TYPED_VALUES = { keepDirtyValues: true };
+
 interface RecordFormPageProps
   extends
     PageHeaderProps,
@@ -65,6 +68,7 @@ export function EditPage({
             <>
               <PageHeader backTo={`/${resource}`} {...header} />
               <PageForm
+                resetOptions={KEEP_TYPED_VALUES}
                 defaultValues={defaultValues}
                 secondaryActions={secondaryActions}
               >

@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { useNotify, useRefresh, type RaRecord } from 'react-admin';
 import { getFormErrors } from '../../api/api-error';
@@ -23,22 +23,24 @@ export function SettingsForm<Values extends object>({
   const query = useQuery({ queryKey: ['settings', name], queryFn: load });
   const notify = useNotify();
   const refresh = useRefresh();
-
-  async function submit(values: object): Promise<object | undefined> {
-    try {
-      await save(values as Values);
-    } catch (error) {
-      notify((error as Error).message, { type: 'error' });
-      return getFormErrors(error);
-    }
-    notify('ra.notification.updated');
-    refresh();
-  }
+  const update = useMutation({
+    mutationFn: (values: object) => save(values as Values),
+    onError: error => notify(error.message, { type: 'error' }),
+    onSuccess: () => {
+      notify('ra.notification.updated');
+      refresh();
+    },
+  });
 
   return (
     <QueryView query={query}>
       {values => (
-        <PageForm record={values as RaRecord} onSubmit={submit}>
+        <PageForm
+          record={values as RaRecord}
+          onSubmit={(changes: object) =>
+            update.mutateAsync(changes).then(() => undefined, getFormErrors)
+          }
+        >
           {children}
         </PageForm>
       )}

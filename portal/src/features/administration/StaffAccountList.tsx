@@ -1,9 +1,9 @@
-import { Plus, ShieldUser } from 'lucide-react';
+import { ShieldUser } from 'lucide-react';
 import type { ReactElement } from 'react';
 import { DataTable } from 'react-admin';
 import type { Schemas } from '../../api/client';
 import { ROLE_LABELS } from '../../auth/roles';
-import { LinkButton } from '../../components/actions/LinkButton';
+import { NewRecordButton } from '../../components/actions/NewRecordButton';
 import { StatusChip } from '../../components/feedback/StatusChip';
 import { PersonAvatar } from '../../components/fields/PersonAvatar';
 import { TitleCell } from '../../components/fields/TitleCell';
@@ -38,14 +38,7 @@ export function StaffAccountList(): ReactElement {
     <ListPage
       title="Equipe"
       description="Quem entra no painel e o que cada pessoa pode ver."
-      actions={
-        <LinkButton
-          to="/accounts/create"
-          label="Nova conta"
-          icon={Plus}
-          variant="contained"
-        />
-      }
+      actions={<NewRecordButton label="Nova conta" />}
       filters={<SearchFilter placeholder="Nome ou e-mail" />}
       empty={{
         icon: ShieldUser,

@@ -12,7 +12,7 @@ import { createChoices } from '../../components/inputs/choices';
 import { ListCountTile } from '../../components/pages/DashboardTile';
 import { ListPage } from '../../components/pages/ListPage';
 import { formatCpf } from '../../utils/formats';
-import { APPLICATION_STATUSES } from './application-labels';
+import { APPLICATION_CHIPS } from './application-labels';
 
 const Column = DataTable.Col<Schemas['ApplicationDetail']>;
 
@@ -70,9 +70,7 @@ export function ApplicationQueue(): ReactElement {
         />
         <Column
           label="Situação"
-          render={({ status }) => (
-            <StatusChip {...APPLICATION_STATUSES[status]} />
-          )}
+          render={({ status }) => <StatusChip {...APPLICATION_CHIPS[status]} />}
         />
       </DataTable>
     </ListPage>

@@ -1,17 +1,16 @@
 import { Alert, Stack } from '@mui/material';
 import type { ReactElement } from 'react';
-import { useGetOne, useParams } from 'react-admin';
 
 import type { Schemas } from '../../api/client';
 import { LinkButton } from '../../components/actions/LinkButton';
-import { QueryView } from '../../components/feedback/QueryView';
 import { StatusChip } from '../../components/feedback/StatusChip';
 import { DetailList } from '../../components/fields/DetailList';
 import { PageHeader } from '../../components/pages/PageHeader';
+import { RecordView } from '../../components/pages/RecordView';
 import { SectionCard } from '../../components/pages/SectionCard';
 import { formatDate, formatDateTime } from '../../utils/dates';
 import { formatAddress, formatCpf, formatPhone } from '../../utils/formats';
-import { APPLICATION_STATUSES } from './application-labels';
+import { APPLICATION_CHIPS } from './application-labels';
 import { DecisionButtons } from './DecisionButtons';
 
 type ApplicationReview = Schemas['ApplicationReview'];
@@ -81,18 +80,15 @@ function ApplicationDetails({
 }
 
 export function ApplicationRecord(): ReactElement {
-  const { id } = useParams();
-  const query = useGetOne<ApplicationReview>('applications', { id: id! });
-
   return (
-    <QueryView query={query}>
+    <RecordView<ApplicationReview>>
       {application => (
         <>
           <PageHeader
             title={application.name}
             backTo="/applications"
             description={
-              <StatusChip {...APPLICATION_STATUSES[application.status]} />
+              <StatusChip {...APPLICATION_CHIPS[application.status]} />
             }
             actions={
               <>
@@ -111,6 +107,6 @@ export function ApplicationRecord(): ReactElement {
           <ApplicationDetails application={application} />
         </>
       )}
-    </QueryView>
+    </RecordView>
   );
 }

@@ -1,7 +1,7 @@
 import type { Schemas } from '../../api/client';
 import type { StatusChipProps } from '../../components/feedback/StatusChip';
 
-export const APPLICATION_STATUSES: Record<
+export const APPLICATION_CHIPS: Record<
   Schemas['ApplicationStatus'],
   StatusChipProps
 > = {

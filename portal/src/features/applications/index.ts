@@ -18,7 +18,12 @@ export const applicationsFeature: Feature = {
       list: ApplicationQueue,
       show: ApplicationRecord,
     },
-    { name: 'agreement', roles: ['front_desk'], list: AgreementEditor },
+    {
+      name: 'agreement',
+      parentName: 'applications',
+      roles: ['front_desk'],
+      list: AgreementEditor,
+    },
   ],
   dashboardTiles: [
     {

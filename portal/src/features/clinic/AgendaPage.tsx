@@ -2,6 +2,7 @@ import { Box, Card, Stack, Typography } from '@mui/material';
 import { useQuery } from '@tanstack/react-query';
 import { CalendarDays, CalendarPlus } from 'lucide-react';
 import { useState, type ReactElement } from 'react';
+import { useLocation } from 'react-admin';
 import { api, unwrapData, type Schemas } from '../../api/client';
 import { LinkButton } from '../../components/actions/LinkButton';
 import { PrintButton } from '../../components/actions/PrintButton';
@@ -67,8 +68,9 @@ function DayAgenda({ day, slots }: DayAgendaProps): ReactElement {
 }
 
 export function AgendaPage(): ReactElement {
+  const linkedDay = new URLSearchParams(useLocation().search).get('day');
   const [filter, setFilter] = useState({
-    day: getUnionToday(),
+    day: linkedDay ?? getUnionToday(),
     professionalId: ALL_PROFESSIONALS,
   });
   const { day, professionalId } = filter;

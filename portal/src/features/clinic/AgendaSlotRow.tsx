@@ -7,7 +7,7 @@ import { StatusChip } from '../../components/feedback/StatusChip';
 import { formatTime } from '../../utils/dates';
 import { AppointmentActions } from './AppointmentActions';
 import { BookSlotButton } from './BookSlotButton';
-import { APPOINTMENT_CHIPS } from './labels';
+import { APPOINTMENT_CHIPS } from './clinic-labels';
 import { PatientCell } from './PatientCell';
 
 const lineProps = {
@@ -15,7 +15,7 @@ const lineProps = {
   alignItems: 'center',
   flexWrap: 'wrap',
   gap: 1,
-  minHeight: 40,
+  minHeight: 44,
 } as const;
 
 interface AgendaSlotRowProps {
@@ -42,7 +42,7 @@ function FreeSeats({
           icon={Trash2}
           title="Remover este horário?"
           description="Ele sai da agenda e do aplicativo."
-          successMessage="Horário removido"
+          successMessage="Horário removido."
           onSubmit={() =>
             api.DELETE('/staff/slots/{slot_id}', {
               params: { path: { slot_id: slot.id } },
@@ -66,7 +66,7 @@ export function AgendaSlotRow(props: AgendaSlotRowProps): ReactElement {
       borderTop={1}
       borderColor="divider"
     >
-      <Typography fontWeight={700} lineHeight="40px" width={48} flexShrink={0}>
+      <Typography fontWeight={700} lineHeight="44px" width={48} flexShrink={0}>
         {formatTime(startsAt)}
       </Typography>
       <Box flex={1} minWidth={0}>
@@ -76,7 +76,9 @@ export function AgendaSlotRow(props: AgendaSlotRowProps): ReactElement {
               <PatientCell appointment={appointment} />
             </Box>
             <AppointmentActions appointment={appointment} />
-            <StatusChip {...APPOINTMENT_CHIPS[appointment.status]} />
+            <Box width={104} textAlign="right">
+              <StatusChip {...APPOINTMENT_CHIPS[appointment.status]} />
+            </Box>
           </Stack>
         ))}
         {blockReason && (

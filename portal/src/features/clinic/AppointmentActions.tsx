@@ -62,7 +62,7 @@ export function AppointmentActions({
           icon={CalendarX}
           title="Cancelar esta consulta?"
           description={`${appointment.memberName} recebe um aviso no aplicativo e lê o motivo.`}
-          successMessage="Consulta cancelada"
+          successMessage="Consulta cancelada."
           onSubmit={(body: Schemas['ClinicCancellation']) =>
             api.POST('/staff/appointments/{appointment_id}/cancellation', {
               params,

@@ -9,7 +9,7 @@ import { MemberPicker } from '../../components/inputs/MemberPicker';
 import { ListPage } from '../../components/pages/ListPage';
 import { formatDateTime } from '../../utils/dates';
 import { AppointmentActions } from './AppointmentActions';
-import { APPOINTMENT_CHIPS } from './labels';
+import { APPOINTMENT_CHIPS } from './clinic-labels';
 import { PatientCell } from './PatientCell';
 
 const Column = DataTable.Col<Schemas['StaffAppointment']>;
@@ -26,6 +26,7 @@ export function AppointmentList(): ReactElement {
           <SelectInput
             source="status"
             label="Situação"
+            emptyText="Todas"
             choices={createChoices(APPOINTMENT_CHIPS)}
           />
         </>

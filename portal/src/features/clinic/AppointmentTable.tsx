@@ -8,7 +8,7 @@ import {
 import type { ReactElement } from 'react';
 import type { Schemas } from '../../api/client';
 import { formatDateTime } from '../../utils/dates';
-import { APPOINTMENT_CHIPS } from './labels';
+import { APPOINTMENT_CHIPS } from './clinic-labels';
 import { PatientCell } from './PatientCell';
 
 interface AppointmentTableProps {

@@ -33,7 +33,6 @@ function PatientSelect(): ReactElement {
       choices={data?.items ?? []}
       translateChoice={false}
       emptyText="O próprio sócio"
-      helperText="Deixe em branco se for o próprio sócio."
     />
   );
 }
@@ -60,15 +59,19 @@ export function BookSlotButton({
   professionalName,
 }: BookSlotButtonProps): ReactElement {
   return (
-    <ActionButton
+    <ActionButton<BookingValues, unknown>
       label="Marcar"
       confirmLabel="Marcar consulta"
       size="small"
       icon={CalendarPlus}
       title="Marcar consulta"
       description={`${professionalName}, ${formatDateTime(slot.startsAt)}`}
-      successMessage="Consulta marcada"
-      onSubmit={(values: BookingValues) =>
+      defaultValues={{
+        procedureId:
+          slot.procedureIds.length === 1 ? slot.procedureIds[0] : undefined,
+      }}
+      successMessage="Consulta marcada."
+      onSubmit={values =>
         api.POST('/staff/appointments', {
           body: { ...values, slotId: slot.id },
         })

@@ -43,7 +43,7 @@ export function SlotGenerationPage(): ReactElement {
         defaultValues={defaultPattern}
         onSubmit={(values: object) => preview.mutate(values as SlotPattern)}
       >
-        <Stack gap={2} maxWidth={840}>
+        <Stack gap={2}>
           <SlotPatternInputs />
           {preview.error && (
             <Alert severity="error">{preview.error.message}</Alert>

@@ -1,3 +1,5 @@
+import { Button } from '@mui/material';
+import { Plus } from 'lucide-react';
 import { useEffect, type ReactElement } from 'react';
 import {
   ArrayInput,
@@ -9,6 +11,7 @@ import {
   required,
   SimpleFormIterator,
   TextInput,
+  useSimpleFormIterator,
 } from 'react-admin';
 import { useFormContext, useWatch } from 'react-hook-form';
 import type { Schemas } from '../../api/client';
@@ -50,13 +53,30 @@ function ProcedureCheckboxes(): ReactElement | null {
       label="Procedimentos oferecidos"
       choices={choices}
       translateChoice={false}
-      helperText={choices.length === 0 && 'Cadastre antes em "Procedimentos".'}
+      helperText={
+        choices.length === 0 ? 'Cadastre antes em "Procedimentos".' : undefined
+      }
       validate={required()}
     />
   ) : null;
 }
 
+function AddPeriodButton(): ReactElement {
+  const { add } = useSimpleFormIterator();
+  return (
+    <Button
+      startIcon={<Plus />}
+      size="small"
+      variant="outlined"
+      onClick={() => add()}
+    >
+      Adicionar turno
+    </Button>
+  );
+}
+
 export function SlotPatternInputs(): ReactElement {
+  const periods = useWatch<SlotPattern, 'periods'>({ name: 'periods' });
   return (
     <>
       <SectionCard title="Quem atende">
@@ -68,7 +88,12 @@ export function SlotPatternInputs(): ReactElement {
         description="Use uma linha para cada turno, como manhã e tarde."
       >
         <ArrayInput source="periods" label={false} validate={required()}>
-          <SimpleFormIterator disableReordering disableClear>
+          <SimpleFormIterator
+            disableReordering
+            disableClear
+            disableRemove={periods.length === 1}
+            addButton={<AddPeriodButton />}
+          >
             <CheckboxGroupInput
               source="weekdays"
               label="Dias da semana"

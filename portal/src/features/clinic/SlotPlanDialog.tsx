@@ -5,9 +5,10 @@ import { useRedirect } from 'react-admin';
 import { api, unwrapData, type Schemas } from '../../api/client';
 import { ActionDialog } from '../../components/actions/ActionDialog';
 import { toUnionTime } from '../../utils/dates';
+import { formatQuantity } from '../../utils/formats';
 
 function formatSlotCount(count: number): string {
-  return count === 1 ? '1 horário' : `${count} horários`;
+  return formatQuantity(count, 'horário');
 }
 
 function describeDay(day: Schemas['PlannedDay']): string {
@@ -54,9 +55,11 @@ export function SlotPlanDialog({
         )
       }
       successMessage={created =>
-        `Agenda aberta com ${formatSlotCount(created.newSlotCount)}`
+        `Agenda aberta com ${formatSlotCount(created.newSlotCount)}.`
       }
-      onSuccess={() => redirect('/agenda')}
+      onSuccess={() =>
+        redirect(`/agenda?day=${openDays[0]?.day ?? pattern.firstDay}`)
+      }
     >
       <Box maxHeight={300} overflow="auto" mb={2}>
         {plan.days.map(day => (

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { required, SelectInput } from 'react-admin';
 import { createChoices } from '../../components/inputs/choices';
-import { SPECIALTY_LABELS } from './labels';
+import { SPECIALTY_LABELS } from './clinic-labels';
 
 export function SpecialtySelect(): ReactElement {
   return (

@@ -6,7 +6,9 @@ export const errorTexts: ErrorTexts = {
     'Este paciente já tem duas consultas futuras nesta especialidade.',
   appointment_overlap: 'Este paciente já tem outra consulta neste horário.',
   attendance_too_early: 'A presença só pode ser marcada no dia da consulta.',
+  date_out_of_range: 'Confira o ano da data.',
   end_before_start: 'O fim precisa ser depois do início.',
+  invalid_weekday: 'Escolha os dias da semana.',
   member_not_active: 'Só sócios ativos podem marcar consulta.',
   procedure_mismatch:
     'Um dos procedimentos não cabe na duração do horário ou é de outra especialidade.',

@@ -8,17 +8,12 @@ import {
 import type { Feature } from '../feature';
 import { AgendaPage } from './AgendaPage';
 import { AppointmentList } from './AppointmentList';
-import {
-  ProcedureCreate,
-  ProcedureEdit,
-  ProcedureList,
-} from './ProcedurePages';
-import {
-  ProfessionalCreate,
-  ProfessionalEdit,
-  ProfessionalList,
-} from './ProfessionalPages';
-import { ScheduleBlockList, ScheduleBlockRecord } from './ScheduleBlockPages';
+import { ProcedureCreate, ProcedureEdit } from './ProcedureForm';
+import { ProcedureList } from './ProcedureList';
+import { ProfessionalCreate, ProfessionalEdit } from './ProfessionalForm';
+import { ProfessionalList } from './ProfessionalList';
+import { ScheduleBlockList } from './ScheduleBlockList';
+import { ScheduleBlockRecord } from './ScheduleBlockRecord';
 import { SlotGenerationPage } from './SlotGenerationPage';
 import { TodayAppointmentsTile } from './TodayAppointmentsTile';
 
@@ -32,7 +27,12 @@ export const clinicFeature: Feature = {
       menu: { department, label: 'Agenda', icon: CalendarDays },
       list: AgendaPage,
     },
-    { name: 'slots', roles: ['clinic'], list: SlotGenerationPage },
+    {
+      name: 'slots',
+      parentName: 'agenda',
+      roles: ['clinic'],
+      list: SlotGenerationPage,
+    },
     {
       name: 'appointments',
       roles: ['clinic'],

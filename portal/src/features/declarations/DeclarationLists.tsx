@@ -11,7 +11,7 @@ import { createChoices } from '../../components/inputs/choices';
 import { SearchFilter } from '../../components/inputs/SearchFilter';
 import { ListCountTile } from '../../components/pages/DashboardTile';
 import { EmbeddedList, ListPage } from '../../components/pages/ListPage';
-import { DECLARATION_STATUSES } from './declaration-labels';
+import { DECLARATION_CHIPS } from './declaration-labels';
 
 const Column = DataTable.Col<Schemas['StaffDeclaration']>;
 
@@ -46,9 +46,7 @@ function DeclarationTable({
       <Column label="Pedido em" source="createdAt" field={UnionDateTimeField} />
       <Column
         label="Situação"
-        render={({ status }) => (
-          <StatusChip {...DECLARATION_STATUSES[status]} />
-        )}
+        render={({ status }) => <StatusChip {...DECLARATION_CHIPS[status]} />}
       />
       <Column label="Atendente" render={({ clerkName }) => clerkName ?? '—'} />
     </DataTable>
@@ -74,7 +72,7 @@ export function DeclarationQueue(): ReactElement {
             source="status"
             label="Situação"
             emptyText="Na fila"
-            choices={createChoices({ ...DECLARATION_STATUSES, all: 'Todas' })}
+            choices={createChoices({ ...DECLARATION_CHIPS, all: 'Todas' })}
           />
         </>
       }

@@ -1,18 +1,17 @@
 import { Alert, Stack, Typography } from '@mui/material';
 import type { ReactElement, ReactNode } from 'react';
-import { useGetOne, useParams } from 'react-admin';
 
 import type { Schemas } from '../../api/client';
 import { DownloadButton } from '../../components/actions/DownloadButton';
 import { LinkButton } from '../../components/actions/LinkButton';
-import { QueryView } from '../../components/feedback/QueryView';
 import { StatusChip } from '../../components/feedback/StatusChip';
 import { DetailList } from '../../components/fields/DetailList';
 import { PageHeader } from '../../components/pages/PageHeader';
+import { RecordView } from '../../components/pages/RecordView';
 import { SectionCard } from '../../components/pages/SectionCard';
 import { formatDate, formatDateTime } from '../../utils/dates';
-import { MEMBER_STATUSES } from '../members/member-labels';
-import { DECLARATION_STATUSES } from './declaration-labels';
+import { MEMBER_CHIPS } from '../members/member-labels';
+import { DECLARATION_CHIPS } from './declaration-labels';
 import {
   AttachButton,
   GenerateButton,
@@ -95,7 +94,7 @@ function MemberCard({
         details={{
           Nome: member.name,
           Matrícula: member.registrationNumber,
-          Filiação: <StatusChip {...MEMBER_STATUSES[member.status]} />,
+          Filiação: <StatusChip {...MEMBER_CHIPS[member.status]} />,
           'Validade da carteirinha': formatDate(member.cardExpiry),
         }}
       />
@@ -104,19 +103,14 @@ function MemberCard({
 }
 
 export function DeclarationRecord(): ReactElement {
-  const { id } = useParams();
-  const query = useGetOne<StaffDeclaration>('declarations', { id: id! });
-
   return (
-    <QueryView query={query}>
+    <RecordView<StaffDeclaration>>
       {request => (
         <>
           <PageHeader
             title={request.type}
             backTo="/declarations"
-            description={
-              <StatusChip {...DECLARATION_STATUSES[request.status]} />
-            }
+            description={<StatusChip {...DECLARATION_CHIPS[request.status]} />}
             actions={renderActions(request)}
           />
           <Stack gap={2}>
@@ -125,11 +119,11 @@ export function DeclarationRecord(): ReactElement {
                 Motivo da recusa: {request.rejectionReason}
               </Alert>
             )}
-            <RequestCard request={request} />
             <MemberCard member={request.member} />
+            <RequestCard request={request} />
           </Stack>
         </>
       )}
-    </QueryView>
+    </RecordView>
   );
 }

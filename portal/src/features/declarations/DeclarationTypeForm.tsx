@@ -1,7 +1,8 @@
 import { Typography } from '@mui/material';
 import { Fragment, type ReactElement } from 'react';
-import { BooleanInput, maxLength, required, TextInput } from 'react-admin';
+import { BooleanInput, TextInput } from 'react-admin';
 
+import { requireText } from '../../components/inputs/validators';
 import { CreatePage, EditPage } from '../../components/pages/RecordFormPages';
 import { SectionCard } from '../../components/pages/SectionCard';
 import { PLACEHOLDER_DESCRIPTIONS } from './declaration-labels';
@@ -39,12 +40,12 @@ function DeclarationTypeInputs(): ReactElement {
           source="name"
           label="Nome"
           helperText="Também é o título do documento."
-          validate={[required(), maxLength(120)]}
+          validate={requireText(120)}
         />
         <TextInput
           source="description"
           label="Para que serve"
-          validate={[required(), maxLength(500)]}
+          validate={requireText(500)}
         />
         <BooleanInput
           source="isActive"
@@ -61,7 +62,7 @@ function DeclarationTypeInputs(): ReactElement {
           label="Texto"
           multiline
           minRows={5}
-          validate={[required(), maxLength(2000)]}
+          validate={requireText(2000)}
         />
         <PlaceholderGuide />
       </SectionCard>

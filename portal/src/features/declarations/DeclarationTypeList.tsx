@@ -1,9 +1,9 @@
-import { FileCog, Plus } from 'lucide-react';
+import { FileCog } from 'lucide-react';
 import type { ReactElement } from 'react';
 import { DataTable } from 'react-admin';
 
 import type { Schemas } from '../../api/client';
-import { LinkButton } from '../../components/actions/LinkButton';
+import { NewRecordButton } from '../../components/actions/NewRecordButton';
 import { StatusChip } from '../../components/feedback/StatusChip';
 import { TitleCell } from '../../components/fields/TitleCell';
 import { ListPage } from '../../components/pages/ListPage';
@@ -16,14 +16,7 @@ export function DeclarationTypeList(): ReactElement {
       title="Tipos de declaração"
       description="O que o sócio pode pedir, e o texto de cada documento."
       backTo="/declarations"
-      actions={
-        <LinkButton
-          to="/declaration-types/create"
-          label="Novo tipo"
-          icon={Plus}
-          variant="contained"
-        />
-      }
+      actions={<NewRecordButton label="Novo tipo" />}
       empty={{
         icon: FileCog,
         title: 'Nenhum tipo ainda',

@@ -1,7 +1,7 @@
 import type { Schemas } from '../../api/client';
 import type { StatusChipProps } from '../../components/feedback/StatusChip';
 
-export const DECLARATION_STATUSES: Record<
+export const DECLARATION_CHIPS: Record<
   Schemas['DeclarationStatus'],
   StatusChipProps
 > = {

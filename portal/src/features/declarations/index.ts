@@ -24,6 +24,7 @@ export const declarationsFeature: Feature = {
     },
     {
       name: 'declaration-types',
+      parentName: 'declarations',
       roles: ['front_desk'],
       list: DeclarationTypeList,
       create: DeclarationTypeCreate,

@@ -1,13 +1,7 @@
 import { Stack } from '@mui/material';
 import { Pencil, Trash2, UserRoundPlus } from 'lucide-react';
 import type { ReactElement } from 'react';
-import {
-  DateInput,
-  required,
-  SelectInput,
-  TextInput,
-  useRefresh,
-} from 'react-admin';
+import { DateInput, required, SelectInput, TextInput } from 'react-admin';
 
 import { dependents } from '../../../../src/i18n/pt-BR/dependents';
 import { api, createFileUpload, type Schemas } from '../../api/client';
@@ -15,10 +9,7 @@ import { ActionButton } from '../../components/actions/ActionButton';
 import { createChoices } from '../../components/inputs/choices';
 import { FieldRow } from '../../components/inputs/FieldRow';
 import { CpfInput } from '../../components/inputs/masked-inputs';
-import {
-  IMAGE_TYPES,
-  UploadButton,
-} from '../../components/inputs/UploadButton';
+import { PhotoUploadButton } from '../../components/inputs/PhotoUploadButton';
 
 type DependentInput = Schemas['DependentInput'];
 
@@ -90,7 +81,6 @@ export function DependentActions({
   memberId,
   dependent,
 }: DependentActionsProps): ReactElement {
-  const refresh = useRefresh();
   const { id, name, birthDate, kinship, cpf, photoUrl } = dependent;
   const params = { path: { member_id: memberId, dependent_id: id } };
 
@@ -99,15 +89,14 @@ export function DependentActions({
       '/staff/members/{member_id}/dependents/{dependent_id}/photo',
       { params, ...createFileUpload(file) },
     );
-    refresh();
   }
 
   return (
     <Stack direction="row" flexWrap="wrap" gap={1}>
-      <UploadButton
-        label={photoUrl ? 'Trocar foto' : 'Enviar foto'}
+      <PhotoUploadButton
+        photoUrl={photoUrl}
         size="small"
-        accept={IMAGE_TYPES}
+
         onUpload={uploadPhoto}
       />
       <ActionButton<DependentInput, unknown>

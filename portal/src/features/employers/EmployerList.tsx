@@ -1,8 +1,8 @@
-import { Plus, Store } from 'lucide-react';
+import { Store } from 'lucide-react';
 import type { ReactElement } from 'react';
 import { DataTable } from 'react-admin';
 import type { Schemas } from '../../api/client';
-import { LinkButton } from '../../components/actions/LinkButton';
+import { NewRecordButton } from '../../components/actions/NewRecordButton';
 import { CnpjField } from '../../components/fields/formatted-fields';
 import { TitleCell } from '../../components/fields/TitleCell';
 import { SearchFilter } from '../../components/inputs/SearchFilter';
@@ -15,14 +15,7 @@ export function EmployerList(): ReactElement {
     <ListPage
       title="Empresas"
       description="Onde os sócios trabalham."
-      actions={
-        <LinkButton
-          to="/employers/create"
-          label="Nova empresa"
-          icon={Plus}
-          variant="contained"
-        />
-      }
+      actions={<NewRecordButton label="Nova empresa" />}
       filters={<SearchFilter placeholder="Nome ou CNPJ" />}
       empty={{
         icon: Store,

@@ -8,13 +8,13 @@ import { getFormErrors } from '../../api/api-error';
 import { api, unwrapData, type Schemas } from '../../api/client';
 import { LinkButton } from '../../components/actions/LinkButton';
 import { SectionCard } from '../../components/pages/SectionCard';
+import { StickyActionBar } from '../../components/pages/StickyActionBar';
 import {
   getUploadPath,
   type FileImport,
   type ImportKind,
 } from './import-queries';
 import { ColumnInput, IgnoredColumns, ParameterInput } from './MappingInputs';
-import { WizardButtons } from './WizardLayout';
 
 interface MappingStepProps {
   kind: ImportKind;
@@ -98,10 +98,10 @@ export function MappingStep({
         {confirm.error && (
           <Alert severity="error">{confirm.error.message}</Alert>
         )}
-        <WizardButtons>
+        <StickyActionBar>
           <SaveButton label="Continuar" icon={<ArrowRight />} alwaysEnable />
           <LinkButton to={getUploadPath(kind.name)} label="Trocar arquivo" />
-        </WizardButtons>
+        </StickyActionBar>
       </Stack>
     </Form>
   );

@@ -7,6 +7,7 @@ import { api, unwrapData, type Schemas } from '../../api/client';
 import { DownloadButton } from '../../components/actions/DownloadButton';
 import { LinkButton } from '../../components/actions/LinkButton';
 import { IconDisc } from '../../components/feedback/IconDisc';
+import { StickyActionBar } from '../../components/pages/StickyActionBar';
 import {
   cacheFileImport,
   getUploadPath,
@@ -14,7 +15,6 @@ import {
 } from './import-queries';
 import { ImportReport } from './ImportReport';
 import { countWrittenRows, formatRowCount } from './outcomes';
-import { WizardButtons } from './WizardLayout';
 
 interface ReportProps {
   fileImport: FileImport;
@@ -91,7 +91,7 @@ export function PreviewStep({
             : 'Nenhuma linha deste arquivo muda o que já está cadastrado.'
         }
       />
-      <WizardButtons>
+      <StickyActionBar>
         {writtenCount > 0 && (
           <Button
             variant="contained"
@@ -109,7 +109,7 @@ export function PreviewStep({
           to={getUploadPath(fileImport.kind)}
           label="Trocar arquivo"
         />
-      </WizardButtons>
+      </StickyActionBar>
     </>
   );
 }
@@ -124,13 +124,13 @@ export function ResultStep({ fileImport, counts }: ReportProps): ReactElement {
         title="Importação concluída"
         description={`Gravamos ${formatRowCount(countWrittenRows(counts))}.`}
       />
-      <WizardButtons>
+      <StickyActionBar>
         <LinkButton to="/imports" label="Concluir" variant="contained" />
         <LinkButton
           to={getUploadPath(fileImport.kind)}
           label="Importar outro arquivo"
         />
-      </WizardButtons>
+      </StickyActionBar>
     </>
   );
 }

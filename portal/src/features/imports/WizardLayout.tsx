@@ -68,24 +68,3 @@ export function WizardLayout({
 
   return <QueryView query={kindsQuery}>{renderPage}</QueryView>;
 }
-
-export function WizardButtons({
-  children,
-}: {
-  children: ReactNode;
-}): ReactElement {
-  return (
-    <Stack
-      direction="row"
-      flexWrap="wrap"
-      gap={1}
-      py={1.5}
-      position="sticky"
-      bottom={0}
-      zIndex={2}
-      bgcolor="background.default"
-    >
-      {children}
-    </Stack>
-  );
-}

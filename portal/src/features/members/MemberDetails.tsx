@@ -10,7 +10,7 @@ import {
   formatMoney,
   formatPhone,
 } from '../../utils/formats';
-import { MEMBER_STATUSES, PAYMENT_METHOD_LABELS } from './member-labels';
+import { MEMBER_CHIPS, PAYMENT_METHOD_LABELS } from './member-labels';
 import { MemberCardPreview } from './MemberCardPreview';
 import { PhotoButtons } from './PhotoButtons';
 import { RenewCardButton } from './RenewalButtons';
@@ -77,7 +77,7 @@ export function MemberDetails({
           />
         </SectionCard>
         <SectionCard
-          title={`Situação: ${MEMBER_STATUSES[member.status].label}`}
+          title={`Situação: ${MEMBER_CHIPS[member.status].label}`}
           actions={canEdit && <StatusButtons member={member} />}
         >
           <Typography color="textSecondary" sx={{ overflowWrap: 'anywhere' }}>

@@ -1,9 +1,9 @@
-import { Plus, Users } from 'lucide-react';
+import { Users } from 'lucide-react';
 import type { ReactElement } from 'react';
 import { DataTable, SelectInput } from 'react-admin';
 import type { Schemas } from '../../api/client';
 import { useHasRole } from '../../auth/session';
-import { LinkButton } from '../../components/actions/LinkButton';
+import { NewRecordButton } from '../../components/actions/NewRecordButton';
 import { StatusChip } from '../../components/feedback/StatusChip';
 import { CpfField } from '../../components/fields/formatted-fields';
 import { PersonAvatar } from '../../components/fields/PersonAvatar';
@@ -14,7 +14,7 @@ import { SearchFilter } from '../../components/inputs/SearchFilter';
 import { ListPage } from '../../components/pages/ListPage';
 import { useContributions } from '../feature';
 import { CardExpiry } from './CardExpiry';
-import { CARD_STATE_LABELS, MEMBER_STATUSES } from './member-labels';
+import { CARD_STATE_LABELS, MEMBER_CHIPS } from './member-labels';
 import {
   RenewFilteredCardsButton,
   RenewSelectedCardsButton,
@@ -31,7 +31,7 @@ const filters = (
       source="status"
       label="Situação"
       emptyText="Todas"
-      choices={createChoices(MEMBER_STATUSES)}
+      choices={createChoices(MEMBER_CHIPS)}
     />
     <SelectInput
       source="cardState"
@@ -63,14 +63,7 @@ function MemberListActions(): ReactElement {
         <Action key={name} />
       ))}
       {canEdit && <RenewFilteredCardsButton />}
-      {canEdit && (
-        <LinkButton
-          to="/members/create"
-          label="Novo sócio"
-          icon={Plus}
-          variant="contained"
-        />
-      )}
+      {canEdit && <NewRecordButton label="Novo sócio" />}
     </>
   );
 }
@@ -102,7 +95,7 @@ export function MemberList(): ReactElement {
         />
         <Column
           label="Situação"
-          render={member => <StatusChip {...MEMBER_STATUSES[member.status]} />}
+          render={member => <StatusChip {...MEMBER_CHIPS[member.status]} />}
         />
       </DataTable>
     </ListPage>

@@ -1,16 +1,16 @@
 import { Alert, Stack, Tab, Tabs } from '@mui/material';
 import { Pencil } from 'lucide-react';
 import type { ReactElement } from 'react';
-import { LinkBase, useGetOne, useParams } from 'react-admin';
+import { LinkBase, useParams } from 'react-admin';
 import type { Schemas } from '../../api/client';
 import { useHasRole } from '../../auth/session';
 import { LinkButton } from '../../components/actions/LinkButton';
-import { QueryView } from '../../components/feedback/QueryView';
 import { StatusChip } from '../../components/feedback/StatusChip';
 import { PageHeader } from '../../components/pages/PageHeader';
+import { RecordView } from '../../components/pages/RecordView';
 import { useContributions } from '../feature';
 import { AccessCodeButton } from './AccessCodeButton';
-import { MEMBER_STATUSES } from './member-labels';
+import { MEMBER_CHIPS } from './member-labels';
 import { MemberDetails } from './MemberDetails';
 
 type StaffMember = Schemas['StaffMember'];
@@ -62,7 +62,7 @@ function LoadedMemberRecord({ member }: { member: StaffMember }): ReactElement {
         description={
           <Stack direction="row" alignItems="center" gap={1}>
             Matrícula {member.registrationNumber}
-            <StatusChip {...MEMBER_STATUSES[member.status]} />
+            <StatusChip {...MEMBER_CHIPS[member.status]} />
           </Stack>
         }
         actions={
@@ -90,11 +90,9 @@ function LoadedMemberRecord({ member }: { member: StaffMember }): ReactElement {
 }
 
 export function MemberRecord(): ReactElement {
-  const { id } = useParams();
-  const query = useGetOne<StaffMember>('members', { id: id! });
   return (
-    <QueryView query={query}>
+    <RecordView<StaffMember>>
       {member => <LoadedMemberRecord member={member} />}
-    </QueryView>
+    </RecordView>
   );
 }

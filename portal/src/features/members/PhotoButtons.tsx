@@ -1,20 +1,15 @@
 import { Stack } from '@mui/material';
 import { Trash2 } from 'lucide-react';
 import type { ReactElement } from 'react';
-import { useRefresh } from 'react-admin';
 import { api, createFileUpload, type Schemas } from '../../api/client';
 import { ActionButton } from '../../components/actions/ActionButton';
-import {
-  IMAGE_TYPES,
-  UploadButton,
-} from '../../components/inputs/UploadButton';
+import { PhotoUploadButton } from '../../components/inputs/PhotoUploadButton';
 
 export function PhotoButtons({
   member,
 }: {
   member: Schemas['StaffMember'];
 }): ReactElement {
-  const refresh = useRefresh();
   const params = { path: { member_id: member.id } };
 
   async function uploadPhoto(file: File): Promise<void> {
@@ -22,14 +17,13 @@ export function PhotoButtons({
       params,
       ...createFileUpload(file),
     });
-    refresh();
   }
 
   return (
     <Stack direction="row" gap={1} sx={{ '& > button': { flex: 1 } }}>
-      <UploadButton
-        label={member.photoUrl ? 'Trocar foto' : 'Enviar foto'}
-        accept={IMAGE_TYPES}
+      <PhotoUploadButton
+        photoUrl={member.photoUrl}
+
         onUpload={uploadPhoto}
       />
       {member.photoUrl && (

@@ -1,12 +1,11 @@
 import type { Schemas } from '../../api/client';
 import type { StatusChipProps } from '../../components/feedback/StatusChip';
 
-export const MEMBER_STATUSES: Record<Schemas['MemberStatus'], StatusChipProps> =
-  {
-    active: { label: 'Ativo', tone: 'success' },
-    suspended: { label: 'Suspenso', tone: 'warning' },
-    cancelled: { label: 'Cancelado', tone: 'danger' },
-  };
+export const MEMBER_CHIPS: Record<Schemas['MemberStatus'], StatusChipProps> = {
+  active: { label: 'Ativo', tone: 'success' },
+  suspended: { label: 'Suspenso', tone: 'warning' },
+  cancelled: { label: 'Cancelado', tone: 'danger' },
+};
 
 export const PAYMENT_METHOD_LABELS: Record<Schemas['PaymentMethod'], string> = {
   slip: 'Boleto',

@@ -5,11 +5,7 @@ import { useWatch } from 'react-hook-form';
 
 import { api, unwrapData } from '../../api/client';
 import { QueryView } from '../../components/feedback/QueryView';
-import { formatCount } from '../../utils/formats';
-
-function describeCount(count: number, noun: string): string {
-  return `${formatCount(count)} ${noun}${count === 1 ? '' : 's'}`;
-}
+import { formatCount, formatQuantity } from '../../utils/formats';
 
 /** How many people the enclosing form's `audience` holds. */
 export function AudienceSummary(): ReactElement {
@@ -24,9 +20,9 @@ export function AudienceSummary(): ReactElement {
       {({ memberCount, reachableMemberCount, visitorCount }) => (
         <Alert severity="info" sx={{ mb: 2 }}>
           <AlertTitle>
-            Vai para {describeCount(memberCount, 'sócio')}
+            Vai para {formatQuantity(memberCount, 'sócio')}
             {includesVisitors &&
-              ` e ${describeCount(visitorCount, 'visitante')}`}
+              ` e ${formatQuantity(visitorCount, 'visitante')}`}
           </AlertTitle>
           Sócios com notificações ativadas: {formatCount(reachableMemberCount)}.
           Os demais veem o aviso ao abrir o aplicativo.

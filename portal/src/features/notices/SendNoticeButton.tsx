@@ -5,7 +5,7 @@ import { RadioButtonGroupInput, TextInput } from 'react-admin';
 import { api, type Schemas } from '../../api/client';
 import { ActionButton } from '../../components/actions/ActionButton';
 import { createChoices } from '../../components/inputs/choices';
-import { requireText } from '../content/publication/validators';
+import { requireText } from '../../components/inputs/validators';
 import { AudienceSummary } from './AudienceSummary';
 import { AUDIENCE_LABELS } from './notice-labels';
 

@@ -1,17 +1,41 @@
 import type { ReactElement } from 'react';
-import { NumberInput, required, SelectInput, TextInput } from 'react-admin';
+import {
+  NumberInput,
+  regex,
+  required,
+  SelectInput,
+  TextInput,
+} from 'react-admin';
 import { useWatch } from 'react-hook-form';
 import { createChoices } from '../../components/inputs/choices';
 import { FieldRow } from '../../components/inputs/FieldRow';
 
-const BANCO_DO_BRASIL = '001';
+export const BANCO_DO_BRASIL = '001';
 
-function renderDigitsInput(name: string, label: string): ReactElement {
+const CHECK_DIGIT_FORMAT = regex(/^[\dX]$/i, 'Digite um número ou X.');
+
+const FORMAT_VALIDATORS = {
+  agency: regex(/^\d{4}$/, 'Digite os 4 números, sem o dígito.'),
+  agencyDigit: CHECK_DIGIT_FORMAT,
+  beneficiaryCode: regex(
+    /^\d{6,7}$/,
+    'Digite os 6 ou 7 números, sem o dígito.',
+  ),
+  accountNumber: regex(/^\d{1,12}$/, 'Digite só os números, sem o dígito.'),
+  accountDigit: CHECK_DIGIT_FORMAT,
+  wallet: regex(/^17$/, 'Só a carteira 17 é aceita.'),
+  walletVariation: regex(/^\d{3}$/, 'Digite os 3 números, como 019.'),
+};
+
+function renderDigitsInput(
+  name: keyof typeof FORMAT_VALIDATORS,
+  label: string,
+): ReactElement {
   return (
     <TextInput
       source={`bankAccount.${name}`}
       label={label}
-      validate={required()}
+      validate={[required(), FORMAT_VALIDATORS[name]]}
     />
   );
 }
@@ -30,7 +54,6 @@ export function BankAccountInputs(): ReactElement {
           [BANCO_DO_BRASIL]: '001 · Banco do Brasil',
         })}
         emptyText="Outro banco"
-
         helperText="Com outro banco, importe as linhas digitáveis que ele emitir."
       />
       {bankCode && (

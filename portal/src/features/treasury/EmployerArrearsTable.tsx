@@ -53,9 +53,6 @@ export function EmployerArrearsTable({
                 variant="determinate"
                 value={(100 * Number(arrears.overdueAmount)) / largestAmount}
                 sx={{
-                  height: 10,
-                  borderRadius: 5,
-                  bgcolor: 'tokens.input',
                   '& .MuiLinearProgress-bar': { bgcolor: 'tokens.coral' },
                 }}
               />

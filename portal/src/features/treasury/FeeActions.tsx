@@ -32,7 +32,7 @@ function CounterPaymentButton({ fee }: FeeActionsProps): ReactElement {
       onSubmit={values =>
         api.POST('/staff/payments', { body: { ...values, feeId: fee.id } })
       }
-      successMessage="Pagamento registrado"
+      successMessage="Pagamento registrado."
     >
       <FieldRow>
         <MoneyInput source="amount" label="Valor pago" validate={required()} />
@@ -56,11 +56,11 @@ export function FeeActions({ fee }: FeeActionsProps): ReactElement | null {
         label="Reabrir"
         icon={RotateCcw}
         title="Reabrir esta mensalidade?"
-        description="O sócio volta a dever este valor."
+        description={`O sócio volta a dever ${formatMoney(fee.amount)}, o valor emitido, sem descontos nem acréscimos.`}
         onSubmit={body =>
           api.POST('/staff/fees/{fee_id}/reopen', { params, body })
         }
-        successMessage="Mensalidade reaberta"
+        successMessage="Mensalidade reaberta."
       >
         <StatementReasonInput />
       </ActionButton>
@@ -78,7 +78,7 @@ export function FeeActions({ fee }: FeeActionsProps): ReactElement | null {
         onSubmit={body =>
           api.POST('/staff/fees/{fee_id}/cancel', { params, body })
         }
-        successMessage="A mensalidade não será mais cobrada"
+        successMessage="A mensalidade não será mais cobrada."
       >
         <RadioButtonGroupInput
           source="kind"
@@ -100,7 +100,7 @@ export function FeeActions({ fee }: FeeActionsProps): ReactElement | null {
         onSubmit={body =>
           api.POST('/staff/fees/{fee_id}/adjustments', { params, body })
         }
-        successMessage="Valor atualizado"
+        successMessage="Valor atualizado."
       >
         <RadioButtonGroupInput
           source="kind"
@@ -119,7 +119,7 @@ export function FeeActions({ fee }: FeeActionsProps): ReactElement | null {
         title="Gerar um novo boleto?"
         description="Ele vai ao banco na próxima remessa. O boleto atual, se houver, deixa de valer."
         onSubmit={() => api.POST('/staff/fees/{fee_id}/slip', { params })}
-        successMessage="O boleto entra na próxima remessa"
+        successMessage="O boleto entra na próxima remessa."
       />
       <CounterPaymentButton fee={fee} />
     </>

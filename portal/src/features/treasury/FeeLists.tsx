@@ -1,4 +1,4 @@
-import { ReceiptText, ScrollText } from 'lucide-react';
+import { ReceiptText } from 'lucide-react';
 import type { ReactElement } from 'react';
 import { DataTable, SelectInput } from 'react-admin';
 import type { Schemas } from '../../api/client';
@@ -13,34 +13,45 @@ import { EmployerPicker } from '../../components/inputs/EmployerPicker';
 import { MemberPicker } from '../../components/inputs/MemberPicker';
 import { EmbeddedList, ListPage } from '../../components/pages/ListPage';
 import { formatMonth } from '../../utils/dates';
+import { getFeePath } from './fee-path';
 import { IssueFeeButton } from './IssueFeeButton';
 import { IssueMonthButton } from './IssueMonthButton';
-import { FEE_CHIPS } from './labels';
+import { FEE_CHIPS } from './treasury-labels';
 import { MonthInput } from './MonthInput';
 
 const FeeColumn = DataTable.Col<Schemas['StaffFee']>;
-const EntryColumn = DataTable.Col<Schemas['StatementItem']>;
 
-export function getFeePath(feeId: string): string {
-  return `/fees/${feeId}/show`;
-}
-
-function FeeTable(): ReactElement {
+function FeeTable({
+  showMember = false,
+}: {
+  showMember?: boolean;
+}): ReactElement {
   return (
     <DataTable rowClick="show">
-      <FeeColumn
-        label="Sócio"
-        render={fee => (
-          <TitleCell
-            title={fee.memberName}
-            caption={fee.employerName}
-            to={getFeePath(fee.id)}
-          />
-        )}
-      />
+      {showMember && (
+        <FeeColumn
+          label="Sócio"
+          render={fee => (
+            <TitleCell
+              title={fee.memberName}
+              caption={fee.employerName}
+              to={getFeePath(fee.id)}
+            />
+          )}
+        />
+      )}
       <FeeColumn
         label="Competência"
-        render={fee => formatMonth(fee.referenceMonth)}
+        render={({ id, referenceMonth }) =>
+          showMember ? (
+            formatMonth(referenceMonth)
+          ) : (
+            <TitleCell
+              title={formatMonth(referenceMonth)}
+              to={getFeePath(id)}
+            />
+          )
+        }
       />
       <FeeColumn source="dueDate" label="Vencimento" field={UnionDateField} />
       <FeeColumn
@@ -61,7 +72,7 @@ function FeeTable(): ReactElement {
   );
 }
 
-const noFees = {
+const emptyState = {
   icon: ReceiptText,
   title: 'Nenhuma mensalidade ainda',
   description: 'Use "Emitir o mês" ou importe o histórico do sistema anterior.',
@@ -82,68 +93,26 @@ export function FeeList(): ReactElement {
         <>
           <MemberPicker />
           <EmployerPicker />
-          <MonthInput />
+          <MonthInput emptyText="Todas" />
           <SelectInput
             source="status"
             label="Situação"
+            emptyText="Todas"
             choices={createChoices(FEE_CHIPS)}
           />
         </>
       }
-      empty={noFees}
+      empty={emptyState}
     >
-      <FeeTable />
+      <FeeTable showMember />
     </ListPage>
   );
 }
 
 export function MemberFees({ memberId }: { memberId: string }): ReactElement {
   return (
-    <EmbeddedList resource="fees" filter={{ memberId }} empty={noFees}>
+    <EmbeddedList resource="fees" filter={{ memberId }} empty={emptyState}>
       <FeeTable />
-    </EmbeddedList>
-  );
-}
-
-export function MemberStatement({
-  memberId,
-}: {
-  memberId: string;
-}): ReactElement {
-  return (
-    <EmbeddedList
-      resource={`members/${memberId}/statement`}
-      empty={{
-        icon: ScrollText,
-        title: 'Nenhum lançamento ainda',
-        description: 'As mensalidades e os pagamentos aparecem aqui.',
-      }}
-    >
-      <DataTable rowClick={false}>
-        <EntryColumn source="date" label="Data" field={UnionDateField} />
-        <EntryColumn
-          label="Lançamento"
-          render={entry => (
-            <TitleCell
-              title={entry.description}
-              caption={entry.reason}
-              to={getFeePath(entry.feeId)}
-            />
-          )}
-        />
-        <EntryColumn
-          source="amount"
-          label="Valor"
-          field={MoneyField}
-          align="right"
-        />
-        <EntryColumn
-          source="balance"
-          label="Saldo"
-          field={MoneyField}
-          align="right"
-        />
-      </DataTable>
     </EmbeddedList>
   );
 }

@@ -1,12 +1,12 @@
 import { Box, Stack } from '@mui/material';
 import type { ReactElement, ReactNode } from 'react';
-import { useGetOne, useParams } from 'react-admin';
 import type { Schemas } from '../../api/client';
-import { QueryView } from '../../components/feedback/QueryView';
+import { LinkButton } from '../../components/actions/LinkButton';
 import { StatusChip } from '../../components/feedback/StatusChip';
 import { DetailList } from '../../components/fields/DetailList';
 import { TitleCell } from '../../components/fields/TitleCell';
 import { PageHeader } from '../../components/pages/PageHeader';
+import { RecordView } from '../../components/pages/RecordView';
 import { SectionCard } from '../../components/pages/SectionCard';
 import { formatDate, formatMonth } from '../../utils/dates';
 import { formatMoney } from '../../utils/formats';
@@ -16,7 +16,7 @@ import {
   PAYMENT_CHIPS,
   PAYMENT_SOURCE_LABELS,
   SLIP_CHIPS,
-} from './labels';
+} from './treasury-labels';
 import { PaymentActions } from './PaymentActions';
 
 type StaffFeeDetail = Schemas['StaffFeeDetail'];
@@ -99,17 +99,20 @@ function FeeHistory({ fee }: { fee: StaffFeeDetail }): ReactElement {
 }
 
 export function FeeRecord(): ReactElement {
-  const { id } = useParams();
-  const query = useGetOne<StaffFeeDetail>('fees', { id: id! });
-
   return (
-    <QueryView query={query}>
+    <RecordView<StaffFeeDetail>>
       {fee => (
         <>
           <PageHeader
             title={fee.memberName}
             description={`Mensalidade de ${formatMonth(fee.referenceMonth)}`}
             backTo="/fees"
+            actions={
+              <LinkButton
+                to={`/members/${fee.memberId}/show/fees`}
+                label="Abrir ficha"
+              />
+            }
           />
           <Stack gap={2}>
             <SectionCard
@@ -133,6 +136,6 @@ export function FeeRecord(): ReactElement {
           </Stack>
         </>
       )}
-    </QueryView>
+    </RecordView>
   );
 }

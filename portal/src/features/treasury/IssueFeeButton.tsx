@@ -12,15 +12,15 @@ export function IssueFeeButton(): ReactElement {
   const redirect = useRedirect();
   return (
     <ActionButton<Schemas['FeeCreation'], Schemas['StaffFeeDetail']>
-      label="Emitir uma"
+      label="Emitir avulsa"
       confirmLabel="Emitir mensalidade"
       icon={Plus}
       title="Emitir uma mensalidade"
-      description="Deixe o valor e o vencimento em branco para usar os de sempre."
+      description="Deixe o valor e o vencimento em branco para usar o padrão."
       defaultValues={{ referenceMonth: getCurrentMonth() }}
       onSubmit={body => unwrapData(api.POST('/staff/fees', { body }))}
       onSuccess={fee => redirect('show', 'fees', fee.id)}
-      successMessage="Mensalidade emitida"
+      successMessage="Mensalidade emitida."
     >
       <MemberPicker isRequired />
       <MonthInput validate={required()} />

@@ -100,6 +100,7 @@ export function IssueMonthButton(): ReactElement {
       </ActionButton>
       {jobId && (
         <JobDialog
+          key={jobId}
           jobId={jobId}
           icon={CalendarPlus}
           title="Emissão do mês"

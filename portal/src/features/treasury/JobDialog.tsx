@@ -1,6 +1,6 @@
 import { Box, Button } from '@mui/material';
 import type { LucideIcon } from 'lucide-react';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useRefresh } from 'react-admin';
 import { isJobPending, useJob } from '../../api/jobs';
 import {
@@ -18,24 +18,33 @@ interface JobDialogProps<Result> {
   onClose: () => void;
 }
 
-/** Follows a job to its result or failure. Closing it does not stop the job. */
+/** Follows a job to its result or failure. Dismissed early, it reappears when the job ends. */
 export function JobDialog<Result>({
   jobId,
   progressLabel,
   renderResult,
   onClose,
   ...dialog
-}: JobDialogProps<Result>): ReactElement {
+}: JobDialogProps<Result>): ReactElement | null {
   const refresh = useRefresh();
   const { data: job } = useJob(jobId);
+  const [isInBackground, setIsInBackground] = useState(false);
+  const isFinished = job !== undefined && !isJobPending(job);
 
-  function closeAndRefresh(): void {
-    onClose();
-    refresh();
+  function dismissDialog(): void {
+    if (isFinished) {
+      onClose();
+      refresh();
+    } else {
+      setIsInBackground(true);
+    }
   }
 
+  if (isInBackground && !isFinished) {
+    return null;
+  }
   return (
-    <PanelDialog {...dialog} onClose={closeAndRefresh}>
+    <PanelDialog {...dialog} onClose={dismissDialog}>
       <Box mb={2}>
         {job?.status === 'succeeded' ? (
           renderResult(job.result as Result)
@@ -44,8 +53,8 @@ export function JobDialog<Result>({
         )}
       </Box>
       <DialogButtons>
-        <Button variant="outlined" onClick={closeAndRefresh}>
-          {job && !isJobPending(job) ? 'Fechar' : 'Continuar em segundo plano'}
+        <Button variant="outlined" onClick={dismissDialog}>
+          {isFinished ? 'Fechar' : 'Continuar em segundo plano'}
         </Button>
       </DialogButtons>
     </PanelDialog>

@@ -11,7 +11,7 @@ export function getCurrentMonth(): string {
 
 /** A select, because Firefox and Safari have no month picker. */
 export function MonthInput(
-  props: Pick<SelectInputProps, 'validate' | 'defaultValue'>,
+  props: Pick<SelectInputProps, 'validate' | 'emptyText'>,
 ): ReactElement {
   const choices = Array.from({ length: MONTH_COUNT }, (_, index) => {
     const id = toUnionTime(getCurrentMonth())

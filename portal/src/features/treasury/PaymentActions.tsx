@@ -9,6 +9,7 @@ import {
 } from 'react-admin';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { api, type Schemas } from '../../api/client';
+import { LIST_META } from '../../api/data-provider';
 import { ActionButton } from '../../components/actions/ActionButton';
 import { createChoices } from '../../components/inputs/choices';
 import { MemberPicker } from '../../components/inputs/MemberPicker';
@@ -19,14 +20,14 @@ import { DifferenceReasonInput, StatementReasonInput } from './reason-inputs';
 
 type Assignment = Schemas['PaymentAssignment'] & { memberId?: string | null };
 
-const rowButton = { size: 'small', variant: 'text' } as const;
+const rowButtonProps = { size: 'small', variant: 'text' } as const;
 
 function UnpaidFeeSelect(): ReactElement {
   const { setValue } = useFormContext();
   const memberId = useWatch({ name: 'memberId' });
   const { data = [], isSuccess } = useGetList<Schemas['StaffFee']>(
     'fees',
-    { filter: { memberId, status: ['open', 'overdue'] } },
+    { filter: { memberId, status: ['open', 'overdue'] }, meta: LIST_META },
     { enabled: Boolean(memberId) },
   );
   useEffect(() => setValue('feeId', null), [memberId, setValue]);
@@ -40,7 +41,9 @@ function UnpaidFeeSelect(): ReactElement {
         name: `${formatMonth(fee.referenceMonth)} · ${formatMoney(fee.outstandingAmount)}`,
       }))}
       helperText={
-        isSuccess && data.length === 0 && 'Este sócio não tem nada em aberto.'
+        isSuccess && data.length === 0
+          ? 'Este sócio não tem nada em aberto.'
+          : undefined
       }
       validate={required()}
     />
@@ -61,32 +64,32 @@ function ReviewActions({ payment }: PaymentActionsProps): ReactElement {
     <Stack direction="row" flexWrap="wrap" justifyContent="flex-end">
       {feeId && (reviewReason === 'short' || reviewReason === 'excess') && (
         <ActionButton<Assignment, unknown>
-          {...rowButton}
+          {...rowButtonProps}
           label="Aceitar o valor"
           icon={Check}
           title={`Quitar com ${formatMoney(payment.amount)}?`}
           description="A diferença vira desconto ou acréscimo no extrato."
           onSubmit={values => assign({ ...values, feeId })}
-          successMessage="Mensalidade quitada"
+          successMessage="Mensalidade quitada."
         >
           <ReasonInput source="differenceReason" multiline={false} />
         </ActionButton>
       )}
       <ActionButton<Assignment, unknown>
-        {...rowButton}
+        {...rowButtonProps}
         label="Atribuir"
         icon={Link2}
-        title={`Qual mensalidade os ${formatMoney(payment.amount)} pagam?`}
+        title={`Atribuir ${formatMoney(payment.amount)} a uma mensalidade`}
         defaultValues={{ memberId: payment.memberId }}
         onSubmit={assign}
-        successMessage="Mensalidade quitada"
+        successMessage="Mensalidade quitada."
       >
         <MemberPicker isRequired />
         <UnpaidFeeSelect />
         <DifferenceReasonInput />
       </ActionButton>
       <ActionButton<Schemas['PaymentResolution'], unknown>
-        {...rowButton}
+        {...rowButtonProps}
         label="Encerrar"
         icon={Archive}
         title="Encerrar sem quitar nada?"
@@ -95,7 +98,7 @@ function ReviewActions({ payment }: PaymentActionsProps): ReactElement {
         onSubmit={body =>
           api.POST('/staff/payments/{payment_id}/resolve', { params, body })
         }
-        successMessage="Pagamento encerrado"
+        successMessage="Pagamento encerrado."
       >
         <RadioButtonGroupInput
           source="status"
@@ -122,7 +125,7 @@ export function PaymentActions({
   }
   return (
     <ActionButton<Schemas['ReasonInput'], unknown>
-      {...rowButton}
+      {...rowButtonProps}
       label="Estornar"
       tone="danger"
       icon={Undo2}
@@ -134,7 +137,7 @@ export function PaymentActions({
           body,
         })
       }
-      successMessage="Pagamento estornado"
+      successMessage="Pagamento estornado."
     >
       <StatementReasonInput />
     </ActionButton>

@@ -9,12 +9,12 @@ import { ListPage } from '../../components/pages/ListPage';
 import { formatDate, formatMonth } from '../../utils/dates';
 import { formatMoney } from '../../utils/formats';
 import { ImportButton } from '../imports/ImportButton';
-import { getFeePath } from './FeeLists';
+import { getFeePath } from './fee-path';
 import {
   PAYMENT_CHIPS,
   PAYMENT_SOURCE_LABELS,
   REVIEW_REASON_LABELS,
-} from './labels';
+} from './treasury-labels';
 import { PaymentActions } from './PaymentActions';
 
 type Payment = Schemas['PaymentItem'];
@@ -23,7 +23,10 @@ const Column = DataTable.Col<Payment>;
 
 function renderPayer(payment: Payment): ReactElement {
   const { feeId, referenceMonth, feeOutstandingAmount, status } = payment;
-  const isDue = status === 'in_review' && feeOutstandingAmount !== null;
+  const isDue =
+    status === 'in_review' &&
+    feeOutstandingAmount !== null &&
+    Number(feeOutstandingAmount) > 0;
   const details = [
     referenceMonth ? formatMonth(referenceMonth) : payment.reference,
     isDue && `em aberto: ${formatMoney(feeOutstandingAmount)}`,
@@ -67,6 +70,7 @@ export function PaymentList(): ReactElement {
           <SelectInput
             source="source"
             label="Origem"
+            emptyText="Todas"
             choices={createChoices(PAYMENT_SOURCE_LABELS)}
           />
           <DateInput source="paidFrom" label="Pagos de" />

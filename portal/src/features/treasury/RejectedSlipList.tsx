@@ -1,6 +1,6 @@
 import { CircleCheck, Send } from 'lucide-react';
 import type { ReactElement } from 'react';
-import { DataTable } from 'react-admin';
+import { DataTable, useListContext } from 'react-admin';
 import { api, type Schemas } from '../../api/client';
 import { ActionButton } from '../../components/actions/ActionButton';
 import { TitleCell } from '../../components/fields/TitleCell';
@@ -24,9 +24,13 @@ function ResendButton({ slipId }: { slipId?: string }): ReactElement {
           body: { slipIds: slipId ? [slipId] : null },
         })
       }
-      successMessage="Entra na próxima remessa"
+      successMessage="Entra na próxima remessa."
     />
   );
+}
+
+function ResendAllButton(): ReactElement | null {
+  return useListContext().total ? <ResendButton /> : null;
 }
 
 export function RejectedSlipList(): ReactElement {
@@ -36,7 +40,7 @@ export function RejectedSlipList(): ReactElement {
       description="Peça ao atendimento para corrigir o cadastro e reenvie."
       backTo="/return-imports"
       filter={{ status: 'rejected' }}
-      actions={<ResendButton />}
+      actions={<ResendAllButton />}
       empty={{
         icon: CircleCheck,
         title: 'Nenhum boleto rejeitado',

@@ -1,4 +1,4 @@
-import { Alert, Stack } from '@mui/material';
+import { Stack } from '@mui/material';
 import { Ban, FileUp } from 'lucide-react';
 import { useState, type ReactElement } from 'react';
 import { DataTable } from 'react-admin';
@@ -10,8 +10,12 @@ import { MoneyField } from '../../components/fields/formatted-fields';
 import { TitleCell } from '../../components/fields/TitleCell';
 import { ListPage } from '../../components/pages/ListPage';
 import { formatDateTime } from '../../utils/dates';
-import { formatCount } from '../../utils/formats';
+import { formatQuantity } from '../../utils/formats';
 import { JobDialog } from './JobDialog';
+import {
+  RemittanceResult,
+  type RemittanceResultProps,
+} from './RemittanceResult';
 import { useWorkload } from './use-workload';
 
 type Remittance = Schemas['RemittanceItem'];
@@ -37,7 +41,7 @@ function renderActions({ id, fileName, voidedAt }: Remittance): ReactElement {
             params: { path: { remittance_id: id } },
           })
         }
-        successMessage="Remessa anulada"
+        successMessage="Remessa anulada."
       />
       <DownloadButton
         label="Baixar"
@@ -49,31 +53,31 @@ function renderActions({ id, fileName, voidedAt }: Remittance): ReactElement {
   );
 }
 
-function renderRemittanceResult(result: {
-  remittanceIds: string[];
-}): ReactElement {
-  const fileCount = result.remittanceIds.length;
-  return (
-    <Alert severity="success">
-      {fileCount === 1
-        ? 'Remessa gerada. Baixe o arquivo no topo da lista e envie no site do banco.'
-        : `A remessa foi dividida em ${fileCount} arquivos. Baixe todos no topo da lista e envie no site do banco.`}
-    </Alert>
-  );
+function renderRemittanceResult(result: RemittanceResultProps): ReactElement {
+  return <RemittanceResult {...result} />;
+}
+
+function describePendingSlips({
+  pendingSlipCount,
+  pendingWriteOffCount,
+}: Schemas['TreasuryWorkload']): string {
+  return pendingSlipCount + pendingWriteOffCount === 0
+    ? 'Nenhum boleto ou baixa espera remessa.'
+    : `${formatQuantity(pendingSlipCount, 'boleto')} e ${formatQuantity(pendingWriteOffCount, 'baixa')} esperam a próxima remessa.`;
 }
 
 export function RemittanceList(): ReactElement {
   const [jobId, setJobId] = useState<string>();
   const { data: workload } = useWorkload();
-  const waiting =
-    workload &&
-    `Esperando remessa: ${formatCount(workload.pendingSlipCount)} para registrar e ${formatCount(workload.pendingWriteOffCount)} para baixar.`;
+  const pendingSummary = workload && describePendingSlips(workload);
 
   return (
     <>
       <ListPage
         title="Remessas"
-        description={waiting ?? 'Os arquivos que levam os boletos ao banco.'}
+        description={
+          pendingSummary ?? 'Os arquivos que levam os boletos ao banco.'
+        }
         actions={
           <ActionButton
             label="Gerar remessa"
@@ -81,7 +85,7 @@ export function RemittanceList(): ReactElement {
             variant="contained"
             icon={FileUp}
             title="Gerar a remessa?"
-            description={waiting}
+            description={pendingSummary}
             onSubmit={() => unwrapData(api.POST('/staff/remittances'))}
             onSuccess={job => setJobId(job.id)}
           />
@@ -120,6 +124,7 @@ export function RemittanceList(): ReactElement {
       </ListPage>
       {jobId && (
         <JobDialog
+          key={jobId}
           jobId={jobId}
           icon={FileUp}
           title="Arquivo de remessa"

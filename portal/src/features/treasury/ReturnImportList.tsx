@@ -136,6 +136,7 @@ export function ReturnImportList(): ReactElement {
       </ListPage>
       {jobId && (
         <JobDialog
+          key={jobId}
           jobId={jobId}
           icon={FileDown}
           title="Arquivo de retorno"

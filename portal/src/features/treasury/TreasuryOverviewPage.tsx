@@ -8,7 +8,7 @@ import { QueryView } from '../../components/feedback/QueryView';
 import { DashboardTile } from '../../components/pages/DashboardTile';
 import { PageHeader } from '../../components/pages/PageHeader';
 import { SectionCard } from '../../components/pages/SectionCard';
-import { formatCount, formatMoney } from '../../utils/formats';
+import { formatMoney, formatQuantity } from '../../utils/formats';
 import { getFilteredListPath } from '../../utils/paths';
 import { EmployerArrearsTable } from './EmployerArrearsTable';
 import { IssueMonthButton } from './IssueMonthButton';
@@ -36,7 +36,11 @@ function renderOverview(dashboard: Schemas['TreasuryDashboard']): ReactElement {
         gridTemplateColumns="repeat(auto-fit, minmax(220px, 1fr))"
       >
         <DashboardTile
-          label={`Vencido (mensalidades: ${formatCount(dashboard.overdueFeeCount)})`}
+          label={formatQuantity(
+            dashboard.overdueFeeCount,
+            'mensalidade vencida',
+            'mensalidades vencidas',
+          )}
           icon={TriangleAlert}
           tone="danger"
           value={formatMoney(dashboard.overdueAmount)}

@@ -9,19 +9,32 @@ import { PageHeader } from '../../components/pages/PageHeader';
 import { SectionCard } from '../../components/pages/SectionCard';
 import { SettingsForm } from '../../components/pages/SettingsForm';
 import { ImportButton } from '../imports/ImportButton';
-import { BankAccountInputs } from './BankAccountInputs';
+import { BANCO_DO_BRASIL, BankAccountInputs } from './BankAccountInputs';
 
 type TreasurySettings = Schemas['TreasurySettingsFields-Output'];
 
-function saveSettings({
-  bankAccount,
-  ...values
-}: TreasurySettings): Promise<unknown> {
+const BLANK_WALLET_FIELDS = {
+  accountNumber: '',
+  accountDigit: '',
+  wallet: '',
+  walletVariation: '',
+};
+
+/** Drops the values of inputs that the chosen bank hides. */
+function normalizeBankAccount(
+  account: TreasurySettings['bankAccount'],
+): TreasurySettings['bankAccount'] {
+  if (!account?.bankCode) {
+    return null;
+  }
+  return account.bankCode === BANCO_DO_BRASIL
+    ? account
+    : { ...account, ...BLANK_WALLET_FIELDS };
+}
+
+function saveSettings(values: TreasurySettings): Promise<unknown> {
   return api.PUT('/staff/treasury/settings', {
-    body: {
-      ...values,
-      bankAccount: bankAccount?.bankCode ? bankAccount : null,
-    },
+    body: { ...values, bankAccount: normalizeBankAccount(values.bankAccount) },
   });
 }
 
@@ -47,8 +60,8 @@ export function TreasurySettingsPage(): ReactElement {
             />
             <NumberInput
               source="confirmationBusinessDays"
-              label="Dias úteis até aparecer"
-              helperText="O prazo que o aplicativo informa."
+              label="Dias úteis para confirmar um pagamento"
+              helperText="O prazo que o aplicativo informa ao sócio."
               validate={required()}
             />
           </FieldRow>

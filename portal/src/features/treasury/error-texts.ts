@@ -12,9 +12,18 @@ export const errorTexts: ErrorTexts = {
     'Informe o valor da mensalidade em "Dados de cobrança" antes de emitir.',
   fee_not_cancelled: 'Só uma mensalidade cancelada pode ser reaberta.',
   fee_not_open: 'Esta mensalidade já foi paga ou cancelada.',
+  incomplete_bank_account: 'Preencha a conta, a carteira e a variação.',
+  invalid_beneficiary_code:
+    'Confira o código do beneficiário ou o convênio no contrato com o banco.',
+  invalid_month: 'Escolha a competência.',
+  invalid_pix_key:
+    'Use CNPJ, CPF, e-mail, telefone com +55 ou chave aleatória.',
+  month_too_far_ahead: 'Escolha uma competência de até um ano à frente.',
   nothing_to_remit: 'Não há boletos nem baixas esperando remessa.',
   payment_not_applied: 'Este pagamento não está lançado em uma mensalidade.',
   payment_not_in_review: 'Outra pessoa já conferiu este pagamento.',
+  treasury_busy:
+    'Uma emissão ou importação está em andamento. Tente de novo quando ela terminar.',
   union_details_missing:
     'Faltam o CNPJ ou a cidade do sindicato. Peça à administração para preenchê-los.',
 };

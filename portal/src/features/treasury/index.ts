@@ -8,8 +8,9 @@ import {
 } from 'lucide-react';
 import type { StaffRole } from '../../auth/roles';
 import type { Feature } from '../feature';
-import { FeeList, MemberFees, MemberStatement } from './FeeLists';
+import { FeeList, MemberFees } from './FeeLists';
 import { FeeRecord } from './FeeRecord';
+import { MemberStatement } from './MemberStatement';
 import { PaymentList } from './PaymentList';
 import { RemittanceList } from './RemittanceList';
 import { ReturnImportList } from './ReturnImportList';
@@ -48,7 +49,12 @@ export const treasuryFeature: Feature = {
       menu: { department, label: 'Retornos', icon: FileDown },
       list: ReturnImportList,
     },
-    { name: 'slips', roles, list: RejectedSlipList },
+    {
+      name: 'slips',
+      parentName: 'return-imports',
+      roles,
+      list: RejectedSlipList,
+    },
     {
       name: 'payments',
       roles,

@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
-import { api, unwrapData } from '../../api/client';
+import { api, unwrapData, type Schemas } from '../../api/client';
 import { RichTextBlocks } from '../../rich-text/RichTextBlocks';
 import { PublicLayout } from '../PublicLayout';
 import { useAsyncResult } from '../use-async-result';
 
-const fetchPolicy = () =>
-  unwrapData(
+function fetchPolicy(): Promise<Schemas['PageDetail']> {
+  return unwrapData(
     api.GET('/pages/{slug}', { params: { path: { slug: 'privacy' } } }),
   );
+}
 
 export function PrivacyPage(): ReactElement {
   const { data: policy, error } = useAsyncResult(fetchPolicy);

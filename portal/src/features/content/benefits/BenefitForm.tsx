@@ -3,12 +3,12 @@ import { maxLength, required, TextInput } from 'react-admin';
 import { PhoneInput } from '../../../components/inputs/masked-inputs';
 import { DeleteRecordButton } from '../../../components/actions/DeleteRecordButton';
 import { FieldRow } from '../../../components/inputs/FieldRow';
+import { requireText } from '../../../components/inputs/validators';
 import {
   CreatePage,
   EditPage,
 } from '../../../components/pages/RecordFormPages';
 import { SectionCard } from '../../../components/pages/SectionCard';
-import { requireText } from '../publication/validators';
 import { CategoryInput } from '../categories/CategoryInput';
 import { ContentImageInput } from '../images/ContentImageInput';
 import { PreviewButton } from '../preview/PreviewButton';

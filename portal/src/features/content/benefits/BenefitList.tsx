@@ -1,8 +1,8 @@
-import { BadgePercent, Plus } from 'lucide-react';
+import { BadgePercent } from 'lucide-react';
 import type { ReactElement } from 'react';
 import { DataTable } from 'react-admin';
 import type { Schemas } from '../../../api/client';
-import { LinkButton } from '../../../components/actions/LinkButton';
+import { NewRecordButton } from '../../../components/actions/NewRecordButton';
 import { TitleCell } from '../../../components/fields/TitleCell';
 import { ListPage } from '../../../components/pages/ListPage';
 import { SearchFilter } from '../../../components/inputs/SearchFilter';
@@ -13,14 +13,7 @@ import { VisibilityField } from '../publication/visibility';
 const Column = DataTable.Col<Schemas['StaffBenefit']>;
 
 export function BenefitList(): ReactElement {
-  const createButton = (
-    <LinkButton
-      to="/benefits/create"
-      label="Novo benefício"
-      icon={Plus}
-      variant="contained"
-    />
-  );
+  const createButton = <NewRecordButton label="Novo benefício" />;
   return (
     <ListPage
       title="Benefícios"

@@ -8,12 +8,12 @@ import {
 import { createChoices } from '../../../components/inputs/choices';
 import { DeleteRecordButton } from '../../../components/actions/DeleteRecordButton';
 import { FieldRow } from '../../../components/inputs/FieldRow';
+import { requireText } from '../../../components/inputs/validators';
 import {
   CreatePage,
   EditPage,
 } from '../../../components/pages/RecordFormPages';
 import { SectionCard } from '../../../components/pages/SectionCard';
-import { requireText } from '../publication/validators';
 import { PositionInput } from '../publication/PositionInput';
 import { CATEGORY_KIND_LABELS } from './category-kinds';
 

@@ -1,8 +1,8 @@
-import { Tags, Plus } from 'lucide-react';
+import { Tags } from 'lucide-react';
 import type { ReactElement } from 'react';
 import { DataTable } from 'react-admin';
 import type { Schemas } from '../../../api/client';
-import { LinkButton } from '../../../components/actions/LinkButton';
+import { NewRecordButton } from '../../../components/actions/NewRecordButton';
 import { TitleCell } from '../../../components/fields/TitleCell';
 import { ListPage } from '../../../components/pages/ListPage';
 import { CATEGORY_KIND_LABELS } from './category-kinds';
@@ -10,14 +10,7 @@ import { CATEGORY_KIND_LABELS } from './category-kinds';
 const Column = DataTable.Col<Schemas['StaffCategory']>;
 
 export function CategoryList(): ReactElement {
-  const createButton = (
-    <LinkButton
-      to="/categories/create"
-      label="Nova categoria"
-      icon={Plus}
-      variant="contained"
-    />
-  );
+  const createButton = <NewRecordButton label="Nova categoria" />;
   return (
     <ListPage
       title="Categorias"

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { TextInput } from 'react-admin';
 import { DeleteRecordButton } from '../../../components/actions/DeleteRecordButton';
 import { FieldRow } from '../../../components/inputs/FieldRow';
+import { requireText } from '../../../components/inputs/validators';
 import {
   CreatePage,
   EditPage,
 } from '../../../components/pages/RecordFormPages';
 import { SectionCard } from '../../../components/pages/SectionCard';
-import { requireText } from '../publication/validators';
 import { ContentImageInput } from '../images/ContentImageInput';
 import { PositionInput } from '../publication/PositionInput';
 

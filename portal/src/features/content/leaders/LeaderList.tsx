@@ -1,8 +1,8 @@
-import { UsersRound, Plus } from 'lucide-react';
+import { UsersRound } from 'lucide-react';
 import type { ReactElement } from 'react';
 import { DataTable } from 'react-admin';
 import type { Schemas } from '../../../api/client';
-import { LinkButton } from '../../../components/actions/LinkButton';
+import { NewRecordButton } from '../../../components/actions/NewRecordButton';
 import { TitleCell } from '../../../components/fields/TitleCell';
 import { ListPage } from '../../../components/pages/ListPage';
 import { PersonAvatar } from '../../../components/fields/PersonAvatar';
@@ -10,14 +10,7 @@ import { PersonAvatar } from '../../../components/fields/PersonAvatar';
 const Column = DataTable.Col<Schemas['StaffLeader']>;
 
 export function LeaderList(): ReactElement {
-  const createButton = (
-    <LinkButton
-      to="/leaders/create"
-      label="Novo dirigente"
-      icon={Plus}
-      variant="contained"
-    />
-  );
+  const createButton = <NewRecordButton label="Novo dirigente" />;
   return (
     <ListPage
       title="Diretoria"

@@ -5,12 +5,12 @@ import { createChoices } from '../../../components/inputs/choices';
 import { PhoneInput } from '../../../components/inputs/masked-inputs';
 import { DeleteRecordButton } from '../../../components/actions/DeleteRecordButton';
 import { FieldRow } from '../../../components/inputs/FieldRow';
+import { requireText } from '../../../components/inputs/validators';
 import {
   CreatePage,
   EditPage,
 } from '../../../components/pages/RecordFormPages';
 import { SectionCard } from '../../../components/pages/SectionCard';
-import { requireText } from '../publication/validators';
 import { PreviewButton } from '../preview/PreviewButton';
 import { VisibilityInput } from '../publication/visibility';
 import { CoordinateInputs } from './CoordinateInputs';

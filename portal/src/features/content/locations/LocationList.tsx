@@ -1,8 +1,8 @@
-import { MapPin, Plus } from 'lucide-react';
+import { MapPin } from 'lucide-react';
 import type { ReactElement } from 'react';
 import { DataTable } from 'react-admin';
 import type { Schemas } from '../../../api/client';
-import { LinkButton } from '../../../components/actions/LinkButton';
+import { NewRecordButton } from '../../../components/actions/NewRecordButton';
 import { TitleCell } from '../../../components/fields/TitleCell';
 import { ListPage } from '../../../components/pages/ListPage';
 import { formatAddress } from '../../../utils/formats';
@@ -12,14 +12,7 @@ import { LOCATION_KIND_LABELS } from './location-kinds';
 const Column = DataTable.Col<Schemas['StaffLocation']>;
 
 export function LocationList(): ReactElement {
-  const createButton = (
-    <LinkButton
-      to="/locations/create"
-      label="Novo local"
-      icon={Plus}
-      variant="contained"
-    />
-  );
+  const createButton = <NewRecordButton label="Novo local" />;
   return (
     <ListPage
       title="Locais"

@@ -1,9 +1,9 @@
 import { Stack } from '@mui/material';
-import { Newspaper, Plus } from 'lucide-react';
+import { Newspaper } from 'lucide-react';
 import type { ReactElement } from 'react';
 import { DataTable, SelectInput } from 'react-admin';
 import type { Schemas } from '../../../api/client';
-import { LinkButton } from '../../../components/actions/LinkButton';
+import { NewRecordButton } from '../../../components/actions/NewRecordButton';
 import { TitleCell } from '../../../components/fields/TitleCell';
 import { ListPage } from '../../../components/pages/ListPage';
 import { StatusChip } from '../../../components/feedback/StatusChip';
@@ -13,20 +13,13 @@ import { SearchFilter } from '../../../components/inputs/SearchFilter';
 import { SendNoticeButton } from '../../notices/SendNoticeButton';
 import { CategoryInput } from '../categories/CategoryInput';
 import { Thumbnail } from '../images/Thumbnail';
-import { NEWS_STATUSES } from './news-statuses';
+import { NEWS_CHIPS } from './news-labels';
 import { UnpublishButton } from './UnpublishButton';
 
 const Column = DataTable.Col<Schemas['StaffNewsArticle']>;
 
 export function NewsList(): ReactElement {
-  const createButton = (
-    <LinkButton
-      to="/news/create"
-      label="Nova notícia"
-      icon={Plus}
-      variant="contained"
-    />
-  );
+  const createButton = <NewRecordButton label="Nova notícia" />;
   return (
     <ListPage
       title="Notícias"
@@ -40,7 +33,7 @@ export function NewsList(): ReactElement {
             source="status"
             label="Situação"
             emptyText="Todas"
-            choices={createChoices(NEWS_STATUSES)}
+            choices={createChoices(NEWS_CHIPS)}
           />
         </>
       }
@@ -65,7 +58,7 @@ export function NewsList(): ReactElement {
         />
         <Column
           label="Situação"
-          render={article => <StatusChip {...NEWS_STATUSES[article.status]} />}
+          render={article => <StatusChip {...NEWS_CHIPS[article.status]} />}
         />
         <Column
           label="Publicação"

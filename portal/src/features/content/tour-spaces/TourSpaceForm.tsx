@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { maxLength, ReferenceInput, SelectInput, TextInput } from 'react-admin';
 import { DeleteRecordButton } from '../../../components/actions/DeleteRecordButton';
 import { FieldRow } from '../../../components/inputs/FieldRow';
+import { requireText } from '../../../components/inputs/validators';
 import { WebAddressInput } from '../../../components/inputs/WebAddressInput';
 import {
   CreatePage,
   EditPage,
 } from '../../../components/pages/RecordFormPages';
 import { SectionCard } from '../../../components/pages/SectionCard';
-import { requireText } from '../publication/validators';
 import { ContentImageInput } from '../images/ContentImageInput';
 import { PreviewButton } from '../preview/PreviewButton';
 import { PositionInput } from '../publication/PositionInput';

@@ -1,8 +1,8 @@
-import { Rotate3d, Plus } from 'lucide-react';
+import { Rotate3d } from 'lucide-react';
 import type { ReactElement } from 'react';
 import { DataTable } from 'react-admin';
 import type { Schemas } from '../../../api/client';
-import { LinkButton } from '../../../components/actions/LinkButton';
+import { NewRecordButton } from '../../../components/actions/NewRecordButton';
 import { TitleCell } from '../../../components/fields/TitleCell';
 import { ListPage } from '../../../components/pages/ListPage';
 import { Thumbnail } from '../images/Thumbnail';
@@ -11,14 +11,7 @@ import { VisibilityField } from '../publication/visibility';
 const Column = DataTable.Col<Schemas['StaffTourSpace']>;
 
 export function TourSpaceList(): ReactElement {
-  const createButton = (
-    <LinkButton
-      to="/tour-spaces/create"
-      label="Novo espaço"
-      icon={Plus}
-      variant="contained"
-    />
-  );
+  const createButton = <NewRecordButton label="Novo espaço" />;
   return (
     <ListPage
       title="Tour virtual"

@@ -1,5 +1,6 @@
 import type { Schemas } from '../../api/client';
 import type { StatusChipProps } from '../../components/feedback/StatusChip';
+import { formatDateTime } from '../../utils/dates';
 
 export const SPECIALTY_LABELS: Record<Schemas['Specialty'], string> = {
   medical: 'Médica',
@@ -20,4 +21,10 @@ export function getActivityChip(isActive: boolean): StatusChipProps {
   return isActive
     ? { label: 'Ativo', tone: 'success' }
     : { label: 'Inativo', tone: 'neutral' };
+}
+
+export function formatBlockPeriod(
+  block: Schemas['ScheduleBlockSummary'],
+): string {
+  return `${formatDateTime(block.startsAt)} a ${formatDateTime(block.endsAt)}`;
 }

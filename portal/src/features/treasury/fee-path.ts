@@ -1,0 +1,3 @@
+export function getFeePath(feeId: string): string {
+  return `/fees/${feeId}/show`;
+}

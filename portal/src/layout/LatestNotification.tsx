@@ -1,0 +1,42 @@
+import { Alert, Snackbar } from '@mui/material';
+import type { ReactElement } from 'react';
+import { useNotificationContext, useTranslate } from 'react-admin';
+
+const SUCCESS_DURATION_MS = 4_000;
+const ERROR_DURATION_MS = 10_000;
+
+/** Shows only the newest notification; react-admin's queue lags behind consecutive actions. */
+export function LatestNotification(): ReactElement | null {
+  const { notifications, resetNotifications } = useNotificationContext();
+  const translate = useTranslate();
+  const notification = notifications.at(-1);
+  if (!notification) {
+    return null;
+  }
+  const { message, type, notificationOptions } = notification;
+  const isError = type === 'error' || type === 'warning';
+  return (
+    <Snackbar
+      key={notifications.length}
+      open
+      anchorOrigin={{ vertical: 'bottom', horizontal: 'center' }}
+      autoHideDuration={isError ? ERROR_DURATION_MS : SUCCESS_DURATION_MS}
+      onClose={(_event, reason) =>
+        reason !== 'clickaway' && resetNotifications()
+      }
+      sx={{ pointerEvents: 'none' }}
+    >
+      <Alert
+        severity={isError ? 'error' : 'success'}
+        sx={{ border: 1, borderRadius: '16px', boxShadow: 3, fontWeight: 600 }}
+      >
+        {typeof message === 'string'
+          ? translate(message, {
+              _: message,
+              ...notificationOptions?.messageArgs,
+            })
+          : message}
+      </Alert>
+    </Snackbar>
+  );
+}
