@@ -58,7 +58,7 @@ const commonErrorTexts: ErrorTexts = {
     'O servidor está fora do ar. Tente de novo em instantes.',
   storage_unavailable:
     'O servidor não conseguiu guardar o arquivo. Avise o suporte técnico.',
-  unauthenticated: 'A sessão tinha terminado. Tente de novo.',
+  unauthenticated: 'A sessão terminou antes de concluir. Repita a ação.',
   validation_failed: describeValidationFailure,
 };
 

@@ -1,3 +1,4 @@
+import type { CheckboxProps } from '@mui/material';
 import type { RaThemeOptions } from 'react-admin';
 import type { ThemeColors } from '../../../src/themes/colors';
 
@@ -58,7 +59,7 @@ export function createInputStyles(
       defaultProps: {
         slotProps: {
           root: { 'aria-label': undefined },
-          input: props => ({
+          input: (props: CheckboxProps) => ({
             'aria-label': props['aria-label'],
             ...props.inputProps,
           }),

@@ -15,6 +15,8 @@ export interface ActionDialogProps<Values, Result> extends PanelDialogProps {
   onSubmit: (values: Values) => Promise<Result>;
   successMessage?: string | ((result: Result) => string);
   onSuccess?: (result: Result) => void;
+  /** False when the action deletes the page's record. */
+  refetchesPage?: boolean;
 }
 
 /**
@@ -27,6 +29,7 @@ export function ActionDialog<Values, Result>({
   onSubmit,
   successMessage,
   onSuccess,
+  refetchesPage = true,
   children,
   ...dialog
 }: ActionDialogProps<Values, Result>): ReactElement {
@@ -44,7 +47,9 @@ export function ActionDialog<Values, Result>({
       }
       dialog.onClose();
       onSuccess?.(result);
-      refresh();
+      if (refetchesPage) {
+        refresh();
+      }
     },
   });
   return (

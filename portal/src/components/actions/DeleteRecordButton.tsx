@@ -28,6 +28,7 @@ export function DeleteRecordButton({
         dataProvider.delete(resource, { id: record.id, previousData: record })
       }
       successMessage="ra.notification.deleted"
+      refetchesPage={false}
       onSuccess={() => redirect('list', resource)}
     />
   );

@@ -10,9 +10,6 @@ import { QueryView } from '../feedback/QueryView';
 import { PageForm } from './PageForm';
 import { PageHeader, type PageHeaderProps } from './PageHeader';
 
-/** A refetch of the record, as after a photo upload, would otherwise reset the form. */
-const KEEP_TYPED_VALUES = { keepDirtyValues: true };
-
 interface RecordFormPageProps
   extends
     PageHeaderProps,
@@ -61,6 +58,8 @@ export function EditPage({
       mutationMode="pessimistic"
       redirect={redirect}
       redirectOnError={false}
+      // `QueryView` shows a failure, so react-admin's notification would repeat it.
+      queryOptions={{ onError: () => {} }}
       transform={transform}
       render={({ record, error, refetch }) => (
         <QueryView query={{ data: record, error, refetch }}>
@@ -68,7 +67,6 @@ export function EditPage({
             <>
               <PageHeader backTo={`/${resource}`} {...header} />
               <PageForm
-                resetOptions={KEEP_TYPED_VALUES}
                 defaultValues={defaultValues}
                 secondaryActions={secondaryActions}
               >

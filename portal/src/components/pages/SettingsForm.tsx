@@ -36,6 +36,8 @@ export function SettingsForm<Values extends object>({
     <QueryView query={query}>
       {values => (
         <PageForm
+          // An input whose value becomes undefined shows its initial value again, unless it remounts.
+          key={JSON.stringify(values)}
           record={values as RaRecord}
           onSubmit={(changes: object) =>
             update.mutateAsync(changes).then(() => undefined, getFormErrors)

@@ -1,14 +1,22 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import {
   BooleanInput,
   required,
   TextInput,
   useRecordContext,
 } from 'react-admin';
-import { api, createFileUpload, type Schemas } from '../../api/client';
+import {
+  api,
+  createFileUpload,
+  unwrapData,
+  type Schemas,
+} from '../../api/client';
 import { PersonAvatar } from '../../components/fields/PersonAvatar';
 import { FieldRow } from '../../components/inputs/FieldRow';
-import { PhotoUploadButton } from '../../components/inputs/PhotoUploadButton';
+import {
+  IMAGE_TYPES,
+  UploadButton,
+} from '../../components/inputs/UploadButton';
 import { CreatePage, EditPage } from '../../components/pages/RecordFormPages';
 import { SectionCard } from '../../components/pages/SectionCard';
 import { SpecialtySelect } from './SpecialtySelect';
@@ -44,13 +52,19 @@ function ProfessionalInputs(): ReactElement {
 }
 
 function PhotoCard(): ReactElement {
-  const { id, name, photoUrl } = useRecordContext<Professional>()!;
+  const { id, name, ...record } = useRecordContext<Professional>()!;
+  // Refetching the record would reset the text typed in the form.
+  const [uploadedUrl, setUploadedUrl] = useState<string | null>();
+  const photoUrl = uploadedUrl ?? record.photoUrl;
 
   async function uploadPhoto(file: File): Promise<void> {
-    await api.PUT('/staff/professionals/{professional_id}/photo', {
-      params: { path: { professional_id: id } },
-      ...createFileUpload(file),
-    });
+    const professional = await unwrapData(
+      api.PUT('/staff/professionals/{professional_id}/photo', {
+        params: { path: { professional_id: id } },
+        ...createFileUpload(file),
+      }),
+    );
+    setUploadedUrl(professional.photoUrl);
   }
 
   return (
@@ -58,8 +72,9 @@ function PhotoCard(): ReactElement {
       title="Foto"
       description="Aparece para o sócio ao marcar a consulta."
       actions={
-        <PhotoUploadButton
-          photoUrl={photoUrl}
+        <UploadButton
+          label={photoUrl ? 'Trocar foto' : 'Enviar foto'}
+          accept={IMAGE_TYPES}
 
           onUpload={uploadPhoto}
         />
