@@ -112,6 +112,9 @@ for (const variant of VARIANTS) {
       for (const screen of screens) {
         if (Boolean(screen.isForVisitors) === isForVisitors) {
           await openScreen(page, screen);
+          if (hasData && screen.name.endsWith('Pdf')) {
+            await page.locator('canvas').first().waitFor();
+          }
           await camera.waitUntilSettled();
           if (variant.textScale) {
             await page.evaluate(scaleText, variant.textScale);

@@ -42,6 +42,7 @@ export { default as SelectField } from './inputs/SelectField';
 export { default as TextField } from './inputs/TextField';
 export { useFormField } from './inputs/use-form-field';
 export { default as ScreenLayout } from './layout/ScreenLayout';
+export { ScrollToViewContext } from './layout/scroll-context';
 export { default as ThemedRefreshControl } from './layout/ThemedRefreshControl';
 export { default as ViewerLayout } from './layout/ViewerLayout';
 export { default as WrappingRow } from './layout/WrappingRow';

@@ -12,7 +12,7 @@ import Touchable from './Touchable';
 
 const variants = {
   primary: { fill: 'accent', outline: 'accent', content: 'onAccent' },
-  outline: { fill: 'card', outline: 'border', content: 'text' },
+  outline: { fill: 'card', outline: 'buttonBorder', content: 'text' },
   danger: { fill: 'dangerTint', outline: 'dangerTint', content: 'danger' },
 } satisfies Record<string, Record<string, ColorName>>;
 

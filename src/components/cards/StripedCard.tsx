@@ -53,6 +53,7 @@ function StripedCard({
         <RowContent
           title={title}
           subtitle={subtitle}
+          minimumTextWidth={128}
           accessory={status ? <StatusBadge label={status} tone={tone} /> : null}
         />
         {onPress && !status && (

@@ -3,14 +3,14 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing, type ColorName } from '../../themes';
 import ThemedText from '../texts/ThemedText';
 
-const MINIMUM_TEXT_WIDTH = 108;
-
 interface RowContentProps {
   title: string;
   subtitle?: string;
   titleColor?: ColorName;
   /** Drawn at the end, or below the texts when the row is too narrow for both. */
   accessory?: React.ReactNode;
+  /** The width that the texts keep beside `accessory`, at a font scale of 1. */
+  minimumTextWidth?: number;
 }
 
 function RowContent({
@@ -18,14 +18,13 @@ function RowContent({
   subtitle,
   titleColor,
   accessory,
+  minimumTextWidth = 108,
 }: RowContentProps): React.JSX.Element {
   const { fontScale } = useWindowDimensions();
 
   return (
     <View style={styles.content}>
-      <View
-        style={[styles.texts, { flexBasis: MINIMUM_TEXT_WIDTH * fontScale }]}
-      >
+      <View style={[styles.texts, { flexBasis: minimumTextWidth * fontScale }]}>
         <ThemedText variant="bodyStrong" color={titleColor}>
           {title}
         </ThemedText>

@@ -10,6 +10,8 @@ export const fees: typeof portuguese.fees = {
   unpaidInOtherYears_one: 'There is {{count}} unpaid fee in another year.',
   unpaidInOtherYears_other: 'There are {{count}} unpaid fees in other years.',
   payrollShare: 'Your employer passes on {{amount}} from your pay.',
+  payrollOnly: 'Payroll deduction',
+  payrollOnlyNote: 'Your employer passes it on. No slip to pay.',
   passedOn: 'Passed on {{date}}',
   emptyTitle: 'No fees found',
   emptyMessage: 'When the union issues the first one, it appears here.',
@@ -106,7 +108,7 @@ export const slipCheck: typeof portuguese.slipCheck = {
 export const statement: typeof portuguese.statement = {
   title: 'Statement',
   balance: 'Balance · up to date',
-  debt: 'Balance · to pay',
+  debt: 'Balance · outstanding',
   rowBalance: 'Balance {{amount}}',
   emptyTitle: 'No entries yet',
   emptyMessage: 'Your fees and payments appear here, in order.',

@@ -16,5 +16,5 @@ export const about = {
   },
   openPdf: 'Ler o documento (PDF)',
   emptyTitle: 'Nada publicado ainda',
-  emptyMessage: 'A diretoria, a história e o estatuto vão aparecer aqui.',
+  emptyMessage: 'A diretoria, a história e o estatuto aparecem aqui.',
 };

@@ -7,5 +7,5 @@ export const benefits = {
   contact: 'Onde encontrar',
   showCard: 'Mostrar minha carteirinha',
   emptyTitle: 'Nenhum convênio ainda',
-  emptyMessage: 'Os descontos dos parceiros vão aparecer aqui.',
+  emptyMessage: 'Os descontos dos parceiros aparecem aqui.',
 };

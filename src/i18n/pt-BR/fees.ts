@@ -9,6 +9,8 @@ export const fees = {
   unpaidInOtherYears_other:
     'Há {{count}} mensalidades em aberto em outros anos.',
   payrollShare: 'A empresa repassa {{amount}} pelo desconto em folha.',
+  payrollOnly: 'Desconto em folha',
+  payrollOnlyNote: 'A empresa repassa. Não há boleto a pagar.',
   passedOn: 'Repassada em {{date}}',
   emptyTitle: 'Nenhuma mensalidade encontrada',
   emptyMessage: 'Quando o sindicato emitir a primeira, ela aparece aqui.',
@@ -41,10 +43,9 @@ export const slip = {
   pixCopied: 'Código Pix copiado',
   downloadPdf: 'Baixar PDF',
   payOnce: 'Pague uma vez só',
-  confirmationTime_one:
-    'O pagamento leva até {{count}} dia útil para aparecer aqui.',
+  confirmationTime_one: 'O pagamento aparece aqui em até {{count}} dia útil.',
   confirmationTime_other:
-    'O pagamento leva até {{count}} dias úteis para aparecer aqui.',
+    'O pagamento aparece aqui em até {{count}} dias úteis.',
   payroll: 'Descontada na sua folha de pagamento',
   passedOn: 'A empresa já repassou este valor ao sindicato.',
   notPassedOn:
@@ -106,7 +107,7 @@ export const slipCheck = {
 export const statement = {
   title: 'Extrato',
   balance: 'Saldo · tudo em dia',
-  debt: 'Saldo · a pagar',
+  debt: 'Saldo · em aberto',
   rowBalance: 'Saldo {{amount}}',
   emptyTitle: 'Nenhum lançamento ainda',
   emptyMessage: 'Suas mensalidades e pagamentos aparecem aqui, em ordem.',

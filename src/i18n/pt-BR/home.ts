@@ -4,7 +4,7 @@ export const home = {
     afternoon: 'Boa tarde',
     evening: 'Boa noite',
   },
-  welcome: 'Boas-vindas ao Balcão',
+  welcome: 'Este é o Balcão',
   invitationTitle: 'Seu sindicato no bolso',
   invitationMessage: 'Carteirinha, consultas e boletos, sem fila.',
   validity: {

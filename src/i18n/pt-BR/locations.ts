@@ -19,5 +19,5 @@ export const locations = {
     outsideMap: 'Você está fora da área deste mapa.',
   },
   emptyTitle: 'Nenhum endereço ainda',
-  emptyMessage: 'Os endereços do sindicato vão aparecer aqui.',
+  emptyMessage: 'Os endereços do sindicato aparecem aqui.',
 };

@@ -13,5 +13,5 @@ export const news = {
   previousPhoto: 'Foto anterior',
   nextPhoto: 'Próxima foto',
   emptyTitle: 'Nenhuma notícia ainda',
-  emptyMessage: 'As novidades do sindicato vão aparecer aqui.',
+  emptyMessage: 'As novidades do sindicato aparecem aqui.',
 };

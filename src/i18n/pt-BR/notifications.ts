@@ -6,7 +6,7 @@ export const notifications = {
   today: 'Hoje, {{time}}',
   yesterday: 'Ontem, {{time}}',
   emptyTitle: 'Nada de novo por aqui',
-  emptyMessage: 'Os avisos do sindicato vão aparecer nesta tela.',
+  emptyMessage: 'Os avisos do sindicato aparecem aqui.',
   settingHint: 'Avisos, lembretes e pedidos prontos',
   kinds: {
     appointment_cancelled: {
@@ -15,15 +15,15 @@ export const notifications = {
     },
     declaration_ready: {
       title: 'Sua declaração está pronta',
-      body: 'Já dá para baixar e compartilhar o PDF.',
+      body: 'Já dá para baixar o PDF.',
     },
     declaration_rejected: {
       title: 'Pedido de declaração recusado',
-      body: 'Veja o motivo e peça de novo, se precisar.',
+      body: 'Veja o motivo e peça de novo.',
     },
     fee_slip_issued: {
       title: 'Novo boleto disponível',
-      body: 'Copie a linha digitável ou baixe o PDF.',
+      body: 'Toque para ver e pagar.',
     },
     fee_paid: {
       title: 'Pagamento recebido',

@@ -8,5 +8,5 @@ export const tour = {
   loadFailed: 'O tour não abriu',
   loadFailedMessage: 'Confira a internet e tente de novo.',
   emptyTitle: 'Nenhum espaço ainda',
-  emptyMessage: 'A sede e as áreas de lazer vão aparecer aqui.',
+  emptyMessage: 'A sede e as áreas de lazer aparecem aqui.',
 };

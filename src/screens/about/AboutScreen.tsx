@@ -45,7 +45,7 @@ function AboutScreen(): React.JSX.Element {
       header={<TopBar title={t('about.title')} />}
       {...pullToRefresh}
     >
-      <OfflineBanner />
+      {query.currentData && <OfflineBanner />}
       <QueryView
         query={query}
         skeleton={<SkeletonList shape="row" count={ABOUT_PAGES.length} />}

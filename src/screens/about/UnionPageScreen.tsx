@@ -47,7 +47,7 @@ function UnionPageScreen({
       }
       {...pullToRefresh}
     >
-      <OfflineBanner />
+      {query.currentData && <OfflineBanner />}
       <QueryView query={query} skeleton={<ArticleSkeleton />}>
         {({ imageUrl, body, leaders }) => (
           <>

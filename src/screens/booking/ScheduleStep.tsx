@@ -8,8 +8,7 @@ import { getSlotDay } from '../../services/appointments/calendar';
 import BookingStepLayout from './BookingStepLayout';
 import ChosenProfessional from './ChosenProfessional';
 import NoSlotsView from './NoSlotsView';
-import SlotCalendar from './SlotCalendar';
-import SlotTimes from './SlotTimes';
+import SlotPicker from './SlotPicker';
 import type { BookingFlow } from './use-booking-flow';
 
 interface ScheduleStepProps extends Pick<
@@ -54,19 +53,13 @@ function ScheduleStep({
       <QueryView query={query} skeleton={<Skeleton height={320} />}>
         {() =>
           day ? (
-            <>
-              <SlotCalendar
-                freeDays={freeDays}
-                selectedDay={day}
-                onSelect={chosenDay => flow.changeDraft({ day: chosenDay })}
-              />
-              <SlotTimes
-                day={day}
-                slots={slots.filter(item => getSlotDay(item) === day)}
-                selectedSlot={slot}
-                onSelect={chosen => flow.changeDraft({ day, slot: chosen })}
-              />
-            </>
+            <SlotPicker
+              slots={slots}
+              freeDays={freeDays}
+              day={day}
+              selectedSlot={slot}
+              onChange={flow.changeDraft}
+            />
           ) : (
             <NoSlotsView />
           )

@@ -41,7 +41,7 @@ function SpecialtyStep({ flow }: SpecialtyStepProps): React.JSX.Element {
         ))
       ) : (
         <StateView
-          illustration="card"
+          illustration="restrictedArea"
           title={t('booking.inactiveTitle')}
           message={t('errors.member_not_active')}
         >

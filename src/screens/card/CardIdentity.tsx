@@ -7,6 +7,9 @@ import type { MembershipCard } from '../../services/api';
 import { radius, spacing } from '../../themes';
 import { formatDate } from '../../utils';
 
+// A longer name in the heading size would push the QR code off a small screen.
+const MAXIMUM_HEADING_LENGTH = 32;
+
 interface CardIdentityProps {
   card: MembershipCard;
 }
@@ -32,7 +35,14 @@ function CardIdentity({ card }: CardIdentityProps): React.JSX.Element {
           borderRadius={radius.card}
         />
         <View style={styles.holderTexts}>
-          <ThemedText variant="heading" color="onBrand">
+          <ThemedText
+            variant={
+              member.name.length > MAXIMUM_HEADING_LENGTH
+                ? 'bodyStrong'
+                : 'heading'
+            }
+            color="onBrand"
+          >
             {member.name}
           </ThemedText>
           {member.jobTitle ? (

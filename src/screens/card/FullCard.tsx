@@ -2,9 +2,10 @@ import React from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Banner } from '../../components';
+import { Banner, UnionContactButtons } from '../../components';
 import type { MembershipCard } from '../../services/api';
 import { spacing } from '../../themes';
+import AddPhotoButton from '../profile/AddPhotoButton';
 import BrandSurface from './BrandSurface';
 import CardCodes from './CardCodes';
 import CardFootnotes from './CardFootnotes';
@@ -33,6 +34,7 @@ function FullCard({ card, savedAt }: FullCardProps): React.JSX.Element {
           message={t(`card.${problem}.message`)}
         />
       ))}
+      {!isValid && <UnionContactButtons />}
       <BrandSurface active={isValid} style={styles.card}>
         <CardIdentity card={card} />
         <CardCodes
@@ -45,6 +47,7 @@ function FullCard({ card, savedAt }: FullCardProps): React.JSX.Element {
         utcOffsetMinutes={card.utcOffsetMinutes}
         savedAt={savedAt}
       />
+      {isValid && !card.member.photoUrl && <AddPhotoButton />}
     </>
   );
 }

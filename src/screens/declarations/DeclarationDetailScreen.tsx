@@ -57,7 +57,7 @@ function DeclarationDetailScreen({
       footer={declaration && renderAction(declaration)}
       {...pullToRefresh}
     >
-      <OfflineBanner />
+      {declaration && <OfflineBanner />}
       <QueryView
         query={{ ...query, currentData: declaration }}
         skeleton={<SkeletonList shape="card" />}

@@ -12,6 +12,7 @@ import {
   SubmitButton,
   TextField,
   TopBar,
+  UnionContactButtons,
   useDiscardGuard,
 } from '../../components';
 import { useStackNavigation } from '../../hooks';
@@ -108,7 +109,9 @@ function NewDeclarationScreen(): React.JSX.Element {
             illustration="declarations"
             title={t('declarations.noTypesTitle')}
             message={t('declarations.noTypesMessage')}
-          />
+          >
+            <UnionContactButtons />
+          </StateView>
         }
       >
         {({ items }) => renderFields(items)}

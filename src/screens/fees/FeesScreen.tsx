@@ -47,7 +47,7 @@ function FeesScreen(): React.JSX.Element {
       }
       {...pullToRefresh}
     >
-      <OfflineBanner />
+      {query.currentData && <OfflineBanner />}
       {overview && overview.years.length > 0 && (
         <>
           <OutstandingCard outstanding={overview.outstanding} />

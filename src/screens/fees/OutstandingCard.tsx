@@ -1,3 +1,4 @@
+import BriefcaseBusiness from 'lucide-react-native/icons/briefcase-business';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import React from 'react';
@@ -23,6 +24,17 @@ function OutstandingCard({
         amount={amount}
         icon={CircleCheck}
         tone="success"
+      />
+    );
+  }
+  if (payrollAmount === amount) {
+    return (
+      <AmountCard
+        label={t('fees.payrollOnly')}
+        amount={amount}
+        note={t('fees.payrollOnlyNote')}
+        icon={BriefcaseBusiness}
+        tone="info"
       />
     );
   }

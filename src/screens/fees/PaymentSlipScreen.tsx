@@ -26,7 +26,9 @@ function PaymentSlipScreen({
       header={<TopBar title={t(hasSlip ? 'slip.title' : 'slip.feeTitle')} />}
       {...pullToRefresh}
     >
-      <OfflineBanner message={hasSlip ? t('slip.offline') : undefined} />
+      {query.currentData && (
+        <OfflineBanner message={hasSlip ? t('slip.offline') : undefined} />
+      )}
       <QueryView query={query} skeleton={<SkeletonList shape="card" />}>
         {fee => <FeeDetails fee={fee} />}
       </QueryView>

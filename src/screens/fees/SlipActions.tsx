@@ -80,7 +80,7 @@ function SlipActions({
 const styles = StyleSheet.create({
   line: { borderRadius: radius.input },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  button: { flexGrow: 1, flexBasis: 150 },
+  button: { flexGrow: 1 },
 });
 
 export default SlipActions;

@@ -26,7 +26,7 @@ function CardSummary(): React.JSX.Element {
             {t('card.registration')} {member.registrationNumber}
           </ThemedText>
         )}
-        <ThemedText variant="heading" color="onBrand">
+        <ThemedText variant="heading" color="onBrand" numberOfLines={2}>
           {member?.name ?? t('card.title')}
         </ThemedText>
         {member && (

@@ -40,7 +40,12 @@ function GreetingBar(): React.JSX.Element {
         <ThemedText variant="caption" color="textMuted">
           {card ? `${greeting},` : `${greeting}!`}
         </ThemedText>
-        <ThemedText role="heading" variant="heading" numberOfLines={1}>
+        <ThemedText
+          role="heading"
+          variant="heading"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+        >
           {card ? getFirstName(card.member.name) : t('home.welcome')}
         </ThemedText>
       </View>

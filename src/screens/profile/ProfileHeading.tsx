@@ -1,21 +1,18 @@
-import Camera from 'lucide-react-native/icons/camera';
 import React from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Avatar, ThemedText, WriteButton } from '../../components';
-import { useMemberCard, useStackNavigation } from '../../hooks';
+import { Avatar, ThemedText } from '../../components';
+import { useMemberCard } from '../../hooks';
 import type { MemberProfileRead } from '../../services/api';
 import { spacing } from '../../themes';
 import { formatCpf } from '../../utils';
+import AddPhotoButton from './AddPhotoButton';
 
 function ProfileHeading({
   profile,
 }: {
   profile: MemberProfileRead;
 }): React.JSX.Element {
-  const { t } = useTranslation();
-  const navigation = useStackNavigation();
   const photoUrl = useMemberCard()?.member.photoUrl;
 
   return (
@@ -24,15 +21,7 @@ function ProfileHeading({
       <ThemedText variant="caption" color="textMuted">
         CPF {formatCpf(profile.cpf)}
       </ThemedText>
-      {!profile.hasPhoto && (
-        <WriteButton
-          compact
-          variant="outline"
-          icon={Camera}
-          label={t('profile.addPhoto')}
-          onPress={() => navigation.navigate('CardPhoto')}
-        />
-      )}
+      {!profile.hasPhoto && <AddPhotoButton />}
     </View>
   );
 }

@@ -43,6 +43,7 @@ function ThemePicker(): React.JSX.Element {
               )}
               <ThemedText
                 variant="captionStrong"
+                maxFontSizeMultiplier={1.3}
                 color={isSelected ? 'success' : 'text'}
                 centered
               >

@@ -29,7 +29,13 @@ function TutorialCard({ topic }: TutorialCardProps): React.JSX.Element {
         name={topic}
         size={Math.min(height / 3, MAX_ILLUSTRATION_SIZE)}
       />
-      <ThemedText role="heading" variant="title" centered style={styles.title}>
+      <ThemedText
+        role="heading"
+        variant="title"
+        centered
+        maxFontSizeMultiplier={1.5}
+        style={styles.title}
+      >
         {t(`tutorial.cards.${topic}.title`)}
       </ThemedText>
       <ThemedText color="textMuted" centered style={styles.message}>
