@@ -28,7 +28,7 @@ async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
     yield
     listener.cancel()
     await asyncio.wait([listener])
-    await runtime.database.engine.dispose()
+    await runtime.database.close()
 
 
 def create_api() -> FastAPI:

@@ -17,7 +17,8 @@ from balcao.appointments.schemas import (
 )
 from balcao.audit.service import record_audit
 from balcao.clinic.agenda import match_slots_on
-from balcao.core.clock import get_now
+from balcao.clinic.models import Slot
+from balcao.core.clock import combine_in_union_zone, get_now, get_union_today
 from balcao.core.database import get_record
 from balcao.core.dependencies import TransactionSession
 from balcao.core.errors import NotFoundError, declare_errors
@@ -47,9 +48,16 @@ async def list_staff_appointments(
     day: CalendarDate | None = None,
     status: AppointmentStatus | None = None,
 ) -> Page[StaffAppointment]:
-    statement = listing.SELECT_STAFF_APPOINTMENTS.order_by(*listing.LATEST_FIRST)
+    """List a member's appointments latest first; else those of `day`, or from today on."""
+    statement = listing.SELECT_STAFF_APPOINTMENTS
     if member_id:
         statement = statement.where(Appointment.member_id == member_id)
+        statement = statement.order_by(*listing.LATEST_FIRST)
+    else:
+        statement = statement.where(
+            Slot.starts_at >= combine_in_union_zone(day or get_union_today())
+        )
+        statement = statement.order_by(Slot.starts_at, Appointment.id)
     if day:
         statement = statement.where(match_slots_on(day))
     if status:

@@ -3,7 +3,7 @@ from uuid import UUID
 
 import structlog
 from sqlalchemy import bindparam, select
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection
 
 from balcao.cards.schemas import MembershipCard, MemberSnapshot
 from balcao.cards.signing import SignedCard, create_qr_payload
@@ -47,8 +47,10 @@ async def read_photo_data_uri(media: MediaStore, photo_path: str | None) -> str 
     return f"data:image/jpeg;base64,{base64.b64encode(photo).decode()}"
 
 
-async def build_card(runtime: Runtime, session: AsyncSession, member_id: UUID) -> MembershipCard:
-    row = (await session.execute(SELECT_CARD, {"member_id": member_id})).one_or_none()
+async def build_card(
+    runtime: Runtime, connection: AsyncConnection, member_id: UUID
+) -> MembershipCard:
+    row = (await connection.execute(SELECT_CARD, {"member_id": member_id})).one_or_none()
     if row is None:
         raise UnauthenticatedError("The access token's account was erased.")
     photo_url = await read_photo_data_uri(runtime.media, row.photo_path)

@@ -4,11 +4,12 @@ from datetime import datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy import and_, any_, bindparam, exists, extract, select
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
 from balcao.clinic.models import Procedure, Professional, ScheduleBlock, Slot, Specialty
-from balcao.clinic.schemas import BookableProfessional, FreeSlot, ProcedureDetail
+from balcao.clinic.schemas import BookableProfessional, FreeSlotList, ProcedureDetail
 from balcao.core.clock import get_now
+from balcao.core.database import fetch_rows
 
 BOOKING_NOTICE = timedelta(hours=2)
 LISTING_HORIZON = timedelta(days=90)
@@ -59,11 +60,11 @@ def get_listing_window() -> dict[str, datetime]:
 
 
 async def find_free_slots(
-    session: AsyncSession, professional_id: UUID, procedure_id: UUID
-) -> list[FreeSlot]:
+    connection: AsyncConnection, professional_id: UUID, procedure_id: UUID
+) -> FreeSlotList:
     parameters = {"professional_id": professional_id, "procedure_id": procedure_id}
-    rows = await session.execute(SELECT_FREE_SLOTS, {**parameters, **get_listing_window()})
-    return [FreeSlot(id=slot_id, starts_at=starts_at) for slot_id, starts_at in rows]
+    rows = await fetch_rows(connection, SELECT_FREE_SLOTS, {**parameters, **get_listing_window()})
+    return FreeSlotList.model_validate({"items": rows})
 
 
 async def find_bookable_professionals(

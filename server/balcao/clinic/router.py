@@ -6,8 +6,8 @@ from fastapi import APIRouter, Query
 from balcao.auth.dependencies import CurrentClaims
 from balcao.clinic import availability
 from balcao.clinic.models import Specialty
-from balcao.clinic.schemas import BookableProfessional, FreeSlot, ProcedureDetail
-from balcao.core.dependencies import ReadSession
+from balcao.clinic.schemas import BookableProfessional, FreeSlotList, ProcedureDetail
+from balcao.core.dependencies import ReadConnection, ReadSession
 from balcao.core.errors import UnauthenticatedError, declare_errors
 from balcao.core.schemas import ItemList
 
@@ -17,13 +17,12 @@ router = APIRouter(tags=["Appointments"], responses=declare_errors(Unauthenticat
 @router.get("/slots")
 async def list_slots(
     _claims: CurrentClaims,
-    session: ReadSession,
+    connection: ReadConnection,
     professional_id: Annotated[UUID, Query(alias="professionalId")],
     procedure_id: Annotated[UUID, Query(alias="procedureId")],
-) -> ItemList[FreeSlot]:
+) -> FreeSlotList:
     """List the free slots from two hours to 90 days ahead, earliest first."""
-    slots = await availability.find_free_slots(session, professional_id, procedure_id)
-    return ItemList[FreeSlot](items=slots)
+    return await availability.find_free_slots(connection, professional_id, procedure_id)
 
 
 @router.get("/professionals")

@@ -3,7 +3,7 @@ from uuid import UUID
 from pydantic import Field, computed_field
 
 from balcao.clinic.models import Specialty
-from balcao.core.schemas import ApiModel, ShortText, UnionDateTime
+from balcao.core.schemas import ApiModel, ItemList, ShortText, UnionDateTime
 from balcao.media.store import get_public_url
 
 
@@ -50,3 +50,6 @@ class ProcedureDetail(ApiModel):
 class FreeSlot(ApiModel):
     id: UUID
     starts_at: UnionDateTime
+
+
+FreeSlotList = ItemList[FreeSlot]

@@ -70,7 +70,7 @@ async def execute_and_commit(database: Database, request: ImportRequest) -> Impo
                 record_audit(session, None, report.describe_commit(request.kind.title))
         return report
     finally:
-        await database.engine.dispose()
+        await database.close()
 
 
 def print_result(request: ImportRequest, report: ImportReport) -> None:

@@ -52,7 +52,7 @@ def run_with_runtime(runtime: Runtime, work: Callable[[Runtime], Awaitable[Resul
             await apply_union_zone(runtime)
             return await work(runtime)
         finally:
-            await runtime.database.engine.dispose()
+            await runtime.database.close()
 
     try:
         return asyncio.run(run_and_close())

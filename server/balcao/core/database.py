@@ -1,12 +1,14 @@
 from collections.abc import Iterator, Mapping
 from contextlib import contextmanager
 from functools import partial
-from typing import TypeVar
+from typing import Any, TypeVar
 from uuid import UUID
 
 import asyncpg
+from sqlalchemy import Executable
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import (
+    AsyncConnection,
     AsyncEngine,
     AsyncSession,
     async_sessionmaker,
@@ -20,6 +22,7 @@ from balcao.core.settings import DatabaseSettings
 CONNECT_TIMEOUT_SECONDS = 5
 
 RecordT = TypeVar("RecordT", bound=Record)
+Executor = AsyncSession | AsyncConnection
 
 
 async def connect_to_database(database_url: str) -> asyncpg.Connection:
@@ -31,13 +34,14 @@ async def connect_to_database(database_url: str) -> asyncpg.Connection:
         raise ConnectionError(str(error)) from error
 
 
-def create_engine(settings: DatabaseSettings) -> AsyncEngine:
+def create_engine(settings: DatabaseSettings, **options: Any) -> AsyncEngine:
     return create_async_engine(
         "postgresql+asyncpg://",
         async_creator=partial(connect_to_database, settings.database_url),
         pool_size=settings.database_pool_size,
         max_overflow=0,
         hide_parameters=True,
+        **options,
     )
 
 
@@ -45,10 +49,25 @@ class Database:
     def __init__(self, settings: DatabaseSettings) -> None:
         self.engine = create_engine(settings)
         self.create_session = async_sessionmaker(self.engine, expire_on_commit=False)
-        # Autocommit saves a read the round trips of BEGIN and ROLLBACK.
-        self.create_read_session = async_sessionmaker(
-            self.engine.execution_options(isolation_level="AUTOCOMMIT"), autoflush=False
+        # Reads have their own pool, so they never wait behind writes that wait for a lock.
+        # Autocommit saves them the round trips of BEGIN and ROLLBACK.
+        self.read_engine = create_engine(
+            settings, isolation_level="AUTOCOMMIT", skip_autocommit_rollback=True
         )
+        self.create_read_session = async_sessionmaker(self.read_engine, autoflush=False)
+
+    async def close(self) -> None:
+        await self.engine.dispose()
+        await self.read_engine.dispose()
+
+
+async def fetch_rows(
+    executor: Executor, statement: Executable, parameters: Mapping[str, Any]
+) -> list[dict[str, Any]]:
+    """Return the rows as plain dictionaries, which Pydantic validates fastest."""
+    result = await executor.execute(statement, parameters)
+    names = tuple(result.keys())
+    return [dict(zip(names, row, strict=True)) for row in result.all()]
 
 
 async def add_record(session: AsyncSession, record: RecordT) -> RecordT:

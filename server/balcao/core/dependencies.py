@@ -3,7 +3,7 @@ from ipaddress import IPv6Address, IPv6Network
 from typing import Annotated
 
 from fastapi import BackgroundTasks, Depends, Request
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 from starlette.requests import HTTPConnection
 
 from balcao.core.runtime import Runtime, get_after_commit_tasks
@@ -34,6 +34,11 @@ async def provide_read_session(request: Request) -> AsyncIterator[AsyncSession]:
         yield session
 
 
+async def provide_read_connection(request: Request) -> AsyncIterator[AsyncConnection]:
+    async with get_app_runtime(request).database.read_engine.connect() as connection:
+        yield connection
+
+
 async def get_client_address(connection: HTTPConnection) -> str:
     """Return the IPv4 address or, since one subscriber holds all of it, the IPv6 /64 network."""
     host = connection.client.host if connection.client else "unknown"
@@ -48,4 +53,6 @@ CurrentRuntime = Annotated[Runtime, Depends(provide_runtime)]
 # The "function" scope commits and releases the connection before the response is sent.
 TransactionSession = Annotated[AsyncSession, Depends(provide_transaction_session, scope="function")]
 ReadSession = Annotated[AsyncSession, Depends(provide_read_session, scope="function")]
+# For the busiest reads, which select columns: a connection costs about half the CPU of a session.
+ReadConnection = Annotated[AsyncConnection, Depends(provide_read_connection, scope="function")]
 ClientAddress = Annotated[str, Depends(get_client_address)]

@@ -4,7 +4,7 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import Row, bindparam, func, select
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
 from balcao.core.database import add_record
 from balcao.core.errors import NotFoundError
@@ -45,9 +45,9 @@ def build_declaration(row: Row[*tuple[Any, ...]], media: MediaStore) -> Declarat
 
 
 async def fetch_declarations(
-    session: AsyncSession, media: MediaStore, member_id: UUID
+    connection: AsyncConnection, media: MediaStore, member_id: UUID
 ) -> list[Declaration]:
-    rows = await session.execute(SELECT_DECLARATIONS, {"member_id": member_id})
+    rows = await connection.execute(SELECT_DECLARATIONS, {"member_id": member_id})
     return [build_declaration(row, media) for row in rows]
 
 

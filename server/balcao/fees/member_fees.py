@@ -16,7 +16,7 @@ from sqlalchemy import (
     select,
     true,
 )
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
 from balcao.banking.digital_line import format_digital_line
 from balcao.banking.pix import build_pix_payload
@@ -128,10 +128,10 @@ async def get_outstanding_fees(session: AsyncSession, member_id: UUID) -> Outsta
 
 
 async def list_member_fees(
-    session: AsyncSession, signer: UrlSigner, member_id: UUID, year: int | None
+    connection: AsyncConnection, signer: UrlSigner, member_id: UUID, year: int | None
 ) -> MemberFeeList:
     parameters = {"member_id": member_id, "year": year}
-    rows = (await session.execute(SELECT_YEAR, parameters)).all()
+    rows = (await connection.execute(SELECT_YEAR, parameters)).all()
     return MemberFeeList.model_validate(
         {
             "items": [get_fee_values(row, signer) for row in rows if row.id],

@@ -90,7 +90,13 @@ class StatementEntry(Base):
     __table_args__ = (
         CheckConstraint("amount <> 0", name="amount"),
         CheckConstraint("kind IN ('charge', 'payment') OR reason IS NOT NULL", name="reason"),
-        Index(None, "member_id"),
+        Index(
+            "statement_entries_member_index",
+            "member_id",
+            "entry_date",
+            "number",
+            postgresql_include=["amount"],
+        ),
     )
 
     number: Mapped[int] = mapped_column(BigInteger, Identity(), primary_key=True)

@@ -3,38 +3,53 @@
 from uuid import UUID
 
 from sqlalchemy import BigInteger, and_, bindparam, func, or_, select, tuple_
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
 from balcao.banking.amounts import ZERO
+from balcao.core.bulk import AnySelect
+from balcao.core.database import fetch_rows
 from balcao.fees.models import Fee, StatementEntry
 from balcao.fees.schemas import StatementItem, StatementPage
 
-PAGE_SIZE = 30
+PAGE_SIZE = 20
 
-# The sums cover all of the member's entries, before any page is cut from them.
-ENTRIES = (
+# The sums cover all of the member's entries, before any page is cut from them. They read only
+# the columns of statement_entries_member_index, so only a page's rows are fetched from the table.
+BALANCES = (
     select(
-        StatementEntry.id,
         StatementEntry.number,
-        StatementEntry.member_id,
-        StatementEntry.fee_id,
         StatementEntry.entry_date.label("date"),
-        StatementEntry.kind,
-        StatementEntry.reason,
-        StatementEntry.amount,
         func.sum(StatementEntry.amount)
         .over(order_by=(StatementEntry.entry_date, StatementEntry.number))
         .label("balance"),
         func.sum(StatementEntry.amount).over().label("current_balance"),
     )
     .where(StatementEntry.member_id == bindparam("member_id"))
-    .subquery("entries")
+    .subquery("balances")
 )
-REFERENCE_MONTH = select(Fee.reference_month).where(Fee.id == ENTRIES.c.fee_id).scalar_subquery()
-SELECT_ENTRIES = select(ENTRIES, REFERENCE_MONTH.label("reference_month")).order_by(
-    ENTRIES.c.date.desc(), ENTRIES.c.number.desc()
-)
+SELECT_BALANCES = select(BALANCES).order_by(BALANCES.c.date.desc(), BALANCES.c.number.desc())
 
+
+def select_entries(select_balances: AnySelect) -> AnySelect:
+    balances = select_balances.subquery()
+    return (
+        select(
+            balances,
+            StatementEntry.id,
+            StatementEntry.member_id,
+            StatementEntry.fee_id,
+            StatementEntry.kind,
+            StatementEntry.reason,
+            StatementEntry.amount,
+            Fee.reference_month,
+        )
+        .join_from(balances, StatementEntry, StatementEntry.number == balances.c.number)
+        .join(Fee, Fee.id == StatementEntry.fee_id)
+        .order_by(balances.c.date.desc(), balances.c.number.desc())
+    )
+
+
+SELECT_ENTRIES = select_entries(SELECT_BALANCES)
 CURSOR = bindparam("cursor", type_=BigInteger)
 CURSOR_DATE = (
     select(StatementEntry.entry_date)
@@ -43,22 +58,27 @@ CURSOR_DATE = (
     )
     .scalar_subquery()
 )
-SELECT_PAGE = SELECT_ENTRIES.where(
-    or_(CURSOR.is_(None), tuple_(ENTRIES.c.date, ENTRIES.c.number) < tuple_(CURSOR_DATE, CURSOR))
-).limit(PAGE_SIZE + 1)
+SELECT_PAGE = select_entries(
+    SELECT_BALANCES.where(
+        or_(
+            CURSOR.is_(None),
+            tuple_(BALANCES.c.date, BALANCES.c.number) < tuple_(CURSOR_DATE, CURSOR),
+        )
+    ).limit(PAGE_SIZE + 1)
+)
 
 
 async def get_statement_page(
-    session: AsyncSession, member_id: UUID, cursor: str | None
+    connection: AsyncConnection, member_id: UUID, cursor: str | None
 ) -> StatementPage:
     """Return the entries before `cursor`, which is the number of the previous page's last one."""
     parameters = {"member_id": member_id, "cursor": int(cursor) if cursor else None}
-    rows = (await session.execute(SELECT_PAGE, parameters)).all()
+    rows = await fetch_rows(connection, SELECT_PAGE, parameters)
     return StatementPage.model_validate(
         {
-            "items": [row._asdict() for row in rows[:PAGE_SIZE]],
-            "balance": rows[0].current_balance if rows else ZERO,
-            "next_cursor": str(rows[PAGE_SIZE - 1].number) if len(rows) > PAGE_SIZE else None,
+            "items": rows[:PAGE_SIZE],
+            "balance": rows[0]["current_balance"] if rows else ZERO,
+            "next_cursor": str(rows[PAGE_SIZE - 1]["number"]) if len(rows) > PAGE_SIZE else None,
         }
     )
 

@@ -21,7 +21,7 @@ from sqlalchemy import (
     update,
 )
 from sqlalchemy.dialects.postgresql import insert
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 from sqlalchemy.orm import aliased
 
 from balcao.core.clock import get_now
@@ -117,10 +117,12 @@ async def fetch_inbox_page(
     return InboxPage(items=items, next_cursor=items[-1].id if len(rows) > PAGE_SIZE else None)
 
 
-async def fetch_pending_pushes(session: AsyncSession, token: str) -> list[NotificationContent]:
+async def fetch_pending_pushes(
+    connection: AsyncConnection, token: str
+) -> list[NotificationContent]:
     """Return the recent unread notifications of the device with `token`, newest first."""
     parameters = {"token_digest": compute_digest(token), "oldest_time": get_now() - PUSH_LIFETIME}
-    rows = (await session.execute(SELECT_DEVICE_PUSHES, parameters)).all()
+    rows = (await connection.execute(SELECT_DEVICE_PUSHES, parameters)).all()
     if not rows:
         raise UnauthenticatedError
     return [NotificationContent.model_validate(row._asdict()) for row in rows if row.id]

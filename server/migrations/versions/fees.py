@@ -126,7 +126,7 @@ def create_statement_table() -> None:
         "statement_entries",
         sa.Column("number", sa.BigInteger(), sa.Identity(), primary_key=True),
         define_required("id", sa.Uuid(), server_default=sa.func.gen_random_uuid()),
-        define_required("member_id", sa.Uuid(), index=True),
+        define_required("member_id", sa.Uuid()),
         define_required("fee_id", sa.Uuid(), sa.ForeignKey("fees.id")),
         define_required("entry_date", sa.Date()),
         define_required("kind", CHOICE),
@@ -134,6 +134,12 @@ def create_statement_table() -> None:
         sa.Column("reason", sa.Text()),
         sa.CheckConstraint("amount <> 0", name="amount"),
         sa.CheckConstraint("kind IN ('charge', 'payment') OR reason IS NOT NULL", name="reason"),
+    )
+    op.create_index(
+        "statement_entries_member_index",
+        "statement_entries",
+        ["member_id", "entry_date", "number"],
+        postgresql_include=["amount"],
     )
     op.execute(REFUSE_CHANGE_FUNCTION)
     op.execute(

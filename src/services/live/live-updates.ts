@@ -45,7 +45,7 @@ export function startLiveUpdates(
         refreshTopics(isReconnection ? ALL_TOPICS : FIRST_CONNECTION_TOPICS),
       onChange: topic => refreshTopics([topic]),
       // If the session has ended, the next registration is refused and signs the member out.
-      onTokenRefused: () => void eraseDevice(services.platform),
+      onTokenRefused: () => eraseDevice(services.platform),
     });
     connection.start();
     return () => connection.stop();
