@@ -11,7 +11,7 @@ export const fees: typeof portuguese.fees = {
   unpaidInOtherYears_other: 'There are {{count}} unpaid fees in other years.',
   payrollShare: 'Your employer passes on {{amount}} from your pay.',
   payrollOnly: 'Payroll deduction',
-  payrollOnlyNote: 'Your employer passes it on. No slip to pay.',
+  payrollOnlyNote: 'You have no slip to pay.',
   passedOn: 'Passed on {{date}}',
   emptyTitle: 'No fees found',
   emptyMessage: 'When the union issues the first one, it appears here.',

@@ -10,7 +10,7 @@ export const fees = {
     'Há {{count}} mensalidades em aberto em outros anos.',
   payrollShare: 'A empresa repassa {{amount}} pelo desconto em folha.',
   payrollOnly: 'Desconto em folha',
-  payrollOnlyNote: 'A empresa repassa. Não há boleto a pagar.',
+  payrollOnlyNote: 'Você não precisa pagar boleto.',
   passedOn: 'Repassada em {{date}}',
   emptyTitle: 'Nenhuma mensalidade encontrada',
   emptyMessage: 'Quando o sindicato emitir a primeira, ela aparece aqui.',

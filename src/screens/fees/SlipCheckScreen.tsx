@@ -60,12 +60,14 @@ function SlipCheckScreen(): React.JSX.Element {
       }
     >
       <OfflineBanner message={t('slipCheck.offline')} />
-      <View style={styles.introduction}>
-        <Illustration name="privacy" size={112} />
-        <ThemedText color="textMuted" centered>
-          {t('slipCheck.introduction')}
-        </ThemedText>
-      </View>
+      {!data && (
+        <View style={styles.introduction}>
+          <Illustration name="fees" size={112} />
+          <ThemedText color="textMuted" centered>
+            {t('slipCheck.introduction')}
+          </ThemedText>
+        </View>
+      )}
       <TextField
         form={form}
         name="digitalLine"
