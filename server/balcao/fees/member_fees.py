@@ -20,8 +20,9 @@ from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
 from balcao.banking.digital_line import format_digital_line
 from balcao.banking.pix import build_pix_payload
-from balcao.core.bulk import AnyRow, AnySelect
+from balcao.core.bulk import AnySelect
 from balcao.core.clock import get_union_today
+from balcao.core.database import fetch_rows
 from balcao.core.errors import NotFoundError
 from balcao.fees.columns import FEE_COLUMNS, IS_OVERDUE, OPEN
 from balcao.fees.models import Fee
@@ -109,34 +110,34 @@ def build_year_statement() -> AnySelect:
 SELECT_YEAR = build_year_statement()
 
 
-def get_fee_values(row: AnyRow, signer: UrlSigner) -> dict[str, Any]:
+def get_fee_values(row: dict[str, Any], signer: UrlSigner) -> dict[str, Any]:
     """Return the row's values, without the slip's unless it can be paid."""
-    values = row._asdict()
-    if row.slip_state == SlipState.PAYABLE:
-        return values | {"slip_pdf_url": get_slip_pdf_url(signer, row.slip_id)}
+    if row["slip_state"] == SlipState.PAYABLE:
+        return row | {"slip_pdf_url": get_slip_pdf_url(signer, row["slip_id"])}
     slip_names = ("slip_digital_line", "slip_pdf_url", "slip_due_date", "slip_payable_until")
-    return values | dict.fromkeys(slip_names)
+    return row | dict.fromkeys(slip_names)
 
 
-def build_outstanding(row: AnyRow) -> OutstandingFees:
-    return OutstandingFees.model_validate(row._asdict() | {"amount": row.total_amount})
+def build_outstanding(row: dict[str, Any]) -> OutstandingFees:
+    return OutstandingFees.model_validate(row | {"amount": row["total_amount"]})
 
 
 async def get_outstanding_fees(session: AsyncSession, member_id: UUID) -> OutstandingFees:
     parameters = {"member_id": member_id}
-    return build_outstanding((await session.execute(SELECT_OUTSTANDING, parameters)).one())
+    [row] = await fetch_rows(session, SELECT_OUTSTANDING, parameters)
+    return build_outstanding(row)
 
 
 async def list_member_fees(
     connection: AsyncConnection, signer: UrlSigner, member_id: UUID, year: int | None
 ) -> MemberFeeList:
     parameters = {"member_id": member_id, "year": year}
-    rows = (await connection.execute(SELECT_YEAR, parameters)).all()
+    rows = await fetch_rows(connection, SELECT_YEAR, parameters)
     return MemberFeeList.model_validate(
         {
-            "items": [get_fee_values(row, signer) for row in rows if row.id],
-            "year": rows[0].year or get_union_today().year,
-            "years": sorted(rows[0].years or [], reverse=True),
+            "items": [get_fee_values(row, signer) for row in rows if row["id"]],
+            "year": rows[0]["year"] or get_union_today().year,
+            "years": sorted(rows[0]["years"] or [], reverse=True),
             "outstanding": build_outstanding(rows[0]),
         }
     )
@@ -146,25 +147,25 @@ async def get_member_fee(
     session: AsyncSession, signer: UrlSigner, member_id: UUID, fee_id: UUID
 ) -> MemberFeeDetail:
     parameters = {"member_id": member_id, "fee_id": fee_id}
-    row = (await session.execute(SELECT_FEE_DETAIL, parameters)).one_or_none()
-    if row is None:
+    rows = await fetch_rows(session, SELECT_FEE_DETAIL, parameters)
+    if not rows:
         raise NotFoundError(f"The member has no fee with id {fee_id}.")
-    values = get_fee_values(row, signer)
+    values = get_fee_values(rows[0], signer)
     line = values["slip_digital_line"]
     return MemberFeeDetail(
         **values,
         slip_formatted_line=line and format_digital_line(line),
-        pix_payload=build_fee_pix_payload(row),
+        pix_payload=build_fee_pix_payload(values),
     )
 
 
-def build_fee_pix_payload(row: AnyRow) -> str | None:
-    if not (row.pix_key and row.city and row.slip_state in STATES_WITH_PIX):
+def build_fee_pix_payload(row: dict[str, Any]) -> str | None:
+    if not (row["pix_key"] and row["city"] and row["slip_state"] in STATES_WITH_PIX):
         return None
     return build_pix_payload(
-        key=row.pix_key,
-        merchant_name=row.beneficiary_name,
-        merchant_city=row.city,
-        amount=row.outstanding_amount,
-        txid=build_transaction_id(row.reference_month, row.number),
+        key=row["pix_key"],
+        merchant_name=row["beneficiary_name"],
+        merchant_city=row["city"],
+        amount=row["outstanding_amount"],
+        txid=build_transaction_id(row["reference_month"], row["number"]),
     )
