@@ -31,17 +31,23 @@ async def get_beneficiary(session: AsyncSession) -> UnionSettings:
     return union
 
 
+async def check_beneficiary_details(session: AsyncSession) -> None:
+    """Raise if slips or Pix are set up and the union's settings cannot identify it."""
+    settings = await get_treasury_settings(session)
+    if settings.bank_account or settings.pix_key:
+        await get_beneficiary(session)
+
+
 async def save_treasury_settings(
     session: AsyncSession, fields: TreasurySettingsFields
 ) -> TreasurySettings:
     await lock_ledger(session)
-    if fields.bank_account or fields.pix_key:
-        await get_beneficiary(session)
     account = await save_bank_account(session, fields.bank_account) if fields.bank_account else None
     settings = await get_treasury_settings(session)
     settings.assign_values(fields.model_dump(exclude={"bank_account"}))
     settings.bank_account = account
     await session.flush()
+    await check_beneficiary_details(session)
     return await get_treasury_settings(session)
 
 

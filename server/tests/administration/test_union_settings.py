@@ -1,5 +1,7 @@
 import pytest
 
+from dev.fee_factories import configure_treasury
+
 SETTINGS = {"name": "Sindicato de Manaus", "timeZone": "America/Manaus"}
 
 
@@ -25,3 +27,12 @@ async def test_invalid_value_is_refused(administrator, field, value):
     response = await administrator.put("/staff/union", json=SETTINGS | {field: value})
 
     assert list(response.json()["fieldErrors"]) == [field]
+
+
+async def test_cnpj_cannot_be_removed_while_slips_carry_it(administrator, session):
+    await configure_treasury(session)
+    await session.commit()
+
+    response = await administrator.put("/staff/union", json=SETTINGS)
+
+    assert response.json()["code"] == "union_details_missing"

@@ -25,5 +25,5 @@ export const errorTexts: ErrorTexts = {
   treasury_busy:
     'Uma emissão ou importação está em andamento. Tente de novo quando ela terminar.',
   union_details_missing:
-    'Faltam o CNPJ ou a cidade do sindicato. Peça à administração para preenchê-los.',
+    'Boletos e Pix exigem o CNPJ e a cidade do sindicato, que a administração preenche.',
 };
