@@ -19,10 +19,5 @@ async def save_tour_space(
     if (values.panorama is None) == (values.external_url is None):
         raise ValidationFailedError(field_errors={"externalUrl": "one_tour_source_required"})
     space.panorama = await resolve_file(session, values.panorama, FilePurpose.PANORAMA)
-    space.external_url = values.external_url
-    space.name = values.name
-    space.description = values.description
-    space.location_id = values.location_id
-    space.position = values.position
-    space.is_published = values.is_published
+    space.assign_values(values.model_dump(exclude={"panorama"}))
     return await add_record(session, space)
