@@ -10,7 +10,7 @@ class CnpjTakenError(ApiError):
 
 
 class EmployerInUseError(ApiError):
-    """Members refer to this employer."""
+    """Members or open fees refer to this employer."""
 
     code = "employer_in_use"
     status_code = 409

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import Select, func, select
+from sqlalchemy import Select, exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from balcao.brazil.text import remove_punctuation
@@ -8,6 +8,7 @@ from balcao.core.database import add_record, translate_constraint_errors
 from balcao.core.search import match_words
 from balcao.employers.errors import CnpjTakenError, EmployerInUseError
 from balcao.employers.schemas import EmployerInput
+from balcao.fees.models import Fee, FeeStatus
 from balcao.live.events import LiveTopic, publish_event
 from balcao.members.models import Employer, Member, MemberStatus
 
@@ -41,6 +42,9 @@ async def save_employer(session: AsyncSession, employer: Employer, values: Emplo
 
 
 async def remove_employer(session: AsyncSession, employer: Employer) -> None:
+    has_open_fees = exists().where(Fee.employer_id == employer.id, Fee.status == FeeStatus.OPEN)
+    if await session.scalar(select(has_open_fees)):
+        raise EmployerInUseError
     await session.delete(employer)
     with translate_constraint_errors({"members_employer_id_fkey": EmployerInUseError}):
         await session.flush()

@@ -2,6 +2,7 @@ import pytest
 
 from balcao.members.models import Employer, MemberStatus
 from dev.factories import create_member, save_record
+from dev.fee_factories import configure_treasury, create_fee
 
 
 async def test_alphanumeric_cnpj_is_stored_without_its_mask(clerk):
@@ -44,6 +45,19 @@ async def test_employer_with_members_cannot_be_deleted(clerk, session):
     member = await create_member(session, employer=Employer(name="Lojas Girassol"))
 
     response = await clerk.delete(f"/staff/employers/{member.employer_id}")
+
+    assert response.json()["code"] == "employer_in_use"
+
+
+async def test_employer_with_a_former_members_open_fee_cannot_be_deleted(clerk, session):
+    await configure_treasury(session)
+    employer = Employer(name="Lojas Girassol")
+    member = await create_member(session, employer=employer)
+    await create_fee(session, member, slip_state="preparing")
+    member.employer = None
+    await session.commit()
+
+    response = await clerk.delete(f"/staff/employers/{employer.id}")
 
     assert response.json()["code"] == "employer_in_use"
 
