@@ -18,10 +18,7 @@ async function expectDarkScreen(app: MemberApp, name: string): Promise<void> {
     .toBeLessThan(50);
 }
 
-test('acceptance 12: every screen is dark after a relaunch', async ({
-  app,
-  member,
-}) => {
+test('every screen is dark after a relaunch', async ({ app, member }) => {
   await app.signIn(member);
   await app.pressTab('More');
   await app.pressButton(/^Settings/);

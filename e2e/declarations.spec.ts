@@ -35,7 +35,7 @@ async function createPdf(page: Page, text: string): Promise<Buffer> {
   return page.pdf();
 }
 
-test('acceptance 8: a declaration that staff finish arrives as a push and opens as a PDF', async ({
+test('a declaration that staff finish arrives as a push and opens as a PDF', async ({
   app,
   member,
   createPanel,
@@ -49,13 +49,11 @@ test('acceptance 8: a declaration that staff finish arrives as a push and opens 
 
   await startRequest(panel, member);
   await expect(app.getText('In progress')).toBeVisible();
-  await panel.page
-    .locator('input[type=file]')
-    .setInputFiles({
-      name: 'assinada.pdf',
-      mimeType: 'application/pdf',
-      buffer,
-    });
+  await panel.page.locator('input[type=file]').setInputFiles({
+    name: 'assinada.pdf',
+    mimeType: 'application/pdf',
+    buffer,
+  });
   await panel.pressButton('Entregar e avisar o sócio');
 
   await app.pressButton(/^Your declaration is ready/);

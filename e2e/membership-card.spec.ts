@@ -1,7 +1,7 @@
 import { expect, test } from './support';
 import { decodeSymbols } from './support/decode-symbols';
 
-test('check 3: the card shows after an offline relaunch', async ({
+test('the card shows after an offline relaunch', async ({
   app,
   createMember,
 }) => {
@@ -23,7 +23,7 @@ test('check 3: the card shows after an offline relaunch', async ({
   ).toHaveCount(1);
 });
 
-test('check 4: a card that expired yesterday shows "Expired"', async ({
+test('a card that expired yesterday shows "Expired"', async ({
   app,
   createMember,
 }) => {

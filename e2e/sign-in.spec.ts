@@ -1,6 +1,6 @@
 import { API_URL, expect, test } from './support';
 
-test('check 2: Card leads a visitor to Sign in, which rejects an invalid CPF', async ({
+test('Card leads a visitor to Sign in, which rejects an invalid CPF', async ({
   app,
 }) => {
   await app.launch();

@@ -1,8 +1,6 @@
 import { expect, PREVIEW_URL, test } from './support';
 
-test('acceptance 1: the tutorial appears on the first launch only', async ({
-  app,
-}) => {
+test('the tutorial appears on the first launch only', async ({ app }) => {
   const firstCard = app.getText('Your card, always at hand');
   await app.page.goto(PREVIEW_URL);
   await expect(firstCard).toBeVisible();

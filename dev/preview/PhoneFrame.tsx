@@ -12,7 +12,7 @@ import {
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
 
-import type { FakeNetwork } from '../fakes/shared/fake-network';
+import type { FakeNetwork } from '../fakes/common/fake-network';
 
 const FRAME_MEDIA_QUERY = matchMedia('(min-width: 760px)');
 const FRAME_INSETS = { top: 48, right: 0, bottom: 24, left: 0 };

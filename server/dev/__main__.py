@@ -1,5 +1,6 @@
 """The development server: a migrated and seeded database, and fakes for outside services."""
 
+import os
 from typing import Annotated
 
 import typer
@@ -25,7 +26,8 @@ def run_server(
     prepare_database(settings, reset=reset)
     run_with_runtime(Runtime(settings, RecordingMailer(), LivePushGateway()), seed_demo_once)
     start_job_process(settings)
-    uvicorn.run(create_development_app(settings), port=get_api_port(), access_log=False)
+    host = os.environ.get("API_HOST", "127.0.0.1")
+    uvicorn.run(create_development_app(settings), host=host, port=get_api_port(), access_log=False)
 
 
 if __name__ == "__main__":

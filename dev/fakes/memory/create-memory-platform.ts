@@ -2,9 +2,9 @@ import type { Clipboard, DevicePlatform } from '../../../src/platform';
 import {
   createFakeBrightness,
   type FakeBrightness,
-} from '../shared/fake-brightness';
-import { createFakeNetwork, type FakeNetwork } from '../shared/fake-network';
-import { createFakeSecretStorage } from '../shared/fake-secret-storage';
+} from '../common/fake-brightness';
+import { createFakeNetwork, type FakeNetwork } from '../common/fake-network';
+import { createFakeSecretStorage } from '../common/fake-secret-storage';
 import { createMemoryFiles, type MemoryFiles } from './memory-files';
 import { createMemoryLinks, type MemoryLinks } from './memory-links';
 import {

@@ -1,8 +1,8 @@
 import { version } from '../../../package.json';
 import type { DevicePlatform } from '../../../src/platform';
-import { createFakeBrightness } from '../shared/fake-brightness';
-import { createFakeNetwork, type FakeNetwork } from '../shared/fake-network';
-import { createFakeSecretStorage } from '../shared/fake-secret-storage';
+import { createFakeBrightness } from '../common/fake-brightness';
+import { createFakeNetwork, type FakeNetwork } from '../common/fake-network';
+import { createFakeSecretStorage } from '../common/fake-secret-storage';
 import { createBrowserFiles } from './browser-files';
 import { browserGeolocation } from './browser-geolocation';
 import { browserLinks } from './browser-links';
