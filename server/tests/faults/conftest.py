@@ -52,7 +52,7 @@ async def server(server_settings, refusing_smtp_port, tmp_path_factory):
     finally:
         server.kill()
         relay.stop()
-        await runtime.database.engine.dispose()
+        await runtime.database.close()
 
 
 @pytest.fixture
