@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, exists, select
 
 from balcao.banking.cnab.return_file import ReturnEvent, ReturnFile, ReturnMovement
 from balcao.fees.ledger import BALANCE_COLUMNS, FeeBalance
@@ -60,20 +60,32 @@ async def receive_bank_payments(
     return [payment for payment in payments if not payment.is_known]
 
 
+def match_key_prefix(prefix: str) -> ColumnElement[bool]:
+    # A range, unlike LIKE with a parameter, always uses the index.
+    return (Payment.import_key >= prefix) & (Payment.import_key < f"{prefix}~")
+
+
 async def reverse_bank_payment(
     intake: PaymentIntake, account_id: UUID, file: ReturnFile, event: ReturnEvent
 ) -> bool:
     """Reverse one payment of the event's slip, and return whether there was one."""
     session = intake.session
-    key_prefix = f"{intake.source}:{get_slip_identity(file, event)}:"
+    slip_identity = get_slip_identity(file, event)
+    reversed_at = event.occurrence_date or file.generation_date
+    reversal_prefix = f"{intake.source}:reversed:{slip_identity}:{reversed_at}:{event.paid_amount}:"
+    movement_prefix = f"{reversal_prefix}{event.movement}:"
+    # Caixa reports an online reversal (47) again in the daily file (44).
+    is_repeat = exists().where(
+        match_key_prefix(reversal_prefix), ~match_key_prefix(movement_prefix)
+    )
+    if await session.scalar(select(is_repeat)):
+        return False
     payment = await session.scalar(
         select(Payment)
         .where(
-            # A range, unlike LIKE with a parameter, always uses the index.
-            Payment.import_key >= key_prefix,
-            Payment.import_key < f"{key_prefix}~",
+            match_key_prefix(f"{intake.source}:{slip_identity}:"),
             Payment.status.in_([PaymentStatus.APPLIED, PaymentStatus.IN_REVIEW]),
-            Payment.paid_at <= (event.occurrence_date or file.generation_date),
+            Payment.paid_at <= reversed_at,
         )
         # Of a slip paid twice, the payment that settled the fee stays.
         .order_by(Payment.amount != event.paid_amount, Payment.status == PaymentStatus.APPLIED)
@@ -88,7 +100,7 @@ async def reverse_bank_payment(
         )
     payment.status = PaymentStatus.REVERSED
     payment.note = BANK_REVERSAL_REASON
-    # The slip can be paid again on the same day, with the same key.
-    payment.import_key = None
+    # Frees the payment's key, since the slip can be paid again on the same day.
+    payment.import_key = f"{movement_prefix}{payment.id}"
     await publish_fee_changes(session, [payment.fee_id])
     return True

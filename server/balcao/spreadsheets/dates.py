@@ -2,9 +2,9 @@
 
 import re
 from contextlib import suppress
-from datetime import date
+from datetime import date, datetime, time
 
-from balcao.core.clock import get_union_today
+from balcao.core.clock import convert_to_union_zone, get_union_today
 from balcao.spreadsheets.errors import CellError, MonthFirstDateError
 
 MONTH_NUMBERS = {
@@ -70,6 +70,8 @@ def parse_date_near_today(text: str, years_back: int, years_ahead: int) -> date:
         if text.isdecimal():
             raise CellError("é um número; formate a coluna como data, em dia/mês/ano")
         raise CellError("não é uma data; use dia/mês/ano, como 25/03/1990")
+    if instant := parse_instant(text):
+        return convert_to_union_zone(instant).date()
     year = parse_year(match["year"], years_back, years_ahead)
     day, month = int(match["day"]), parse_month_number(match["month"])
     try:
@@ -78,6 +80,16 @@ def parse_date_near_today(text: str, years_back: int, years_ahead: int) -> date:
         if 1 <= day <= 12 < month <= 31:
             raise MonthFirstDateError("está com o mês antes do dia; use dia/mês/ano") from error
         raise CellError("é uma data que não existe") from error
+
+
+def parse_instant(text: str) -> datetime | None:
+    """Parse an ISO timestamp with an offset. At midnight it is how systems export a plain date."""
+    if text[:4].isdecimal() and ":" in text:
+        with suppress(ValueError):
+            instant = datetime.fromisoformat(text)
+            if instant.tzinfo and instant.time() != time.min and MIN_YEAR < instant.year < MAX_YEAR:
+                return instant
+    return None
 
 
 def reject_future_date(value: date) -> date:

@@ -84,3 +84,15 @@ def test_identifier_loses_its_mask_and_regains_its_zeros(parse, text, expected):
 def test_ambiguous_or_invalid_value_gets_a_cause(parse, text, cause):
     with pytest.raises(CellError, match=cause):
         parse(text)
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_day"),
+    [
+        ("2026-03-11T01:30:00Z", date(2026, 3, 10)),
+        ("2026-03-11T01:30:00-03:00", date(2026, 3, 11)),
+        ("2026-03-11T00:00:00Z", date(2026, 3, 11)),
+    ],
+)
+def test_timestamp_with_an_offset_gives_the_unions_day(text, expected_day):
+    assert parse_date(text) == expected_day
