@@ -1,4 +1,4 @@
-import { test, type Page } from '@playwright/test';
+import { expect, test, type Page } from '@playwright/test';
 
 import { PANEL_VIEWPORT, PORTAL_URL, StaffPanel } from '../support';
 import { Camera, simulateDataState } from './capture';
@@ -39,6 +39,10 @@ for (const colorScheme of ['light', 'dark'] as const) {
         await panel.open(route);
         await page.getByRole('link', { name: 'Início' }).first().waitFor();
         await camera.waitUntilSettled();
+        if (state !== 'loading') {
+          // A lazy page keeps its skeleton while its script is evaluated.
+          await expect(page.locator('.MuiSkeleton-root')).toHaveCount(0);
+        }
         await camera.saveScreenshot(name);
         if (state === 'loaded') {
           await camera.checkAccessibility(name);

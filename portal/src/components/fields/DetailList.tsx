@@ -13,7 +13,7 @@ export function DetailList({ details }: DetailListProps): ReactElement {
       m={0}
       display="grid"
       gap={2}
-      gridTemplateColumns="repeat(auto-fill, minmax(170px, 1fr))"
+      gridTemplateColumns="repeat(auto-fit, minmax(170px, 1fr))"
     >
       {Object.entries(details).map(([label, value]) => (
         <div key={label}>
