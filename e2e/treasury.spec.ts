@@ -2,6 +2,9 @@ import type { APIRequestContext } from '@playwright/test';
 
 import { API_URL, expect, postToApi, test, type StaffPanel } from './support';
 
+// A billing run and a remittance change every member's slips, so these tests run one at a time.
+test.describe.configure({ mode: 'default' });
+
 /** Has the development bank answer the member's slip, and imports that return file. */
 async function importBankAnswer(
   panel: StaffPanel,

@@ -138,3 +138,17 @@ test('a refusal that another time cannot resolve stays on the review', async () 
 
   expect(await screen.findByText(/already has two/)).toBeVisible();
 });
+
+test('the review warns when the time is already too near to cancel', async () => {
+  await openCalendar({
+    'GET /slots': {
+      items: [{ id: 'slot-1', startsAt: '2027-01-11T09:30:00-03:00' }],
+    },
+  });
+  await chooseOptions('09:30');
+  await pressButton('Continue');
+
+  await chooseOptions(/For me/);
+
+  expect(await screen.findByText(/less than 24 hours away/)).toBeVisible();
+});
