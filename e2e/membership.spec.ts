@@ -115,7 +115,7 @@ test("approving a cancelled member's application reuses the registration number"
       city: 'São Paulo',
       state: 'SP',
     },
-    employer: 'Lojas Girassol',
+    employer: 'Papelaria Aquarela',
     jobTitle: 'Vendedora',
     admissionDate: '2024-02-01',
     agreementVersion: agreement.version,
