@@ -13,7 +13,6 @@ from balcao.member_spreadsheets.planning import (
     FIELD_LABELS,
     MemberPlan,
     MemberValues,
-    StoredMember,
 )
 from balcao.members.models import Member
 from balcao.members.registration_numbers import allocate_registration_numbers
@@ -33,15 +32,11 @@ async def import_members(context: ImportContext) -> None:
     employers = await EmployerIndex.load(session)
     unnumbered: list[MemberValues] = []
     async for rows in context.read_batches():
-        plan = MemberPlan(
-            employers,
-            await load_stored_members(context, rows),
-            await find_taken_numbers(session, rows),
-        )
-        for row in rows:
-            plan.add_row(row)
+        plan = await plan_rows(session, employers, rows)
         if context.is_preview:
             continue
+        while not await lock_planned_members(session, plan):
+            plan = await plan_rows(session, employers, rows)
         await write_plan(session, plan)
         unnumbered += [new for new in plan.creations if not new["registration_number"]]
         # When the file has numbers, a later row could bring one that was generated here.
@@ -51,15 +46,30 @@ async def import_members(context: ImportContext) -> None:
     await insert_with_generated_numbers(session, unnumbered)
 
 
-async def load_stored_members(
-    context: ImportContext, rows: list[ImportRow]
-) -> dict[str, StoredMember]:
+async def plan_rows(
+    session: AsyncSession, employers: EmployerIndex, rows: list[ImportRow]
+) -> MemberPlan:
     cpfs = [row.values["cpf"] for row in rows]
-    statement = SELECT_STORED_MEMBERS.where(match_any(Member.cpf, cpfs))
-    if not context.is_preview:
-        statement = statement.with_for_update(key_share=True)
-    result = await context.session.execute(statement)
-    return {member["cpf"]: member for member in result.mappings()}
+    result = await session.execute(SELECT_STORED_MEMBERS.where(match_any(Member.cpf, cpfs)))
+    stored_members = {member["cpf"]: member for member in result.mappings()}
+    plan = MemberPlan(employers, stored_members, await find_taken_numbers(session, rows))
+    for row in rows:
+        plan.add_row(row)
+    return plan
+
+
+async def lock_planned_members(session: AsyncSession, plan: MemberPlan) -> bool:
+    """Lock the members that `plan` updates, and return whether they are still as it read them.
+
+    The members that the file leaves unchanged stay unlocked, so they can sign in and book.
+    """
+    is_updated = match_any(Member.id, [values["id"] for values in plan.updates])
+    result = await session.execute(
+        SELECT_STORED_MEMBERS.where(is_updated).with_for_update(key_share=True)
+    )
+    return all(
+        member == plan.stored_members_by_cpf.get(member["cpf"]) for member in result.mappings()
+    )
 
 
 async def find_taken_numbers(session: AsyncSession, rows: list[ImportRow]) -> set[str]:

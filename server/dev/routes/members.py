@@ -2,6 +2,7 @@ from datetime import timedelta
 from uuid import UUID
 
 from fastapi import APIRouter
+from sqlalchemy import select
 
 from balcao.core.clock import get_union_today
 from balcao.core.dependencies import CurrentRuntime, TransactionSession
@@ -44,7 +45,7 @@ async def create_test_member(
         payment_method=options.payment_method,
         card_expiry=get_union_today() + timedelta(days=options.days_until_card_expiry),
         password_hash=factories.FACTORY_PASSWORD_HASH if options.has_password else None,
-        employer=Employer(name="Lojas Girassol"),
+        employer=await session.scalar(select(Employer).filter_by(name="Lojas Girassol")),
     )
     for name in options.dependent_names:
         await factories.create_dependent(session, member, name=name)

@@ -1,3 +1,4 @@
+import asyncio
 from datetime import date
 from decimal import Decimal
 
@@ -6,6 +7,7 @@ from sqlalchemy import select
 
 from balcao.core.clock import get_now
 from balcao.imports import execution
+from balcao.member_spreadsheets import importing
 from balcao.members.models import Employer, Member
 from dev.factories import create_member, save_record
 from tests.support.imports import list_causes, list_outcomes
@@ -144,3 +146,30 @@ async def test_failure_in_a_later_batch_stores_nothing(driver, clerk, session, m
 
     assert failed["job"]["status"] == "failed"
     assert list(await session.scalars(select(Member))) == []
+
+
+async def test_import_does_not_wait_for_a_member_that_it_leaves_unchanged(driver, session):
+    member = await create_member(session, cpf=CPF, job_title="Caixa")
+    await session.refresh(member, with_for_update={"key_share": True})
+
+    committed = await asyncio.wait_for(driver.commit("members", f"CPF;Cargo\n{CPF};Caixa\n"), 20)
+
+    assert committed["counts"]["unchanged"] == 1
+
+
+async def test_import_keeps_a_change_made_after_its_batch_was_read(driver, session, monkeypatch):
+    member = await create_member(session, cpf=CPF, job_title="Caixa")
+    lock_planned_members = importing.lock_planned_members
+
+    async def change_phone_then_lock(import_session, plan):
+        if member.phone != "1935550100":
+            member.phone = "1935550100"
+            await session.commit()
+        return await lock_planned_members(import_session, plan)
+
+    monkeypatch.setattr(importing, "lock_planned_members", change_phone_then_lock)
+
+    await driver.commit("members", f"CPF;Cargo\n{CPF};Gerente\n")
+
+    await session.refresh(member)
+    assert (member.job_title, member.phone) == ("Gerente", "1935550100")
