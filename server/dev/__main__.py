@@ -26,8 +26,10 @@ def run_server(
     prepare_database(settings, reset=reset)
     run_with_runtime(Runtime(settings, RecordingMailer(), LivePushGateway()), seed_demo_once)
     start_job_process(settings)
-    host = os.environ.get("API_HOST", "127.0.0.1")
-    uvicorn.run(create_development_app(settings), host=host, port=get_api_port(), access_log=False)
+    host, port = os.environ.get("API_HOST", "127.0.0.1"), get_api_port()
+    app = create_development_app(settings)
+    typer.echo(f"API: http://{host}:{port}")
+    uvicorn.run(app, host=host, port=port, log_level="warning")
 
 
 if __name__ == "__main__":
