@@ -10,7 +10,6 @@ from balcao.cards.signing import SignedCard, create_qr_payload
 from balcao.core.clock import get_union_offset_minutes
 from balcao.core.errors import UnauthenticatedError
 from balcao.core.runtime import Runtime
-from balcao.media.errors import StorageUnavailableError
 from balcao.media.store import MediaStore
 from balcao.members.models import Employer, Member
 from balcao.union.models import UnionSettings
@@ -35,12 +34,13 @@ SELECT_CARD = (
 )
 
 
-async def read_photo_data_uri(media: MediaStore, photo_path: str | None) -> str | None:
+def read_photo_data_uri(media: MediaStore, photo_path: str | None) -> str | None:
     if photo_path is None:
         return None
     try:
-        photo = await media.read(photo_path)
-    except StorageUnavailableError:
+        # For about 10 KB, handing the read to a thread costs far more than the read.
+        photo = media.get_file_path(photo_path).read_bytes()
+    except OSError:
         # A card without its photo is more useful than no card.
         logger.exception("member_photo_unreadable", photo_path=photo_path)
         return None
@@ -53,7 +53,7 @@ async def build_card(
     row = (await connection.execute(SELECT_CARD, {"member_id": member_id})).one_or_none()
     if row is None:
         raise UnauthenticatedError("The access token's account was erased.")
-    photo_url = await read_photo_data_uri(runtime.media, row.photo_path)
+    photo_url = read_photo_data_uri(runtime.media, row.photo_path)
     signed_card = SignedCard(row.registration_number, row.card_expiry)
     return MembershipCard(
         member=MemberSnapshot(**row._asdict(), photo_url=photo_url),

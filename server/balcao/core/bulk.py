@@ -2,6 +2,7 @@
 
 from collections.abc import Iterable, Mapping, Sequence
 from typing import Any
+from uuid import UUID
 
 from sqlalchemy import (
     ARRAY,
@@ -11,7 +12,9 @@ from sqlalchemy import (
     Select,
     TableValuedAlias,
     Text,
+    Uuid,
     any_,
+    cast,
     column,
     func,
     insert,
@@ -23,6 +26,7 @@ from sqlalchemy import (
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
+from balcao.core.clock import get_now
 from balcao.core.models import Base, Record
 
 AnyRow = Row[*tuple[Any, ...]]
@@ -64,6 +68,15 @@ async def update_rows(session: AsyncSession, model: type[Record], rows: Rows) ->
             update(model).where(model.id == source.c.id).values(values),
             execution_options={"synchronize_session": False},
         )
+
+
+def generate_clustered_id() -> ColumnElement[UUID]:
+    """Generate a random UUID per row whose first 32 bits are the statement's time in seconds.
+
+    A bulk insert then appends to the indexes on the id, instead of changing most of their pages.
+    """
+    prefix = f"{int(get_now().timestamp()):08x}"
+    return cast(func.overlay(cast(func.gen_random_uuid(), Text), prefix, 1), Uuid)
 
 
 async def analyze_tables(session: AsyncSession, *models: type[Base]) -> None:

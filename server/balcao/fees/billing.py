@@ -91,6 +91,8 @@ def select_new_fees(
             amount.label("amount"),
         )
         .where(*member_conditions)
+        # In the order of the indexes on member_id, so that each of their pages is read once.
+        .order_by(Member.id)
         .subquery()
     )
 

@@ -7,12 +7,12 @@ from decimal import Decimal
 from typing import Any, NamedTuple
 from uuid import UUID
 
-from sqlalchemy import Subquery, func, literal, select
+from sqlalchemy import Subquery, literal, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from balcao.banking.amounts import ZERO
-from balcao.core.bulk import insert_rows, update_rows
+from balcao.core.bulk import generate_clustered_id, insert_rows, update_rows
 from balcao.fees.models import EntryKind, Fee, FeeStatus, StatementEntry
 from balcao.live.events import LiveTopic, publish_event
 from balcao.members.models import PaymentMethod
@@ -60,7 +60,7 @@ async def create_fees(
         insert(Fee)
         .from_select(
             ["id", "outstanding_amount", *source.c.keys()],
-            select(func.gen_random_uuid(), source.c.amount.label("outstanding_amount"), source),
+            select(generate_clustered_id(), source.c.amount.label("outstanding_amount"), source),
         )
         .on_conflict_do_nothing(index_elements=[Fee.member_id, Fee.reference_month])
         .returning(*BALANCE_COLUMNS, Fee.reference_month)

@@ -118,7 +118,8 @@ class FeeTotal(Base):
     __table_args__ = (
         Index(
             "fee_totals_open_index",
-            "due_date",
+            "employer_id",
+            postgresql_include=["due_date", "payment_method", "fee_count", "outstanding_amount"],
             postgresql_where=text("status = 'open' AND fee_count > 0"),
         ),
     )

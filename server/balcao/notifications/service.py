@@ -6,6 +6,7 @@ from uuid import UUID
 from sqlalchemy import ARRAY, Uuid, func, insert, literal, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from balcao.core.bulk import generate_clustered_id
 from balcao.core.clock import get_now
 from balcao.core.runtime import run_after_commit
 from balcao.notifications.delivery import deliver_pending_notifications
@@ -26,7 +27,7 @@ async def notify_members(
         return
     member_ids, target_ids = zip(*recipients, strict=True)
     rows = select(
-        func.gen_random_uuid(),
+        generate_clustered_id(),
         literal(get_now(), Notification.created_at.type),
         literal(kind.value),
         func.unnest(literal(member_ids, ARRAY(Uuid))),

@@ -1,6 +1,9 @@
 """The application of a production worker: the API, with real mail and the built portal."""
 
+import gc
+
 from fastapi import FastAPI
+from fastapi.routing import iter_route_contexts
 
 from balcao.app import create_app
 from balcao.core.logging import configure_logging
@@ -14,4 +17,8 @@ def create_production_app() -> FastAPI:
     configure_logging()
     app = create_app(Settings(), SmtpMailer(SmtpSettings()), LivePushGateway())
     mount_portal(app, ServerSettings().portal_directory)
+    # FastAPI prepares included routes on first use, which would stall the first requests.
+    list(iter_route_contexts(app.routes))
+    # Full collections would otherwise walk every route and model while requests wait.
+    gc.freeze()
     return app

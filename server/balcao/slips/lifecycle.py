@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, case, func, insert, literal, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from balcao.core.bulk import bind_array, match_any
+from balcao.core.bulk import bind_array, generate_clustered_id, match_any
 from balcao.fees.locking import lock_ledger, lock_open_fee
 from balcao.fees.models import Fee
 from balcao.live.events import LiveTopic, publish_event
@@ -32,7 +32,7 @@ async def set_slip_status(
 async def queue_slips(session: AsyncSession, fee_ids: Sequence[UUID]) -> None:
     """Add a pending slip to each fee, none of which has a current one."""
     fee_id = func.unnest(bind_array(Slip.fee_id, fee_ids))
-    source = select(func.gen_random_uuid(), fee_id, literal(SlipStatus.PENDING.value))
+    source = select(generate_clustered_id(), fee_id, literal(SlipStatus.PENDING.value))
     await session.execute(insert(Slip).from_select(["id", "fee_id", "status"], source))
 
 

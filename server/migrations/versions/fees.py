@@ -161,7 +161,12 @@ def create_total_table() -> None:
         define_required("amount", TOTAL),
         define_required("outstanding_amount", TOTAL),
         define_required("paid_amount", TOTAL),
-        sa.Index("fee_totals_open_index", "due_date", postgresql_where=has_open_fees),
+        sa.Index(
+            "fee_totals_open_index",
+            "employer_id",
+            postgresql_include=["due_date", "payment_method", "fee_count", "outstanding_amount"],
+            postgresql_where=has_open_fees,
+        ),
     )
     op.execute(ADD_TOTALS_FUNCTION)
     for event, rows in [("insert", "new"), ("update", "new"), ("update", "old"), ("delete", "old")]:
