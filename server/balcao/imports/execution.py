@@ -1,7 +1,7 @@
 """Runs an import kind over a table, for the panel's jobs and the command line alike."""
 
 import asyncio
-from collections.abc import AsyncIterator, Awaitable, Callable
+from collections.abc import AsyncIterator, Awaitable, Callable, Iterator
 from contextlib import ExitStack, asynccontextmanager
 from dataclasses import dataclass, field
 from itertools import islice
@@ -65,7 +65,7 @@ async def read_batches(
     kind, table = request.kind, request.table
     parser = RowParser(kind.columns, kind.unique_keys, request.mapping, len(table.header.cells))
     rows = map(parser.parse_row, table.read_rows())
-    while batch := await asyncio.to_thread(lambda: list(islice(rows, BATCH_SIZE))):
+    async for batch in prefetch_batches(rows):
         kind.limits.check_row_count(report.row_count + len(batch))
         if parsed_rows := [row for row in batch if row.outcome is not RowOutcome.REJECTED]:
             yield parsed_rows
@@ -76,3 +76,18 @@ async def read_batches(
     if report.row_count == 0:
         raise SpreadsheetError(NO_ROWS_MESSAGE)
     parser.check_date_order()
+
+
+async def prefetch_batches(rows: Iterator[ImportRow]) -> AsyncIterator[list[ImportRow]]:
+    """Parse each batch in a thread while PostgreSQL writes the previous one."""
+
+    def start_parsing() -> asyncio.Task[list[ImportRow]]:
+        return asyncio.create_task(asyncio.to_thread(lambda: list(islice(rows, BATCH_SIZE))))
+
+    next_batch = start_parsing()
+    try:
+        while batch := await next_batch:
+            next_batch = start_parsing()
+            yield batch
+    finally:
+        next_batch.cancel()

@@ -6,6 +6,7 @@ from datetime import date
 
 import openpyxl
 import pytest
+import xlsxwriter
 
 from balcao.spreadsheets.errors import SpreadsheetError
 from balcao.spreadsheets.limits import MEGABYTE, Limits
@@ -82,6 +83,94 @@ def test_typed_cells_become_brazilian_text(read_file):
     _, rows = read_file(content)
 
     assert rows == [(2, ["Ana", "1234567890", "05/03/1990", "0,3"])]
+
+
+def build_excel_workbook(write_rows, **options):
+    """Like Excel and unlike openpyxl, XlsxWriter stores text in the string table."""
+    output = io.BytesIO()
+    with xlsxwriter.Workbook(output, options) as workbook:
+        worksheet = workbook.add_worksheet()
+        worksheet.write_row(0, 0, ["Nome", "CPF", "Outro"])
+        write_rows(workbook, worksheet)
+    return output.getvalue()
+
+
+def replace_in_worksheet(content, old, new):
+    output = io.BytesIO()
+    with zipfile.ZipFile(io.BytesIO(content)) as source, zipfile.ZipFile(output, "w") as target:
+        for name in source.namelist():
+            part = source.read(name)
+            target.writestr(name, part.replace(old, new) if "worksheets" in name else part)
+    return output.getvalue()
+
+
+def test_omitted_rows_and_cells_keep_their_positions(read_file):
+    content = build_excel_workbook(lambda _, worksheet: worksheet.write("C5", "Ana"))
+
+    _, rows = read_file(content)
+
+    assert rows == [(5, ["", "", "Ana"])]
+
+
+def test_cells_without_references_are_read_in_order(read_file):
+    content = build_workbook(Dados=[["Nome", "CPF"], ["Ana", "1"]])
+    for reference in (b"2", b"A2", b"B2"):
+        content = replace_in_worksheet(content, b' r="%b"' % reference, b"")
+
+    _, rows = read_file(content)
+
+    assert rows == [(2, ["Ana", "1"])]
+
+
+@pytest.mark.parametrize("constant_memory", [False, True], ids=["shared", "inline"])
+def test_partly_bold_text_and_escaped_line_breaks_are_read_as_text(read_file, constant_memory):
+    def write_rows(workbook, worksheet):
+        worksheet.write_rich_string("A2", "Ana ", workbook.add_format({"bold": True}), "Lima")
+        worksheet.write("C2", "Rua A\r\n12")
+
+    _, rows = read_file(build_excel_workbook(write_rows, constant_memory=constant_memory))
+
+    assert rows == [(2, ["Ana Lima", "", "Rua A 12"])]
+
+
+def test_formula_is_read_as_its_stored_result(read_file):
+    def write_rows(_, worksheet):
+        for column_index, result in enumerate(["Ana", 12.5, "#N/A"]):
+            worksheet.write_formula(1, column_index, "=Z1", value=result)
+
+    _, rows = read_file(build_excel_workbook(write_rows))
+
+    assert rows == [(2, ["Ana", "12,5", "#N/A"])]
+
+
+@pytest.mark.parametrize("date_1904", [False, True])
+@pytest.mark.parametrize("number_format", [14, "dd/mm/yyyy"])
+def test_date_is_read_in_either_date_system(read_file, date_1904, number_format):
+    def write_rows(workbook, worksheet):
+        worksheet.write("A2", date(1990, 3, 5), workbook.add_format({"num_format": number_format}))
+
+    _, rows = read_file(build_excel_workbook(write_rows, date_1904=date_1904))
+
+    assert rows == [(2, ["05/03/1990", "", ""])]
+
+
+def test_hidden_sheet_is_not_read(read_file):
+    content = build_workbook(Antigos=[["Nome", "CPF"], ["Bia"]], Ativos=[["Nome"], ["Ana"]])
+    workbook = openpyxl.load_workbook(io.BytesIO(content))
+    workbook["Antigos"].sheet_state = "hidden"
+    workbook.save(output := io.BytesIO())
+
+    _, rows = read_file(output.getvalue())
+
+    assert rows == [(2, ["Ana"])]
+
+
+def test_refuses_a_worksheet_that_declares_entities(read_file):
+    content = build_workbook(Dados=[["Nome", "CPF"], ["Ana", "1"]])
+    doctype = b'<!DOCTYPE worksheet [<!ENTITY name "Ana">]>'
+
+    with pytest.raises(SpreadsheetError):
+        read_file(replace_in_worksheet(content, b"<worksheet ", doctype + b"<worksheet "))
 
 
 def test_reads_the_first_sheet_with_known_headers_and_names_the_others(read_file):
