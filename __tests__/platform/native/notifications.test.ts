@@ -32,6 +32,8 @@ jest.mock('react-native-background-fetch', () => ({
 const gateway = createNotifeeGateway('https://api.test');
 const target = { kind: 'declaration_ready', targetId: 'request-1' };
 
+beforeEach(() => jest.clearAllMocks());
+
 test.each([
   [-1, false],
   [0, false],
@@ -62,12 +64,27 @@ test('escapes markup on Android', async () => {
 test('reports a launching tap once although two sources deliver it', async () => {
   const notification = { id: '1', data: target };
   notifee.getInitialNotification.mockResolvedValue({ notification });
-  notifee.onForegroundEvent.mockReturnValue(() => {});
   const listener = jest.fn();
 
   await handleNotifeeEvent({ type: EventType.PRESS, detail: { notification } });
-  gateway.subscribeToTaps(listener);
+  const unsubscribe = gateway.subscribeToTaps(listener);
   await jest.advanceTimersByTimeAsync(0);
+  unsubscribe();
+
+  expect(listener.mock.calls).toEqual([[target]]);
+});
+
+test('reports a foreground tap that precedes the first screen', () => {
+  notifee.getInitialNotification.mockResolvedValue(null);
+  registerBackgroundHandlers(async () => {});
+  const [[emitEvent]] = notifee.onForegroundEvent.mock.calls;
+  const listener = jest.fn();
+
+  emitEvent({
+    type: EventType.PRESS,
+    detail: { notification: { id: '2', data: target } },
+  });
+  gateway.subscribeToTaps(listener);
 
   expect(listener.mock.calls).toEqual([[target]]);
 });

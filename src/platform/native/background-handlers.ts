@@ -21,6 +21,8 @@ export function registerBackgroundHandlers(poll: () => Promise<void>): void {
   }
 
   notifee.onBackgroundEvent(handleNotifeeEvent);
+  // iOS reports the launching tap only as an event, which can precede the first screen.
+  notifee.onForegroundEvent(handleNotifeeEvent);
   BackgroundFetch.registerHeadlessTask(async ({ taskId, timeout }) =>
     timeout ? BackgroundFetch.finish(taskId) : runTask(taskId),
   );

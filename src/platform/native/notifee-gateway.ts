@@ -34,7 +34,7 @@ function reportTap(notification?: Notification): void {
   }
 }
 
-/** Pass it to `notifee.onBackgroundEvent` when the bundle loads. */
+/** Register it for background and foreground events when the bundle loads. */
 export async function handleNotifeeEvent(event: Event): Promise<void> {
   if (event.type === EventType.PRESS) {
     reportTap(event.detail.notification);
@@ -103,16 +103,10 @@ export function createNotifeeGateway(apiUrl: string): PushGateway {
     cancelAllNotifications: () => notifee.cancelAllNotifications(),
 
     subscribeToTaps(listener) {
-      const unsubscribeFromRelay = tapRelay.subscribeToTaps(listener);
-      const unsubscribeFromEvents =
-        notifee.onForegroundEvent(handleNotifeeEvent);
       void notifee
         .getInitialNotification()
         .then(initial => reportTap(initial?.notification));
-      return () => {
-        unsubscribeFromRelay();
-        unsubscribeFromEvents();
-      };
+      return tapRelay.subscribeToTaps(listener);
     },
   };
 }
