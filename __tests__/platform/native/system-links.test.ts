@@ -36,3 +36,14 @@ test('uses the default browser when the in-app browser is unavailable', async ()
 
   expect(Linking.openURL).toHaveBeenCalledWith('https://union.test');
 });
+
+test('the in-app browser stays open while another app is in front', async () => {
+  InAppBrowser.open.mockResolvedValue({ type: 'cancel' });
+
+  await systemLinks.openInAppBrowser('https://union.test');
+
+  expect(InAppBrowser.open).toHaveBeenCalledWith(
+    'https://union.test',
+    expect.objectContaining({ showInRecents: true }),
+  );
+});

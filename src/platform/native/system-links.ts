@@ -23,8 +23,11 @@ export const systemLinks: ExternalLinks = {
   async openInAppBrowser(url) {
     // `open` rejects on a phone whose browser lacks Custom Tabs.
     await InAppBrowser.open(url, {
+      animated: true,
       dismissButtonStyle: 'close',
       modalEnabled: true,
+      // Android otherwise closes the page, and discards its form, when another app opens.
+      showInRecents: true,
       showTitle: true,
     }).catch(() => Linking.openURL(url));
   },
