@@ -1,10 +1,12 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 
 import { createNetworkStatus } from '../../../src/platform/native/netinfo-status';
 
 jest.mock('@react-native-community/netinfo', () => ({
   configure: jest.fn(),
   fetch: jest.fn(),
+  refresh: jest.fn(),
   addEventListener: jest.fn(),
 }));
 
@@ -44,4 +46,14 @@ test('notifies a listener only when the status changes', async () => {
   emitState({ isConnected: false, isInternetReachable: false });
 
   expect(listener.mock.calls).toEqual([[false]]);
+});
+
+test('reads the status again on return to the foreground', async () => {
+  await createStatus(false, false);
+  const [, emitAppState] = AppState.addEventListener.mock.lastCall;
+
+  emitAppState('background');
+  emitAppState('active');
+
+  expect(NetInfo.refresh).toHaveBeenCalledTimes(1);
 });

@@ -1,4 +1,5 @@
 import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 
 import type { NetworkStatus } from '../network-status';
 
@@ -24,6 +25,13 @@ export async function createNetworkStatus(
     if (isOnlineState(state) !== isOnline) {
       isOnline = !isOnline;
       listeners.forEach(listener => listener(isOnline));
+    }
+  });
+
+  // iOS delivers no network event to a suspended app.
+  AppState.addEventListener('change', appState => {
+    if (appState === 'active') {
+      void NetInfo.refresh();
     }
   });
 
