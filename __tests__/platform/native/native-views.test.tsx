@@ -101,6 +101,24 @@ test.each(['httpError', 'renderProcessGone', 'contentProcessDidTerminate'])(
   },
 );
 
+test.each([
+  [['load'], 1],
+  [['httpError', 'load'], 0],
+])('after %j the web view reports %i loads', (eventNames, expected) => {
+  const onLoad = jest.fn();
+  render(
+    <NativeWebView
+      url="https://union.test"
+      onLoad={onLoad}
+      onError={() => {}}
+    />,
+  );
+
+  eventNames.forEach(eventName => fireEvent(screen.root, eventName, {}));
+
+  expect(onLoad).toHaveBeenCalledTimes(expected);
+});
+
 test("the iOS map reads the theme's tiles from the app bundle", () => {
   renderMap({});
 

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { WebView } from 'react-native-webview';
 
 import type { WebViewProps } from '../web-view';
@@ -10,6 +10,20 @@ export function NativeWebView({
   onLoad,
   onError,
 }: WebViewProps): ReactElement {
+  const hasHttpErrorRef = useRef(false);
+
+  function handleHttpError(): void {
+    hasHttpErrorRef.current = true;
+    onError();
+  }
+
+  // The library also reports the server's error page as loaded.
+  function handleLoad(): void {
+    if (!hasHttpErrorRef.current) {
+      onLoad();
+    }
+  }
+
   return (
     <WebView
       source={{ uri: url }}
@@ -17,9 +31,9 @@ export function NativeWebView({
       allowsInlineMediaPlayback
       bounces={false}
       containerStyle={style}
-      onLoad={() => onLoad()}
+      onLoad={handleLoad}
       onError={() => onError()}
-      onHttpError={() => onError()}
+      onHttpError={handleHttpError}
       // A large panorama can exhaust the web process's memory.
       onContentProcessDidTerminate={() => onError()}
       onRenderProcessGone={() => onError()}
