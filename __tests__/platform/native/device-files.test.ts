@@ -70,6 +70,17 @@ test('a failed download of an immutable file is not kept', async () => {
   expect(BlobUtil.fs.mv).not.toHaveBeenCalled();
 });
 
+test('a file name keeps its accented letters, without the accents', async () => {
+  respondWithStatus(200);
+
+  const file = await deviceFiles.downloadFile(FILE_URL, {
+    ...SLIP,
+    name: 'História.pdf',
+  });
+
+  expect(file.uri).toBe('file:///cache/Historia.pdf');
+});
+
 test('a file name cannot leave the cache directory', async () => {
   await deviceFiles.saveTextFile('{}', {
     name: '../dados 01/2027.json',

@@ -19,7 +19,11 @@ const VERSION_PREFIX_LENGTH = 8;
 
 /** react-native-share can expose files only from the cache directory. */
 function buildCachePath({ name }: FileDescription): string {
-  return `${BlobUtil.fs.dirs.CacheDir}/${name.replace(/[^\w.-]/g, '_')}`;
+  const asciiName = name
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/[^\w.-]/g, '_');
+  return `${BlobUtil.fs.dirs.CacheDir}/${asciiName}`;
 }
 
 function describeFile(description: FileDescription): LocalFile {
