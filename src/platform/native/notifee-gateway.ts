@@ -11,6 +11,7 @@ import notifee, {
 } from '@notifee/react-native';
 import { Platform } from 'react-native';
 
+import { palette } from '../../themes/colors';
 import { openLiveSocket } from '../live-socket';
 import type {
   NotificationTarget,
@@ -66,6 +67,7 @@ async function prepareNotification({
     android: {
       channelId: await notifee.createChannel(CHANNEL),
       smallIcon: 'ic_notification',
+      color: palette.leaf,
       pressAction: { id: 'default' },
       style: { type: AndroidStyle.BIGTEXT, text: escapeText(body) },
     },
