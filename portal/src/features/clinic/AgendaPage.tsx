@@ -1,4 +1,4 @@
-import { Box, Card, Stack, Typography } from '@mui/material';
+import { Alert, Box, Card, Stack, Typography } from '@mui/material';
 import { useQuery } from '@tanstack/react-query';
 import { CalendarDays, CalendarPlus } from 'lucide-react';
 import { useState, type ReactElement } from 'react';
@@ -17,6 +17,7 @@ import { AgendaToolbar, ALL_PROFESSIONALS } from './AgendaToolbar';
 import { AppointmentTable } from './AppointmentTable';
 import { BlockScheduleButton } from './BlockScheduleButton';
 import { useProfessionals } from './catalog';
+import { useIsUserIdle } from './use-is-user-idle';
 
 // Members book from the app while the reception has this page open.
 const REFRESH_INTERVAL_MS = 30_000;
@@ -74,6 +75,7 @@ export function AgendaPage(): ReactElement {
     professionalId: ALL_PROFESSIONALS,
   });
   const { day, professionalId } = filter;
+  const isUserIdle = useIsUserIdle();
   const query = useQuery({
     queryKey: ['agenda', day],
     queryFn: () =>
@@ -83,6 +85,8 @@ export function AgendaPage(): ReactElement {
         [ALL_PROFESSIONALS, slot.professionalId].includes(professionalId),
       ),
     refetchInterval: REFRESH_INTERVAL_MS,
+    // Each request renews the session, which must expire at an unattended desk.
+    enabled: !isUserIdle,
   });
 
   return (
@@ -104,6 +108,11 @@ export function AgendaPage(): ReactElement {
         }
       />
       <AgendaToolbar filter={filter} onChange={setFilter} />
+      {isUserIdle && (
+        <Alert severity="info" sx={{ mb: 2 }}>
+          Atualização pausada. Mexa o mouse para ver as novas consultas.
+        </Alert>
+      )}
       <QueryView query={query}>
         {slots =>
           slots.length > 0 ? (

@@ -2,6 +2,7 @@ import { Button, IconButton, MenuItem, Stack, TextField } from '@mui/material';
 import { ChevronLeft, ChevronRight } from 'lucide-react';
 import type { ReactElement } from 'react';
 import { getUnionToday, toUnionTime } from '../../utils/dates';
+import { AgendaDayField } from './AgendaDayField';
 import { useProfessionals } from './catalog';
 
 export const ALL_PROFESSIONALS = 'all';
@@ -30,15 +31,7 @@ export function AgendaToolbar({
       <IconButton aria-label="Dia anterior" onClick={() => moveDay(-1)}>
         <ChevronLeft />
       </IconButton>
-      <TextField
-        type="date"
-        hiddenLabel
-        margin="none"
-        value={filter.day}
-        onChange={({ target }) => target.value && setDay(target.value)}
-        slotProps={{ htmlInput: { 'aria-label': 'Dia' } }}
-        sx={{ width: 170 }}
-      />
+      <AgendaDayField day={filter.day} onChange={setDay} />
       <IconButton aria-label="Próximo dia" onClick={() => moveDay(1)}>
         <ChevronRight />
       </IconButton>

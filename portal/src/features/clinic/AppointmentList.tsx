@@ -1,10 +1,11 @@
 import { CalendarSearch } from 'lucide-react';
 import type { ReactElement } from 'react';
-import { DataTable, DateInput, SelectInput } from 'react-admin';
+import { DataTable, SelectInput } from 'react-admin';
 import type { Schemas } from '../../api/client';
 import { StatusChip } from '../../components/feedback/StatusChip';
 import { TitleCell } from '../../components/fields/TitleCell';
 import { createChoices } from '../../components/inputs/choices';
+import { DayInput } from '../../components/inputs/date-inputs';
 import { MemberPicker } from '../../components/inputs/MemberPicker';
 import { ListPage } from '../../components/pages/ListPage';
 import { formatDateTime } from '../../utils/dates';
@@ -22,7 +23,7 @@ export function AppointmentList(): ReactElement {
       filters={
         <>
           <MemberPicker />
-          <DateInput source="day" label="Dia" />
+          <DayInput source="day" label="Dia" />
           <SelectInput
             source="status"
             label="Situação"

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { required, useRedirect } from 'react-admin';
 import { api, unwrapData, type Schemas } from '../../api/client';
 import { ActionButton } from '../../components/actions/ActionButton';
+import { TimestampInput } from '../../components/inputs/date-inputs';
 import { ReasonInput } from '../../components/inputs/ReasonInput';
-import { UnionDateTimeInput } from '../../components/inputs/UnionDateTimeInput';
 import { toTimestamp } from '../../utils/dates';
 import { ProfessionalSelect } from './ProfessionalSelect';
 
@@ -37,12 +37,8 @@ export function BlockScheduleButton({ day }: { day: string }): ReactElement {
       onSuccess={block => redirect('show', 'schedule-blocks', block.id)}
     >
       <ProfessionalSelect />
-      <UnionDateTimeInput
-        source="startsAt"
-        label="Início"
-        validate={required()}
-      />
-      <UnionDateTimeInput
+      <TimestampInput source="startsAt" label="Início" validate={required()} />
+      <TimestampInput
         source="endsAt"
         label="Fim"
         validate={[required(), validateEnd]}

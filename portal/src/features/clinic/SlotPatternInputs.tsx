@@ -4,17 +4,16 @@ import { useEffect, type ReactElement } from 'react';
 import {
   ArrayInput,
   CheckboxGroupInput,
-  DateInput,
   maxValue,
   minValue,
   NumberInput,
   required,
   SimpleFormIterator,
-  TextInput,
   useSimpleFormIterator,
 } from 'react-admin';
 import { useFormContext, useWatch } from 'react-hook-form';
 import type { Schemas } from '../../api/client';
+import { DayInput, TimeOfDayInput } from '../../components/inputs/date-inputs';
 import { FieldRow } from '../../components/inputs/FieldRow';
 import { SectionCard } from '../../components/pages/SectionCard';
 import { useActiveProcedures, useProfessionals } from './catalog';
@@ -101,16 +100,14 @@ export function SlotPatternInputs(): ReactElement {
               validate={required()}
             />
             <FieldRow>
-              <TextInput
+              <TimeOfDayInput
                 source="startTime"
                 label="Das"
-                type="time"
                 validate={required()}
               />
-              <TextInput
+              <TimeOfDayInput
                 source="endTime"
                 label="Até"
-                type="time"
                 validate={required()}
               />
             </FieldRow>
@@ -134,12 +131,12 @@ export function SlotPatternInputs(): ReactElement {
         description="Feriados nacionais e estaduais ficam de fora."
       >
         <FieldRow>
-          <DateInput
+          <DayInput
             source="firstDay"
             label="Primeiro dia"
             validate={required()}
           />
-          <DateInput
+          <DayInput
             source="lastDay"
             label="Último dia"
             validate={[required(), validateLastDay]}

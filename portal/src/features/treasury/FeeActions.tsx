@@ -1,14 +1,10 @@
 import { Ban, Barcode, HandCoins, Percent, RotateCcw } from 'lucide-react';
 import type { ReactElement } from 'react';
-import {
-  DateInput,
-  RadioButtonGroupInput,
-  required,
-  TextInput,
-} from 'react-admin';
+import { RadioButtonGroupInput, required, TextInput } from 'react-admin';
 import { api, type Schemas } from '../../api/client';
 import { ActionButton } from '../../components/actions/ActionButton';
 import { createChoices } from '../../components/inputs/choices';
+import { DayInput } from '../../components/inputs/date-inputs';
 import { FieldRow } from '../../components/inputs/FieldRow';
 import { MoneyInput } from '../../components/inputs/masked-inputs';
 import { getUnionToday } from '../../utils/dates';
@@ -36,7 +32,7 @@ function CounterPaymentButton({ fee }: FeeActionsProps): ReactElement {
     >
       <FieldRow>
         <MoneyInput source="amount" label="Valor pago" validate={required()} />
-        <DateInput source="paidAt" label="Pago em" validate={required()} />
+        <DayInput source="paidAt" label="Pago em" validate={required()} />
       </FieldRow>
       <TextInput source="note" label="Forma de pagamento" />
       <DifferenceReasonInput />

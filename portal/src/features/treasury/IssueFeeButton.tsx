@@ -1,8 +1,9 @@
 import { Plus } from 'lucide-react';
 import type { ReactElement } from 'react';
-import { DateInput, required, useRedirect } from 'react-admin';
+import { required, useRedirect } from 'react-admin';
 import { api, unwrapData, type Schemas } from '../../api/client';
 import { ActionButton } from '../../components/actions/ActionButton';
+import { DayInput } from '../../components/inputs/date-inputs';
 import { FieldRow } from '../../components/inputs/FieldRow';
 import { MoneyInput } from '../../components/inputs/masked-inputs';
 import { MemberPicker } from '../../components/inputs/MemberPicker';
@@ -26,7 +27,7 @@ export function IssueFeeButton(): ReactElement {
       <MonthInput validate={required()} />
       <FieldRow>
         <MoneyInput source="amount" label="Valor" />
-        <DateInput source="dueDate" label="Vencimento" />
+        <DayInput source="dueDate" label="Vencimento" />
       </FieldRow>
     </ActionButton>
   );

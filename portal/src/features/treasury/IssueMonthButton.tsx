@@ -2,13 +2,15 @@ import { Alert, Box, Stack } from '@mui/material';
 import { useQuery } from '@tanstack/react-query';
 import { CalendarPlus } from 'lucide-react';
 import { useState, type ReactElement } from 'react';
-import { DateInput, required } from 'react-admin';
+import { required } from 'react-admin';
 import { useWatch } from 'react-hook-form';
 import { api, unwrapData, type Schemas } from '../../api/client';
 import { ActionButton } from '../../components/actions/ActionButton';
 import { LinkButton } from '../../components/actions/LinkButton';
 import { LoadingSkeleton } from '../../components/feedback/LoadingSkeleton';
 import { DetailList } from '../../components/fields/DetailList';
+import { DayInput } from '../../components/inputs/date-inputs';
+import { isCompleteDate } from '../../components/inputs/dates/date-notations';
 import { FieldRow } from '../../components/inputs/FieldRow';
 import { formatDate } from '../../utils/dates';
 import { formatCount, formatMoney } from '../../utils/formats';
@@ -19,7 +21,10 @@ type BillingPeriod = Schemas['BillingPeriod'];
 
 function BillingPreview(): ReactElement {
   const { referenceMonth, dueDate } = useWatch() as BillingPeriod;
-  const query = { referenceMonth, dueDate: dueDate || undefined };
+  const query = {
+    referenceMonth,
+    dueDate: isCompleteDate(dueDate) ? dueDate : undefined,
+  };
   const { data, error } = useQuery({
     queryKey: ['billing-preview', query],
     queryFn: () =>
@@ -92,7 +97,7 @@ export function IssueMonthButton(): ReactElement {
       >
         <FieldRow>
           <MonthInput validate={required()} />
-          <DateInput source="dueDate" label="Outro vencimento" />
+          <DayInput source="dueDate" label="Outro vencimento" />
         </FieldRow>
         <Box mb={2}>
           <BillingPreview />

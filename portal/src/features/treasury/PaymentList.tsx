@@ -1,10 +1,11 @@
 import { CircleCheck } from 'lucide-react';
 import type { ReactElement } from 'react';
-import { DataTable, DateInput, SelectInput } from 'react-admin';
+import { DataTable, SelectInput } from 'react-admin';
 import type { Schemas } from '../../api/client';
 import { StatusChip } from '../../components/feedback/StatusChip';
 import { TitleCell } from '../../components/fields/TitleCell';
 import { createChoices } from '../../components/inputs/choices';
+import { DayInput } from '../../components/inputs/date-inputs';
 import { ListPage } from '../../components/pages/ListPage';
 import { formatDate, formatMonth } from '../../utils/dates';
 import { formatMoney } from '../../utils/formats';
@@ -73,8 +74,8 @@ export function PaymentList(): ReactElement {
             emptyText="Todas"
             choices={createChoices(PAYMENT_SOURCE_LABELS)}
           />
-          <DateInput source="paidFrom" label="Pagos de" />
-          <DateInput source="paidUntil" label="Até" />
+          <DayInput source="paidFrom" label="Pagos de" />
+          <DayInput source="paidUntil" label="Até" />
         </>
       }
       empty={{
