@@ -1,25 +1,29 @@
 import { getErrorText, getFieldErrorText, type ErrorBody } from './error-texts';
 
+/** Screen text by field path. react-admin's forms show `root.serverError` as a notification. */
+export type FormErrors = Record<string, string>;
+
 /** A failed request. `message` is Portuguese screen text. `status` is 0 without a response. */
 export class ApiError extends Error {
   readonly code: string;
-  /** `errors` holds screen text by field path, where react-admin's forms read it. */
-  readonly body: { errors?: Record<string, string> } = {};
+  /** Where react-admin's forms read a failure. Without `errors` they count the save as successful. */
+  readonly body: { errors: FormErrors };
 
   constructor(
     readonly status: number,
-    readonly details: ErrorBody,
+    details: ErrorBody,
   ) {
     super(getErrorText(details));
     this.code = details.code;
-    if (details.fieldErrors) {
-      this.body.errors = Object.fromEntries(
-        Object.entries(details.fieldErrors).map(([path, code]) => [
-          path,
-          getFieldErrorText(code),
-        ]),
-      );
-    }
+    const fieldErrors = Object.entries(details.fieldErrors ?? {}).map(
+      ([path, code]) => [path, getFieldErrorText(code)],
+    );
+    this.body = {
+      errors: {
+        ...Object.fromEntries(fieldErrors),
+        'root.serverError': this.message,
+      },
+    };
   }
 
   /** Whether the server may have committed the request. */
@@ -40,9 +44,9 @@ export function isSessionExpired(error: unknown): boolean {
   return error instanceof ApiError && error.code === 'unauthenticated';
 }
 
-/** Returns the field errors of `error`, as a react-admin form's `onSubmit` resolves them. */
-export function getFormErrors(
-  error: unknown,
-): Record<string, string> | undefined {
-  return error instanceof ApiError ? error.body.errors : undefined;
+/** Returns `error` as a react-admin form's `onSubmit` resolves a failure. */
+export function getFormErrors(error: Error): FormErrors | undefined {
+  return error instanceof ApiError
+    ? error.body.errors
+    : { 'root.serverError': error.message };
 }

@@ -8,6 +8,7 @@ import {
   PanelDialog,
   type PanelDialogProps,
 } from './PanelDialog';
+import { SubmitButton } from './SubmitButton';
 
 export interface ActionDialogProps<Values, Result> extends PanelDialogProps {
   confirmLabel: string;
@@ -74,14 +75,9 @@ export function ActionDialog<Values, Result>({
           <Button variant="outlined" onClick={dialog.onClose}>
             Voltar
           </Button>
-          <Button
-            type="submit"
-            variant="contained"
-            color={dialog.tone === 'danger' ? 'error' : 'primary'}
-            loading={action.isPending}
-          >
+          <SubmitButton color={dialog.tone === 'danger' ? 'error' : 'primary'}>
             {confirmLabel}
-          </Button>
+          </SubmitButton>
         </DialogButtons>
       </Form>
     </PanelDialog>

@@ -1,17 +1,21 @@
 import { Stack } from '@mui/material';
 import { Check } from 'lucide-react';
 import type { ReactElement, ReactNode } from 'react';
-import { Form, SaveButton, type FormProps } from 'react-admin';
+import { Form, type FormProps } from 'react-admin';
+import { SubmitButton } from '../actions/SubmitButton';
 import { StickyActionBar } from './StickyActionBar';
 
-interface PageFormProps extends Omit<FormProps, 'children'> {
-  /** Buttons beside "Salvar". */
+export interface PageFormProps extends Omit<FormProps, 'children'> {
+  /** A message above "Salvar". */
+  notice?: ReactNode;
+  /** Buttons beside "Salvar", inside the form's context. */
   secondaryActions?: ReactNode;
   children: ReactNode;
 }
 
 /** A full-page form with a sticky save bar. Leaving with unsaved changes asks first. */
 export function PageForm({
+  notice,
   secondaryActions,
   children,
   ...formProps
@@ -21,8 +25,8 @@ export function PageForm({
       <Stack gap={2}>
         {children}
         <StickyActionBar>
-          {' '}
-          <SaveButton icon={<Check size={18} />} sx={{ gap: 1 }} alwaysEnable />
+          {notice}
+          <SubmitButton startIcon={<Check />}>Salvar</SubmitButton>
           {secondaryActions}
         </StickyActionBar>
       </Stack>

@@ -1,37 +1,33 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import {
   CreateBase,
   EditBase,
   useResourceContext,
   type CreateBaseProps,
-  type FormProps,
 } from 'react-admin';
+import { dataProvider } from '../../api/data-provider';
 import { QueryView } from '../feedback/QueryView';
-import { PageForm } from './PageForm';
+import { EditForm } from './EditForm';
+import { PageForm, type PageFormProps } from './PageForm';
 import { PageHeader, type PageHeaderProps } from './PageHeader';
 
-interface RecordFormPageProps
-  extends
-    PageHeaderProps,
-    Pick<CreateBaseProps, 'redirect' | 'transform'>,
-    Pick<FormProps, 'defaultValues'> {
-  /** Buttons beside "Salvar", inside the form's context. */
-  secondaryActions?: ReactNode;
-  children: ReactNode;
-}
+type EditPageProps = PageHeaderProps &
+  Pick<CreateBaseProps, 'redirect'> &
+  Pick<PageFormProps, 'secondaryActions' | 'children'>;
+
+type CreatePageProps = EditPageProps & Pick<PageFormProps, 'defaultValues'>;
 
 /** A form that posts to `/staff/<resource>`. */
 export function CreatePage({
   redirect = 'list',
-  transform,
   defaultValues,
   secondaryActions,
   children,
   ...header
-}: RecordFormPageProps): ReactElement {
+}: CreatePageProps): ReactElement {
   const resource = useResourceContext();
   return (
-    <CreateBase redirect={redirect} transform={transform}>
+    <CreateBase redirect={redirect}>
       <PageHeader backTo={`/${resource}`} {...header} />
       <PageForm
         defaultValues={defaultValues}
@@ -43,16 +39,15 @@ export function CreatePage({
   );
 }
 
-/** A form that reads and replaces `/staff/<resource>/<id>`. */
+/** A form that reads and updates `/staff/<resource>/<id>`. */
 export function EditPage({
   redirect = 'list',
-  transform,
-  defaultValues,
   secondaryActions,
+  actions,
   children,
   ...header
-}: RecordFormPageProps): ReactElement {
-  const resource = useResourceContext();
+}: EditPageProps): ReactElement {
+  const resource = useResourceContext()!;
   return (
     <EditBase
       mutationMode="pessimistic"
@@ -60,21 +55,29 @@ export function EditPage({
       redirectOnError={false}
       // `QueryView` shows a failure, so react-admin's notification would repeat it.
       queryOptions={{ onError: () => {} }}
-      transform={transform}
-      render={({ record, error, refetch }) => (
-        <QueryView query={{ data: record, error, refetch }}>
-          {() => (
-            <>
-              <PageHeader backTo={`/${resource}`} {...header} />
-              <PageForm
-                defaultValues={defaultValues}
+      render={({ record, error, refetch, save }) => (
+        <>
+          <PageHeader
+            backTo={`/${resource}`}
+            actions={record && actions}
+            {...header}
+          />
+          <QueryView query={{ data: record, error, refetch }}>
+            {loadedRecord => (
+              <EditForm
+                key={loadedRecord.id}
+                record={loadedRecord}
+                load={async () =>
+                  (await dataProvider.getOne(resource, loadedRecord)).data
+                }
+                save={async values => save!(values)}
                 secondaryActions={secondaryActions}
               >
                 {children}
-              </PageForm>
-            </>
-          )}
-        </QueryView>
+              </EditForm>
+            )}
+          </QueryView>
+        </>
       )}
     />
   );

@@ -1,9 +1,9 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
-import { useNotify, useRefresh, type RaRecord } from 'react-admin';
-import { getFormErrors } from '../../api/api-error';
+import { useNotify, useRefresh } from 'react-admin';
+import type { RecordValues } from '../../utils/merge-changes';
 import { QueryView } from '../feedback/QueryView';
-import { PageForm } from './PageForm';
+import { EditForm } from './EditForm';
 
 interface SettingsFormProps<Values> {
   /** The cache key of the document. */
@@ -23,28 +23,25 @@ export function SettingsForm<Values extends object>({
   const query = useQuery({ queryKey: ['settings', name], queryFn: load });
   const notify = useNotify();
   const refresh = useRefresh();
-  const update = useMutation({
-    mutationFn: (values: object) => save(values as Values),
-    onError: error => notify(error.message, { type: 'error' }),
-    onSuccess: () => {
-      notify('ra.notification.updated');
-      refresh();
-    },
-  });
+
+  async function saveDocument(values: RecordValues): Promise<void> {
+    await save(values as Values);
+    notify('ra.notification.updated');
+    refresh();
+  }
 
   return (
     <QueryView query={query}>
       {values => (
-        <PageForm
+        <EditForm
           // An input whose value becomes undefined shows its initial value again, unless it remounts.
           key={JSON.stringify(values)}
-          record={values as RaRecord}
-          onSubmit={(changes: object) =>
-            update.mutateAsync(changes).then(() => undefined, getFormErrors)
-          }
+          record={values as RecordValues}
+          load={load}
+          save={saveDocument}
         >
           {children}
-        </PageForm>
+        </EditForm>
       )}
     </QueryView>
   );

@@ -1,0 +1,120 @@
+import { expect, test, type StaffPanel, type TestMember } from './support';
+
+async function openMemberForm(
+  panel: StaffPanel,
+  member: TestMember,
+): Promise<void> {
+  await panel.open(`/members/${member.id}`);
+  await expect(panel.getField('Nome completo')).toHaveValue(member.name);
+}
+
+async function readMember(
+  panel: StaffPanel,
+  member: TestMember,
+): Promise<object> {
+  const url = new URL(`/staff/members/${member.id}`, panel.page.url());
+  return (await panel.page.request.get(url.href)).json();
+}
+
+/** Saves `changes` as a colleague does, without the open form's knowledge. */
+async function changeMember(
+  panel: StaffPanel,
+  member: TestMember,
+  changes: object,
+): Promise<void> {
+  const url = new URL(`/staff/members/${member.id}`, panel.page.url());
+  await panel.page.request.put(url.href, {
+    data: { ...(await readMember(panel, member)), ...changes },
+    failOnStatusCode: true,
+  });
+}
+
+async function saveForm(panel: StaffPanel): Promise<void> {
+  await panel.pressButton('Salvar');
+  await expect(panel.getText('Alterações salvas.')).toBeVisible();
+}
+
+test("saving keeps a colleague's change to another field", async ({
+  createPanel,
+  member,
+}) => {
+  const panel = await createPanel('front_desk');
+  await openMemberForm(panel, member);
+  await panel.fillField('Cargo', 'Fiscal de loja');
+  await changeMember(panel, member, { phone: '11988887777' });
+
+  await saveForm(panel);
+
+  expect(await readMember(panel, member)).toMatchObject({
+    jobTitle: 'Fiscal de loja',
+    phone: '11988887777',
+  });
+});
+
+test('two changes to one field are saved only after the clerk chooses one', async ({
+  createPanel,
+  member,
+}) => {
+  const panel = await createPanel('front_desk');
+  await openMemberForm(panel, member);
+  await panel.fillField('Cargo', 'Fiscal de loja');
+  await panel.fillField('Telefone', '11977776666');
+  await changeMember(panel, member, { jobTitle: 'Gerente' });
+
+  await panel.pressButton('Salvar');
+  await panel.getField('O que a outra pessoa salvou').check();
+  await expect(panel.getField('Cargo')).toHaveValue('Gerente');
+  expect(await readMember(panel, member)).toMatchObject({
+    jobTitle: 'Gerente',
+  });
+  await panel.getField('O que eu digitei').check();
+  await saveForm(panel);
+
+  expect(await readMember(panel, member)).toMatchObject({
+    jobTitle: 'Fiscal de loja',
+    phone: '11977776666',
+  });
+});
+
+test('leaving after a failed save asks before discarding the form', async ({
+  createPanel,
+  member,
+}) => {
+  const panel = await createPanel('front_desk');
+  await openMemberForm(panel, member);
+  await panel.fillField('Cargo', 'Fiscal de loja');
+  await panel.page.route('**/staff/members/*', route =>
+    route.request().method() === 'PUT'
+      ? route.fulfill({ status: 403, json: { code: 'forbidden' } })
+      : route.continue(),
+  );
+  await panel.pressButton('Salvar');
+  await expect(panel.getText(/não permite esta ação/)).toBeVisible();
+
+  const dialog = panel.page.waitForEvent('dialog');
+  panel.page.on('dialog', question => question.dismiss());
+  await panel.getLink('Início').click();
+
+  expect((await dialog).message()).toContain('não foram salvas');
+  await expect(panel.getField('Cargo')).toHaveValue('Fiscal de loja');
+});
+
+test('dates are typed and picked day first in an English browser', async ({
+  createPanel,
+}) => {
+  const panel = await createPanel('treasury');
+  await panel.open('/fees');
+  await panel.pressButton('Emitir avulsa');
+  const dueDate = panel.getField('Vencimento');
+  await dueDate.pressSequentially('31/2/2031');
+  await panel.pressButton('Emitir mensalidade');
+  await expect(panel.getText(/^Digite uma data válida/)).toBeVisible();
+
+  await dueDate.fill('05032031');
+  await expect(dueDate).toHaveValue('05/03/2031');
+  await panel.pressButton('Abrir calendário');
+  await expect(panel.getText('março 2031')).toBeVisible();
+  await panel.page.getByRole('gridcell', { name: '12' }).click();
+
+  await expect(dueDate).toHaveValue('12/03/2031');
+});
