@@ -123,13 +123,13 @@ test('a refused schedule keeps the form, and a future one is saved in the union�
   const panel = await createPanel('communications');
   await startArticle(panel, 'Baile do centenário');
   await panel.page.getByRole('radio', { name: 'Agendar' }).check();
-  await panel.fillField('Publicar em', '2020-05-01T08:30');
+  await panel.fillField('Publicar em', '01/05/2020 08:30');
   await panel.pressButton('Salvar');
   await expect(
     panel.getText('Escolha um dia e uma hora que ainda não passaram.'),
   ).toBeVisible();
 
-  await panel.fillField('Publicar em', '2099-05-01T08:30');
+  await panel.fillField('Publicar em', '01/05/2099 08:30');
   await panel.pressButton('Salvar');
 
   await expect(

@@ -3,7 +3,6 @@ import type { ReactElement, ReactNode } from 'react';
 import {
   AutocompleteInput,
   DataTable,
-  DateInput,
   Link,
   ReferenceInput,
   SelectInput,
@@ -15,6 +14,7 @@ import {
 } from '../../components/feedback/StatusChip';
 import { UnionDateTimeField } from '../../components/fields/formatted-fields';
 import { createChoices } from '../../components/inputs/choices';
+import { DayInput } from '../../components/inputs/date-inputs';
 import { MemberPicker } from '../../components/inputs/MemberPicker';
 import { SearchFilter } from '../../components/inputs/SearchFilter';
 import { ListPage } from '../../components/pages/ListPage';
@@ -43,8 +43,8 @@ const filters = (
       emptyText="Todos"
       choices={createChoices(AUDIT_ACTIONS)}
     />
-    <DateInput source="startDate" label="De" />
-    <DateInput source="endDate" label="Até" />
+    <DayInput source="startDate" label="De" />
+    <DayInput source="endDate" label="Até" />
   </>
 );
 

@@ -1,12 +1,13 @@
 import { Stack } from '@mui/material';
 import { Pencil, Trash2, UserRoundPlus } from 'lucide-react';
 import type { ReactElement } from 'react';
-import { DateInput, required, SelectInput, TextInput } from 'react-admin';
+import { required, SelectInput, TextInput } from 'react-admin';
 
 import { dependents } from '../../../../src/i18n/pt-BR/dependents';
 import { api, createFileUpload, type Schemas } from '../../api/client';
 import { ActionButton } from '../../components/actions/ActionButton';
 import { createChoices } from '../../components/inputs/choices';
+import { DayInput } from '../../components/inputs/date-inputs';
 import { FieldRow } from '../../components/inputs/FieldRow';
 import { CpfInput } from '../../components/inputs/masked-inputs';
 import { PhotoUploadButton } from '../../components/inputs/PhotoUploadButton';
@@ -26,11 +27,7 @@ function DependentInputs(): ReactElement {
         validate={required()}
       />
       <FieldRow>
-        <DateInput
-          source="birthDate"
-          label="Nascimento"
-          validate={required()}
-        />
+        <DayInput source="birthDate" label="Nascimento" validate={required()} />
         <SelectInput
           source="kinship"
           label="Parentesco"

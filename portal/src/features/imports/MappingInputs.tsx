@@ -1,9 +1,9 @@
 import { Box, Typography } from '@mui/material';
 import type { ReactElement } from 'react';
-import { DateInput, required, SelectInput, TextInput } from 'react-admin';
+import { required, SelectInput, TextInput } from 'react-admin';
 import { useWatch } from 'react-hook-form';
 import type { Schemas } from '../../api/client';
-import { EmployerPicker } from '../../components/inputs/EmployerPicker';
+import { DayInput } from '../../components/inputs/date-inputs';
 
 type FileColumn = Schemas['FileColumn'];
 
@@ -87,12 +87,9 @@ export function ParameterInput({
     helperText: parameter.hint,
     validate: parameter.isRequired ? required() : undefined,
   };
-  switch (parameter.inputType) {
-    case 'employer':
-      return <EmployerPicker {...props} />;
-    case 'date':
-      return <DateInput {...props} />;
-    case 'month':
-      return <TextInput {...props} placeholder="mm/aaaa" />;
-  }
+  return parameter.inputType === 'date' ? (
+    <DayInput {...props} />
+  ) : (
+    <TextInput {...props} placeholder="mm/aaaa" />
+  );
 }

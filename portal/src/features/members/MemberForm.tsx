@@ -1,13 +1,8 @@
 import type { ReactElement } from 'react';
-import {
-  DateInput,
-  required,
-  SelectInput,
-  TextInput,
-  useParams,
-} from 'react-admin';
+import { required, SelectInput, TextInput, useParams } from 'react-admin';
 import { AddressInputs } from '../../components/inputs/AddressInputs';
 import { createChoices } from '../../components/inputs/choices';
+import { DayInput } from '../../components/inputs/date-inputs';
 import { EmployerPicker } from '../../components/inputs/EmployerPicker';
 import { FieldRow } from '../../components/inputs/FieldRow';
 import {
@@ -31,7 +26,7 @@ function MemberInputs(): ReactElement {
             validate={required()}
           />
           <CpfInput source="cpf" label="CPF" validate={required()} />
-          <DateInput source="birthDate" label="Nascimento" />
+          <DayInput source="birthDate" label="Nascimento" />
         </FieldRow>
         <FieldRow>
           <TextInput
@@ -47,7 +42,7 @@ function MemberInputs(): ReactElement {
         <FieldRow>
           <EmployerPicker noOptionsText='Não encontrada. Cadastre em "Empresas".' />
           <TextInput source="jobTitle" label="Cargo" />
-          <DateInput source="admissionDate" label="Admissão" />
+          <DayInput source="admissionDate" label="Admissão" />
         </FieldRow>
         <FieldRow>
           <SelectInput
@@ -61,7 +56,7 @@ function MemberInputs(): ReactElement {
             label="Mensalidade individual"
             helperText="Deixe em branco para cobrar o valor padrão."
           />
-          <DateInput source="memberSince" label="Sócio desde" />
+          <DayInput source="memberSince" label="Sócio desde" />
         </FieldRow>
       </SectionCard>
       <SectionCard title="Endereço">
@@ -86,7 +81,7 @@ export function MemberCreate(): ReactElement {
             label="Matrícula"
             helperText="Deixe em branco para usar o próximo número."
           />
-          <DateInput
+          <DayInput
             source="cardExpiry"
             label="Validade"
             helperText="Deixe em branco para valer por um ano."

@@ -1,9 +1,10 @@
 import dayjs from 'dayjs';
 import { RefreshCw } from 'lucide-react';
 import type { ReactElement } from 'react';
-import { DateInput, required, useListContext } from 'react-admin';
+import { required, useListContext } from 'react-admin';
 import { api, unwrapData, type Schemas } from '../../api/client';
 import { ActionButton } from '../../components/actions/ActionButton';
+import { DayInput } from '../../components/inputs/date-inputs';
 import { getUnionToday } from '../../utils/dates';
 import { formatCount } from '../../utils/formats';
 
@@ -54,7 +55,7 @@ function RenewalButton({
       }
       successMessage={describeRenewal}
     >
-      <DateInput
+      <DayInput
         source="cardExpiry"
         label="Nova validade"
         validate={required()}

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { ReferenceField } from 'react-admin';
 import { useFormContext } from 'react-hook-form';
 import type { Schemas } from '../../../api/client';
+import { isCompleteDate } from '../../../components/inputs/dates/date-notations';
 import { formatDate } from '../../../utils/dates';
 import { ArticlePreview } from '../preview/ArticlePreview';
 
@@ -21,7 +22,9 @@ export function NewsPreview(): ReactElement {
           </Typography>
         )}
       />{' '}
-      {article.publishedAt ? formatDate(article.publishedAt) : 'hoje'}
+      {isCompleteDate(article.publishedAt)
+        ? formatDate(article.publishedAt)
+        : 'hoje'}
     </>
   );
   return <ArticlePreview {...article} caption={caption} />;

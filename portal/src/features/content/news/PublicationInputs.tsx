@@ -3,7 +3,7 @@ import { RadioButtonGroupInput, required, useRecordContext } from 'react-admin';
 import { useWatch } from 'react-hook-form';
 import type { Schemas } from '../../../api/client';
 import { createChoices } from '../../../components/inputs/choices';
-import { UnionDateTimeInput } from '../../../components/inputs/UnionDateTimeInput';
+import { TimestampInput } from '../../../components/inputs/date-inputs';
 
 const STATUS_HINTS = {
   draft: 'Só a equipe vê. Nada aparece no aplicativo.',
@@ -28,7 +28,7 @@ export function PublicationInputs(): ReactElement {
         helperText={STATUS_HINTS[status]}
       />
       {status === 'scheduled' && (
-        <UnionDateTimeInput
+        <TimestampInput
           source="publishedAt"
           label="Publicar em"
           validate={required()}
