@@ -6,10 +6,14 @@ import { usePlatform } from '../platform';
 import { selectSettings, useStoreSelector } from '../redux';
 import type { ColorScheme } from '../themes';
 
-/** Resolves the theme setting against the system's scheme. */
+/** Resolves the theme setting against the system's scheme, and applies it to native dialogs. */
 export function useThemeSetting(): ColorScheme {
+  const { appearance } = usePlatform();
   const { theme } = useStoreSelector(selectSettings);
   const systemScheme = useColorScheme();
+
+  useLayoutEffect(() => appearance.applyTheme(theme), [appearance, theme]);
+
   const scheme = theme === 'system' ? systemScheme : theme;
   return scheme === 'dark' ? 'dark' : 'light';
 }

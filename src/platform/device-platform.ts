@@ -17,6 +17,7 @@ import type { PushGateway } from './push-gateway';
 import type { ScreenBrightness } from './screen-brightness';
 import type { SecretStorage } from './secret-storage';
 import type { SplashScreen } from './splash-screen';
+import type { SystemAppearance } from './system-appearance';
 import type { WebViewProps } from './web-view';
 
 /** Every device capability that the app uses. The entry point provides it. */
@@ -30,6 +31,7 @@ export interface DevicePlatform {
   network: NetworkStatus;
   locale: DeviceLocale;
   splash: SplashScreen;
+  appearance: SystemAppearance;
   brightness: ScreenBrightness;
   clipboard: Clipboard;
   links: ExternalLinks;

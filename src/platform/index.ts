@@ -17,4 +17,5 @@ export * from './push-gateway';
 export * from './screen-brightness';
 export * from './secret-storage';
 export * from './splash-screen';
+export * from './system-appearance';
 export * from './web-view';

@@ -56,6 +56,7 @@ export function createMemoryPlatform(languageTag = 'en-US'): MemoryPlatform {
     network: createFakeNetwork(createMemoryStorage()),
     locale: { getLanguageTags: () => [languageTag] },
     splash: { hide: async () => {} },
+    appearance: { applyTheme: () => {} },
     brightness: createFakeBrightness(),
     clipboard: createMemoryClipboard(),
     links: createMemoryLinks(),

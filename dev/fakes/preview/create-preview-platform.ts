@@ -42,6 +42,7 @@ export function createPreviewPlatform(options: {
     network: createBrowserNetwork(),
     locale: { getLanguageTags: () => [...navigator.languages] },
     splash: { hide: async () => {} },
+    appearance: { applyTheme: () => {} },
     brightness: createFakeBrightness(),
     clipboard: {
       copyText: text => navigator.clipboard.writeText(text),

@@ -18,6 +18,7 @@ import { createNetworkStatus } from './netinfo-status';
 import { createNotifeeGateway } from './notifee-gateway';
 import { readAppConfig } from './read-app-config';
 import { systemLinks } from './system-links';
+import { createSystemAppearance } from './window-appearance';
 import { createScreenBrightness } from './window-brightness';
 
 export async function createNativePlatform(): Promise<DevicePlatform> {
@@ -36,6 +37,7 @@ export async function createNativePlatform(): Promise<DevicePlatform> {
       getLanguageTags: () => getLocales().map(locale => locale.languageTag),
     },
     splash: { hide: () => BootSplash.hide({ fade: true }) },
+    appearance: createSystemAppearance(),
     brightness: createScreenBrightness(),
     clipboard: {
       copyText: async text => SystemClipboard.setString(text),
