@@ -1,14 +1,18 @@
 import { test, type Page } from '@playwright/test';
 
-import demoAccounts from '../../dev/demo-accounts.json';
-import type { Settings } from '../../src/redux/settings-slice';
-import { API_URL, MemberApp } from '../support';
-import { listAppScreens, type AppScreen } from './app-screens';
-import { Camera, simulateDataState, type DataState } from './capture';
+import * as englishTexts from '../../src/i18n/en';
+import * as portugueseTexts from '../../src/i18n/pt-BR';
+import { MemberApp, PREVIEW_URL } from '../support';
+import { createScreen, type AppScreen } from './app-screen';
+import { APP_VARIANTS } from './app-variants';
+import { Camera, simulateDataState } from './capture';
+import { listContentScreens } from './content-screens';
+import { createRecordReader, getDemoMember } from './demo-records';
+import { listMemberScreens } from './member-screens';
+import { checkTextLayout } from './text-layout';
+import { listVisitorScreens } from './visitor-screens';
 
 const API_READ_PATTERN = /\/api\/(?!media|files|slips\/|portal|union|devices)/;
-const LONG_NAME =
-  'Maria Aparecida dos Santos Albuquerque Vasconcelos Gonçalves';
 const ACCOUNT_SCREEN_NAMES = [
   'Home',
   'MembershipCard',
@@ -17,57 +21,7 @@ const ACCOUNT_SCREEN_NAMES = [
   'Fees',
   'Statement',
 ];
-
-interface Variant {
-  name: string;
-  state?: DataState;
-  isOffline?: boolean;
-  width?: number;
-  textScale?: number;
-  memberName?: string;
-  settings?: Partial<Settings>;
-  /** The demo member to sign in as; only `ACCOUNT_SCREEN_NAMES` are captured. */
-  scenario?: string;
-}
-
-const VARIANTS: Variant[] = [
-  ...(['light', 'dark'] as const).flatMap(theme => [
-    ...(['loaded', 'loading', 'empty', 'error'] as const).map(state => ({
-      name: `${state}-${theme}`,
-      state,
-      settings: { theme },
-    })),
-    { name: `offline-${theme}`, isOffline: true, settings: { theme } },
-  ]),
-  { name: 'english', settings: { language: 'en' } },
-  { name: 'narrow-long-name', width: 320, memberName: LONG_NAME },
-  { name: 'large-text', textScale: 2 },
-  ...['new', 'expired', 'suspended', 'payroll'].map(scenario => ({
-    name: `member-${scenario}`,
-    scenario,
-  })),
-];
-
-/** Approximates the phone's font setting. Unlike a phone, it ignores `maxFontSizeMultiplier`. */
-function scaleText(scale: number): void {
-  const selector = ':is([dir="auto"], input, textarea):not([data-scaled])';
-  const elements = [...document.querySelectorAll<HTMLElement>(selector)];
-  const styles = elements.map(element => {
-    const { fontSize, lineHeight } = getComputedStyle(element);
-    return `;font-size: calc(${fontSize} * ${scale}); line-height: calc(${lineHeight} * ${scale})`;
-  });
-  elements.forEach((element, index) => {
-    element.dataset.scaled = 'true';
-    element.style.cssText += styles[index];
-  });
-}
-
-function getDemoMember(scenario = 'active'): { cpf: string; password: string } {
-  const { cpf, password } = demoAccounts.members.find(
-    member => member.scenario === scenario,
-  )!;
-  return { cpf, password };
-}
+const MAX_SCROLL_COUNT = 2;
 
 async function replaceMemberName(page: Page, name: string): Promise<void> {
   await page.route(/\/api\/me(\/card)?$/, async route => {
@@ -78,72 +32,98 @@ async function replaceMemberName(page: Page, name: string): Promise<void> {
   });
 }
 
-async function openScreen(page: Page, screen: AppScreen): Promise<void> {
+async function openScreen(app: MemberApp, screen: AppScreen): Promise<void> {
   const routes = [{ name: screen.route, params: screen.params }];
-  await page.evaluate(
+  await app.page.evaluate(
     `rootNavigation.resetRoot(${JSON.stringify({ routes })})`,
   );
-  await screen.prepare?.(page);
+  for (const runStep of screen.steps ?? []) {
+    await runStep(app);
+  }
+}
+
+/** Runs in the page. Scrolls the topmost list by its height, and returns whether it moved. */
+function scrollDown(): boolean {
+  const list = document
+    .elementsFromPoint(innerWidth / 2, innerHeight / 2)
+    .find(element => getComputedStyle(element).overflowY === 'auto');
+  const initialOffset = list?.scrollTop ?? 0;
+  list?.scrollBy(0, list.clientHeight);
+  return (list?.scrollTop ?? 0) > initialOffset + 40;
 }
 
 test.use({ timezoneId: 'America/Sao_Paulo' });
 
-for (const variant of VARIANTS) {
-  const { state = 'loaded', isOffline = false, width = 390 } = variant;
+for (const variant of APP_VARIANTS) {
+  const { state = 'loaded', isOffline = false, fontScale, scenario } = variant;
+  const settings = { language: 'pt-BR', ...variant.settings } as const;
+  const texts = settings.language === 'en' ? englishTexts : portugueseTexts;
+  const hasData = state === 'loaded' && !isOffline;
 
   test(`app ${variant.name}`, async ({ page, request }) => {
-    const { cpf, password } = getDemoMember(variant.scenario);
-    const signIn = await request.post(`${API_URL}/auth/login`, {
-      data: getDemoMember(),
-    });
-    const hasData = state === 'loaded' && !isOffline;
-    const screens = (
-      await listAppScreens(request, (await signIn.json()).accessToken)
-    ).filter(screen =>
-      variant.scenario
-        ? ACCOUNT_SCREEN_NAMES.includes(screen.name)
-        : hasData || !screen.prepare,
-    );
     const app = new MemberApp(page);
     const camera = new Camera(page, `app/${variant.name}`, state);
+    const records = await createRecordReader(request);
 
-    async function captureScreens(isForVisitors: boolean): Promise<void> {
+    async function captureScreen(screen: AppScreen): Promise<void> {
+      await openScreen(app, screen);
+      if (hasData && screen.name.endsWith('Pdf')) {
+        await page.locator('canvas').first().waitFor();
+      }
+      await camera.waitUntilSettled();
+      await camera.saveScreenshot(screen.name);
+      await checkTextLayout(page, screen.name);
+      if (variant.state) {
+        await camera.checkAccessibility(screen.name);
+      }
+      for (let count = 1; hasData && count <= MAX_SCROLL_COUNT; count += 1) {
+        if (await page.evaluate(scrollDown)) {
+          await camera.saveScreenshot(`${screen.name}.${count + 1}`);
+        }
+      }
+    }
+
+    async function captureScreens(allScreens: AppScreen[]): Promise<void> {
+      const screens = allScreens.filter(({ name, steps }) =>
+        scenario ? ACCOUNT_SCREEN_NAMES.includes(name) : hasData || !steps,
+      );
+      for (const screen of variant.hasSavedCopies ? screens : []) {
+        await openScreen(app, screen);
+        await camera.waitUntilSettled();
+      }
       await app.setAirplaneMode(isOffline);
       for (const screen of screens) {
-        if (Boolean(screen.isForVisitors) === isForVisitors) {
-          await openScreen(page, screen);
-          if (hasData && screen.name.endsWith('Pdf')) {
-            await page.locator('canvas').first().waitFor();
-          }
-          await camera.waitUntilSettled();
-          if (variant.textScale) {
-            await page.evaluate(scaleText, variant.textScale);
-          }
-          await camera.saveScreenshot(screen.name);
-          if (variant.state === 'loaded') {
-            await camera.checkAccessibility(screen.name);
-          }
-        }
+        await captureScreen(screen);
       }
       await app.setAirplaneMode(false);
     }
 
-    await page.setViewportSize({ width, height: width === 320 ? 640 : 844 });
+    if (variant.viewport) {
+      await page.setViewportSize(variant.viewport);
+    }
     await simulateDataState(page, API_READ_PATTERN, state);
     if (variant.memberName) {
       await replaceMemberName(page, variant.memberName);
     }
-    await app.launch({ language: 'pt-BR', ...variant.settings });
+    const query = fontScale ? `?fontScale=${fontScale}` : '';
+    await app.launch(settings, PREVIEW_URL + query);
     await page.getByRole('tablist').waitFor();
     await camera.waitUntilSettled();
-    await captureScreens(true);
-    await openScreen(page, { name: 'SignIn', route: 'RestrictedArea' });
+    await captureScreens(listVisitorScreens(texts));
+
+    const { cpf, password } = getDemoMember(scenario);
+    await openScreen(app, createScreen('RestrictedArea'));
     await app.fillField('CPF', cpf);
-    await page.locator('input[type=password]').fill(password);
-    await page.keyboard.press('Enter');
-    await page.getByRole('button', { name: /^(Sair|Sign out)$/ }).waitFor();
+    await app.fillField(texts.auth.password, password);
+    await app.pressButton(texts.auth.signIn);
+    await app.getButton(texts.auth.signOut).waitFor();
     await camera.waitUntilSettled();
-    await captureScreens(false);
+    await captureScreens([
+      ...(await listMemberScreens(texts, records)),
+      ...(await listContentScreens(texts, records)),
+    ]);
+    // A gallery without its params throws while it renders.
+    await captureScreen(createScreen('NewsGallery', undefined, 'Recovery'));
     await page.unrouteAll({ behavior: 'ignoreErrors' });
   });
 }

@@ -9,7 +9,10 @@ export class MemberApp {
   constructor(readonly page: Page) {}
 
   /** Opens the app for the first time, past the tutorial and the notification prompt unless `settings` says otherwise. */
-  async launch(settings: Partial<Settings> = {}): Promise<void> {
+  async launch(
+    settings: Partial<Settings> = {},
+    url = PREVIEW_URL,
+  ): Promise<void> {
     const storedSettings = JSON.stringify({
       settings: JSON.stringify({
         tutorialSeen: true,
@@ -20,7 +23,7 @@ export class MemberApp {
     await this.page.addInitScript(value => {
       localStorage['balcao.public.persist:root'] ??= value;
     }, storedSettings);
-    await this.page.goto(PREVIEW_URL);
+    await this.page.goto(url);
   }
 
   async relaunch(): Promise<void> {
