@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { TokenStore } from '../../../src/services/auth/token-store';
 import {
@@ -163,6 +163,32 @@ test('changing the password stores the returned tokens', async () => {
   const tokenStore = new TokenStore(platform.secrets);
   await tokenStore.loadTokens();
   expect(tokenStore.getTokens()).toEqual(tokens);
+});
+
+test('a request refused during a slow password change keeps the member signed in', async () => {
+  const device = await openMyData();
+  let sendResponse = (_tokens: object) => {};
+  device.api.setReply('PUT /me/password', () => {
+    device.accounts.revokeSessions();
+    return new Promise(resolve => (sendResponse = resolve));
+  });
+  await pressButton('Change password');
+  await fillField('Current password', 'senha antiga');
+  await fillField('New password', 'minha senha nova');
+  fireEvent.press(screen.getByRole('button', { name: 'Save new password' }));
+  await waitFor(() =>
+    expect(device.api.getRequests('PUT /me/password')).toHaveLength(1),
+  );
+
+  await setAirplaneMode(device, true);
+  await setAirplaneMode(device, false);
+  await waitFor(() =>
+    expect(device.api.getRequests('POST /auth/refresh')).not.toEqual([]),
+  );
+  await act(async () => sendResponse(device.accounts.issueTokens()));
+
+  await screen.findByText('Password changed');
+  expect(screen.getByLabelText('Postal code')).toBeVisible();
 });
 
 test('uploads a missing card photo', async () => {

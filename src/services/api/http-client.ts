@@ -35,6 +35,7 @@ export class HttpClient {
   private readonly idempotencyKeys = new IdempotencyKeys();
   private sessionController = new AbortController();
   private pendingRefresh: Promise<void> | null = null;
+  private isReplacingSession = false;
 
   constructor(private readonly options: HttpClientOptions) {
     this.axiosInstance = axios.create({
@@ -80,6 +81,19 @@ export class HttpClient {
       this.pendingRefresh = null;
     });
     return this.pendingRefresh;
+  }
+
+  /**
+   * Stores the tokens from a request that ends the current session on the server.
+   * A refresh that is refused while its response travels does not sign the member out.
+   */
+  async replaceSession(requestTokens: () => Promise<TokenPair>): Promise<void> {
+    this.isReplacingSession = true;
+    try {
+      await this.options.tokenStore.saveTokens(await requestTokens());
+    } finally {
+      this.isReplacingSession = false;
+    }
   }
 
   /** Rejects every request in flight, so that no response outlives its session. */
@@ -138,15 +152,18 @@ export class HttpClient {
 
   private async requestNewTokens(): Promise<void> {
     const { tokenStore, onRefreshRefused } = this.options;
+    const sentTokens = tokenStore.getTokens();
     try {
       const response = await this.axiosInstance.post<TokenPair>(
         '/auth/refresh',
-        { refreshToken: tokenStore.getTokens()?.refreshToken },
+        { refreshToken: sentTokens?.refreshToken },
         { timeout: READ_TIMEOUT_MS, signal: this.sessionController.signal },
       );
       await tokenStore.saveTokens(response.data);
     } catch (error) {
-      if (isUnauthorized(error)) {
+      const isSuperseded =
+        this.isReplacingSession || tokenStore.getTokens() !== sentTokens;
+      if (isUnauthorized(error) && !isSuperseded) {
         onRefreshRefused();
       }
       throw error;

@@ -3,7 +3,7 @@ import { generatedApi, type PasswordReplacement } from '../api';
 
 const profileApi = generatedApi.enhanceEndpoints({
   endpoints: {
-    // A refetch would start before the new tokens are stored, and end the session.
+    // A refetch would start before the new tokens are stored, and be refused.
     replacePassword: { invalidatesTags: [] },
     startCardPhotoUpload: { invalidatesTags: [] },
   },
@@ -13,15 +13,15 @@ const profileApi = generatedApi.enhanceEndpoints({
 export function replacePassword(
   passwordReplacement: PasswordReplacement,
 ): StoreThunk<Promise<void>> {
-  return async (dispatch, _getState, { tokenStore }) => {
-    const tokens = await dispatch(
-      profileApi.endpoints.replacePassword.initiate(
-        { passwordReplacement },
-        { track: false },
-      ),
-    ).unwrap();
-    await tokenStore.saveTokens(tokens);
-  };
+  return (dispatch, _getState, { httpClient }) =>
+    httpClient.replaceSession(() =>
+      dispatch(
+        profileApi.endpoints.replacePassword.initiate(
+          { passwordReplacement },
+          { track: false },
+        ),
+      ).unwrap(),
+    );
 }
 
 export function uploadCardPhoto(uri: string): StoreThunk<Promise<void>> {
