@@ -2,6 +2,7 @@ import React, { useState } from 'react';
 import { Image, StyleSheet } from 'react-native';
 
 import { useApiUrl } from '../../hooks';
+import ZoomFrame from './ZoomFrame';
 
 interface GalleryPhotoProps {
   url: string;
@@ -15,9 +16,16 @@ function GalleryPhoto({
 }: GalleryPhotoProps): React.JSX.Element {
   const toAbsoluteUrl = useApiUrl();
   const [isLoaded, setLoaded] = useState(false);
+  const [aspectRatio, setAspectRatio] = useState(1);
+  const uri = toAbsoluteUrl(url);
+
+  function handleLoad(): void {
+    setLoaded(true);
+    Image.getSize(uri, (width, height) => setAspectRatio(width / height));
+  }
 
   return (
-    <>
+    <ZoomFrame aspectRatio={aspectRatio}>
       {!isLoaded && (
         <Image
           source={{ uri: toAbsoluteUrl(thumbnailUrl) }}
@@ -27,12 +35,12 @@ function GalleryPhoto({
       )}
       <Image
         testID="gallery-photo"
-        source={{ uri: toAbsoluteUrl(url) }}
+        source={{ uri }}
         resizeMode="contain"
         style={StyleSheet.absoluteFill}
-        onLoad={() => setLoaded(true)}
+        onLoad={handleLoad}
       />
-    </>
+    </ZoomFrame>
   );
 }
 
