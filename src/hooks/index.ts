@@ -2,6 +2,7 @@ export * from './use-api-url';
 export * from './use-current-time';
 export * from './use-external-links';
 export * from './use-field-rules';
+export * from './use-font-scale';
 export * from './use-is-offline';
 export * from './use-is-signed-in';
 export * from './use-member-card';

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 
-import { useStoreDispatch } from '../redux';
-import { baseApi } from '../services/api/base-api';
+import { useRefetchQueries } from './use-refetch-queries';
 
 interface PullToRefresh {
   refreshing: boolean;
@@ -15,17 +14,12 @@ interface PullToRefresh {
 export function usePullToRefresh(query?: {
   refetch: () => unknown;
 }): PullToRefresh {
-  const dispatch = useStoreDispatch();
+  const refetchQueries = useRefetchQueries();
   const [refreshing, setRefreshing] = useState(false);
-
-  function refetchMountedQueries(): Promise<unknown> {
-    dispatch(baseApi.internalActions.onFocus());
-    return Promise.all(dispatch(baseApi.util.getRunningQueriesThunk()));
-  }
 
   async function onRefresh(): Promise<void> {
     setRefreshing(true);
-    await (query ? query.refetch() : refetchMountedQueries());
+    await (query ? query.refetch() : refetchQueries());
     setRefreshing(false);
   }
 

@@ -55,7 +55,7 @@ function TabButton({
         color={color}
         numberOfLines={1}
         adjustsFontSizeToFit
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={1.1}
         style={selected ? styles.selectedLabel : styles.label}
       >
         {t(`tabs.${name}`)}

@@ -20,3 +20,11 @@ export const typography = {
 } as const;
 
 export type TextVariant = keyof typeof typography;
+
+/** Text that is already large grows less with the system's font setting, so that its words fit a line. */
+export const maxFontScales: Partial<Record<TextVariant, number>> = {
+  display: 1.3,
+  title: 1.4,
+  heading: 1.6,
+  section: 1.8,
+};

@@ -4,6 +4,7 @@ import {
   createErrorReply,
   openScreen,
   pressButton,
+  pressTab,
   renderApp,
 } from '../../support';
 
@@ -151,4 +152,26 @@ test('the review warns when the time is already too near to cancel', async () =>
   await chooseOptions(/For me/);
 
   expect(await screen.findByText(/less than 24 hours away/)).toBeVisible();
+});
+
+test('a dependent can be added without leaving the booking', async () => {
+  await openCalendar();
+  await chooseOptions('09:30');
+  await pressButton('Continue');
+  await pressButton('Add dependent');
+  await screen.findByText('New dependent');
+
+  await pressButton('Back');
+
+  expect(await screen.findByRole('radio', { name: /For me/ })).toBeVisible();
+});
+
+test('a booking started from the past appointments returns to the upcoming ones', async () => {
+  await openAppointments([], bookingReplies);
+  await pressTab('Past');
+  await pressButton('Book an appointment');
+
+  await pressButton('Back');
+
+  expect(await screen.findByRole('tab', { name: 'Upcoming' })).toBeSelected();
 });

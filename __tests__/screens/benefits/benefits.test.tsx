@@ -114,3 +114,15 @@ test('opens the card from a partner', async () => {
 
   expect(await screen.findByText('Supermercados Boa Praça')).toBeVisible();
 });
+
+test('Retry loads the categories along with the list', async () => {
+  const { api } = await renderApp();
+  await pressTab('Benefits');
+  await screen.findByRole('button', { name: 'Retry' });
+  api.setReply('GET /benefits', { items: [OPTICIAN] });
+  api.setReply('GET /categories', { items: [{ id: 'health', name: 'Saúde' }] });
+
+  await pressButton('Retry');
+
+  expect(await screen.findByRole('tab', { name: 'Saúde' })).toBeVisible();
+});

@@ -125,3 +125,11 @@ test('maximizes the brightness only while it is open', async () => {
 
   expect(platform.brightness.isMaximized).toBe(false);
 });
+
+test('an expired card offers to call the union', async () => {
+  const { platform } = await openCard(buildCard({ cardExpiry: '2027-01-09' }));
+
+  await pressButton('Call');
+
+  expect(platform.links.openedUrls).toEqual(['tel:+551935550100']);
+});

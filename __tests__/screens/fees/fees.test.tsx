@@ -35,8 +35,12 @@ async function openFee(overrides = {}) {
   return app;
 }
 
-async function openFees(items: object[], feeCount: number) {
-  const outstanding = { amount: '76.00', payrollAmount: '0.00', feeCount };
+async function openFees(
+  items: object[],
+  feeCount: number,
+  payrollAmount = '0.00',
+) {
+  const outstanding = { amount: '76.00', payrollAmount, feeCount };
   const years = items.length > 0 ? [2026] : [];
   await renderApp({
     signedIn: true,
@@ -137,4 +141,10 @@ test('a statement row shows the balance after it', async () => {
   await openScreen('Statement');
 
   expect(await screen.findByText(/^Balance -R\$\s76,00$/)).toBeVisible();
+});
+
+test('a balance that the employer owes asks for no payment', async () => {
+  await openFees([{ ...fee, paymentMethod: 'payroll' }], 1, '76.00');
+
+  expect(await screen.findByText('You have no slip to pay.')).toBeVisible();
 });

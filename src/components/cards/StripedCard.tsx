@@ -1,6 +1,7 @@
 import React from 'react';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet, View } from 'react-native';
+import { useHasLargeFont } from '../../hooks/use-font-scale';
 import { spacing, tones, useTheme, type Tone } from '../../themes';
 import StatusBadge from '../feedback/StatusBadge';
 import ThemedIcon from '../icons/ThemedIcon';
@@ -16,6 +17,8 @@ interface StripedCardProps {
   subtitle?: string;
   /** A badge in the card's tone; it replaces the chevron. */
   status?: string;
+  /** Below this width the badge moves under the texts. */
+  minimumTextWidth?: number;
   onPress?: () => void;
   /** Drawn below the row. Omit `onPress` when it contains buttons. */
   children?: React.ReactNode;
@@ -27,33 +30,36 @@ function StripedCard({
   title,
   subtitle,
   status,
+  minimumTextWidth = 168,
   onPress,
   children,
 }: StripedCardProps): React.JSX.Element {
   const { colors } = useTheme();
+  const hasLargeFont = useHasLargeFont();
 
   return (
     <SurfaceCard outlined onPress={onPress} style={styles.card}>
       <View
         style={[styles.stripe, { backgroundColor: colors[tones[tone].stripe] }]}
       />
+      {hasLargeFont && (
+        <ThemedText variant="captionStrong" color="textMuted">
+          {`${date.primary} ${date.secondary}`}
+        </ThemedText>
+      )}
       <View style={styles.row}>
-        <View style={[styles.date, { borderColor: colors.border }]}>
-          <ThemedText variant="heading" maxFontSizeMultiplier={1.4}>
-            {date.primary}
-          </ThemedText>
-          <ThemedText
-            variant="badge"
-            color="textMuted"
-            maxFontSizeMultiplier={1.4}
-          >
-            {date.secondary}
-          </ThemedText>
-        </View>
+        {!hasLargeFont && (
+          <View style={[styles.date, { borderColor: colors.border }]}>
+            <ThemedText variant="heading">{date.primary}</ThemedText>
+            <ThemedText variant="badge" color="textMuted">
+              {date.secondary}
+            </ThemedText>
+          </View>
+        )}
         <RowContent
           title={title}
           subtitle={subtitle}
-          minimumTextWidth={128}
+          minimumTextWidth={minimumTextWidth}
           accessory={status ? <StatusBadge label={status} tone={tone} /> : null}
         />
         {onPress && !status && (

@@ -1,5 +1,12 @@
-import React from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import React, { useEffect } from 'react';
+import {
+  AccessibilityInfo,
+  Platform,
+  StyleSheet,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { radius, spacing, tones, useTheme, type Tone } from '../../themes';
 import TextLink from '../buttons/TextLink';
 import ThemedIcon, { type IconComponent } from '../icons/ThemedIcon';
@@ -25,6 +32,13 @@ function Banner({
 }: BannerProps): React.JSX.Element {
   const { colors } = useTheme();
   const { foreground, tint } = tones[tone];
+
+  // VoiceOver ignores live regions.
+  useEffect(() => {
+    if (tone === 'danger' && Platform.OS === 'ios') {
+      AccessibilityInfo.announceForAccessibility([title, message].join(' '));
+    }
+  }, [tone, title, message]);
 
   return (
     <View style={[styles.banner, { backgroundColor: colors[tint] }, style]}>

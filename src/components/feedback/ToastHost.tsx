@@ -41,7 +41,7 @@ const toastConfig: ToastConfig = {
   ),
 };
 
-/** Mount once, after the navigator. */
+/** The host that mounted last shows the toasts. */
 function ToastHost(): React.JSX.Element {
   const insets = useSafeAreaInsets();
 

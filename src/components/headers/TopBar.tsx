@@ -27,7 +27,12 @@ function TopBar({ title, onBack, actions }: TopBarProps): React.JSX.Element {
       />
       <View style={styles.title}>
         {title ? (
-          <ThemedText role="heading" variant="section" centered>
+          <ThemedText
+            role="heading"
+            variant="section"
+            centered
+            maxFontSizeMultiplier={1.4}
+          >
             {title}
           </ThemedText>
         ) : null}

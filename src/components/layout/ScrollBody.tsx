@@ -43,6 +43,8 @@ function ScrollBody({
   return (
     <ScrollView
       ref={scrollRef}
+      // A number pad on iOS has no key that closes it. Android ignores this mode.
+      keyboardDismissMode="interactive"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.container}
       refreshControl={

@@ -1,6 +1,7 @@
 import React from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useScaledWidth } from '../../hooks/use-font-scale';
 import { spacing } from '../../themes';
 
 interface WrappingRowProps {
@@ -14,8 +15,7 @@ function WrappingRow({
   minimumCellWidth = 130,
   children,
 }: WrappingRowProps): React.JSX.Element {
-  const { fontScale } = useWindowDimensions();
-  const flexBasis = minimumCellWidth * fontScale;
+  const flexBasis = useScaledWidth(minimumCellWidth);
 
   return (
     <View style={styles.row}>

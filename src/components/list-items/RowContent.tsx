@@ -1,5 +1,6 @@
 import React from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useScaledWidth } from '../../hooks/use-font-scale';
 import { spacing, type ColorName } from '../../themes';
 import ThemedText from '../texts/ThemedText';
 
@@ -20,11 +21,11 @@ function RowContent({
   accessory,
   minimumTextWidth = 108,
 }: RowContentProps): React.JSX.Element {
-  const { fontScale } = useWindowDimensions();
+  const flexBasis = useScaledWidth(minimumTextWidth);
 
   return (
     <View style={styles.content}>
-      <View style={[styles.texts, { flexBasis: minimumTextWidth * fontScale }]}>
+      <View style={[styles.texts, { flexBasis }]}>
         <ThemedText variant="bodyStrong" color={titleColor}>
           {title}
         </ThemedText>

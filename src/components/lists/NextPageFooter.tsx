@@ -1,10 +1,9 @@
 import React from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../themes';
+import { spacing, useTheme } from '../../themes';
 import Banner from '../feedback/Banner';
-import SkeletonList from '../feedback/SkeletonList';
 
 export interface Paging {
   hasNextPage: boolean;
@@ -16,6 +15,7 @@ export interface Paging {
 
 function NextPageFooter({ paging }: { paging: Paging }): React.JSX.Element {
   const { t } = useTranslation();
+  const { colors } = useTheme();
 
   return (
     <View style={styles.footer}>
@@ -26,14 +26,17 @@ function NextPageFooter({ paging }: { paging: Paging }): React.JSX.Element {
           action={{ label: t('common.retry'), onPress: paging.fetchNextPage }}
         />
       ) : (
-        <SkeletonList shape="media" count={1} />
+        <ActivityIndicator
+          aria-label={t('common.loading')}
+          color={colors.success}
+        />
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  footer: { marginTop: spacing.md },
+  footer: { marginTop: spacing.lg },
 });
 
 export default NextPageFooter;

@@ -16,6 +16,8 @@ interface QueryListProps<Item>
     Pick<FlatListProps<Item>, 'renderItem'>,
     Pick<QueryViewProps, 'query' | 'skeleton' | 'empty'> {
   items: Item[];
+  /** Scrolls above the items; hidden while there are none. */
+  header?: React.ReactNode;
   /** An infinite query's result, which makes the list endless. */
   paging?: Paging;
   /** What needs a connection on this screen; see OfflineBanner. */
@@ -30,6 +32,7 @@ function ItemGap(): React.JSX.Element {
 function QueryList<Item extends { id: string }>({
   query,
   items,
+  header,
   renderItem,
   paging,
   offlineMessage,
@@ -78,7 +81,7 @@ function QueryList<Item extends { id: string }>({
             bannerStyle={styles.banner}
             hideRefreshError={paging?.isFetchNextPageError}
           >
-            {() => null}
+            {() => header}
           </QueryView>
         </View>
       }

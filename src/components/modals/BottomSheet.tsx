@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, spacing, useTheme } from '../../themes';
 import IconButton from '../buttons/IconButton';
+import ToastHost from '../feedback/ToastHost';
 import ThemedText from '../texts/ThemedText';
 import ModalFrame from './ModalFrame';
 
@@ -55,6 +56,8 @@ function BottomSheet({
           {children}
         </ScrollView>
       </View>
+      {/* A modal covers the root's toasts. */}
+      <ToastHost />
     </ModalFrame>
   );
 }

@@ -13,10 +13,10 @@ interface ConfirmDialogProps {
   visible: boolean;
   title: string;
   message: string;
-  confirmLabel: string;
-  onConfirm: () => void;
-  /** Omit for a notice with a single button. */
-  onCancel?: () => void;
+  /** Omit both for a notice, which can only be closed. */
+  confirmLabel?: string;
+  onConfirm?: () => void;
+  onCancel: () => void;
   cancelLabel?: string;
   tone?: Tone;
   icon?: IconComponent;
@@ -43,7 +43,7 @@ function ConfirmDialog({
 
   function dismissDialog(): void {
     if (!pending) {
-      (onCancel ?? onConfirm)();
+      onCancel();
     }
   }
 
@@ -69,20 +69,20 @@ function ConfirmDialog({
           </ThemedText>
         </View>
         {children}
-        <PillButton
-          label={confirmLabel}
-          variant={tone === 'danger' ? 'danger' : 'primary'}
-          pending={pending}
-          onPress={onConfirm}
-        />
-        {onCancel && (
+        {confirmLabel && onConfirm && (
           <PillButton
-            label={cancelLabel ?? t('common.cancel')}
-            variant="outline"
-            disabled={pending}
-            onPress={onCancel}
+            label={confirmLabel}
+            variant={tone === 'danger' ? 'danger' : 'primary'}
+            pending={pending}
+            onPress={onConfirm}
           />
         )}
+        <PillButton
+          label={cancelLabel ?? t('common.cancel')}
+          variant="outline"
+          disabled={pending}
+          onPress={onCancel}
+        />
       </ScrollView>
     </ModalFrame>
   );

@@ -1,9 +1,12 @@
-import React from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import React, { useEffect, useRef } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { radius, sizes, spacing, useTheme } from '../../themes';
-import Touchable from '../buttons/Touchable';
-import ThemedText from '../texts/ThemedText';
 import type { OptionValue, SelectorProps } from './option';
+import OptionTab from './OptionTab';
+
+/** Leaves part of the previous chip in view. */
+const SELECTED_CHIP_INSET = 112;
 
 /** Scrolls from edge to edge, so its parent must be padded by the gutter. */
 function ChipRow<Value extends OptionValue>({
@@ -12,9 +15,21 @@ function ChipRow<Value extends OptionValue>({
   onChange,
 }: SelectorProps<Value>): React.JSX.Element {
   const { colors } = useTheme();
+  const scrollRef = useRef<ScrollView>(null);
+  const offsets = useRef(new Map<Value | undefined, number>());
+  const isMotionReduced = useReducedMotion();
+
+  useEffect(() => {
+    const offset = offsets.current.get(value) ?? 0;
+    scrollRef.current?.scrollTo({
+      x: Math.max(0, offset - SELECTED_CHIP_INSET),
+      animated: !isMotionReduced,
+    });
+  }, [value, isMotionReduced]);
 
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
       role="tablist"
       showsHorizontalScrollIndicator={false}
@@ -25,27 +40,21 @@ function ChipRow<Value extends OptionValue>({
       {options.map(option => {
         const isSelected = option.value === value;
         return (
-          <Touchable
+          <OptionTab
             key={option.value}
-            role="tab"
-            aria-selected={isSelected}
+            label={option.label}
+            selected={isSelected}
+            labelColor={isSelected ? 'background' : 'text'}
             onPress={() => onChange(option.value)}
+            onLayout={({ nativeEvent }) =>
+              offsets.current.set(option.value, nativeEvent.layout.x)
+            }
             style={styles.target}
-          >
-            <View
-              style={[
-                styles.chip,
-                { backgroundColor: isSelected ? colors.text : colors.surface },
-              ]}
-            >
-              <ThemedText
-                variant="label"
-                color={isSelected ? 'background' : 'text'}
-              >
-                {option.label}
-              </ThemedText>
-            </View>
-          </Touchable>
+            pillStyle={[
+              styles.chip,
+              { backgroundColor: isSelected ? colors.text : colors.surface },
+            ]}
+          />
         );
       })}
     </ScrollView>

@@ -1,9 +1,8 @@
 import React from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, sizes, spacing, useTheme } from '../../themes';
-import Touchable from '../buttons/Touchable';
-import ThemedText from '../texts/ThemedText';
 import type { OptionValue, SelectorProps } from './option';
+import OptionTab from './OptionTab';
 
 function SegmentedTabs<Value extends OptionValue>({
   options,
@@ -20,28 +19,18 @@ function SegmentedTabs<Value extends OptionValue>({
       {options.map(option => {
         const isSelected = option.value === value;
         return (
-          <Touchable
+          <OptionTab
             key={option.value}
-            role="tab"
-            aria-selected={isSelected}
+            label={option.label}
+            selected={isSelected}
+            labelColor={isSelected ? 'text' : 'textMuted'}
             onPress={() => onChange(option.value)}
             style={styles.target}
-          >
-            <View
-              style={[
-                styles.segment,
-                isSelected && { backgroundColor: colors.background },
-              ]}
-            >
-              <ThemedText
-                variant="label"
-                color={isSelected ? 'text' : 'textMuted'}
-                centered
-              >
-                {option.label}
-              </ThemedText>
-            </View>
-          </Touchable>
+            pillStyle={[
+              styles.segment,
+              isSelected && { backgroundColor: colors.background },
+            ]}
+          />
         );
       })}
     </View>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import { useIsOffline } from '../../hooks/use-is-offline';
+import { useRefetchQueries } from '../../hooks/use-refetch-queries';
 import { isNotFound } from '../../services/api/api-error';
 import { translateError } from '../../services/api/error-messages';
 import Banner from '../feedback/Banner';
@@ -14,7 +15,6 @@ interface QueryResult<Data> {
   currentData?: Data;
   error?: unknown;
   isError: boolean;
-  refetch: () => unknown;
 }
 
 interface QueryViewProps<Data> {
@@ -45,8 +45,10 @@ function QueryView<Data>({
 }: QueryViewProps<Data>): React.ReactNode {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
-  const { currentData, error, isError, refetch } = query;
-  const retryAction = { label: t('common.retry'), onPress: refetch };
+  const { currentData, error, isError } = query;
+  // The screen's other queries, such as a list's categories, have usually failed too.
+  const refetchQueries = useRefetchQueries();
+  const retryAction = { label: t('common.retry'), onPress: refetchQueries };
 
   if (isError && isNotFound(error)) {
     return <StateView illustration="noResults" title={translateError(error)} />;

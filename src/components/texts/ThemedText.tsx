@@ -1,6 +1,7 @@
 import React from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import {
+  maxFontScales,
   typography,
   useTheme,
   type ColorName,
@@ -24,6 +25,7 @@ function ThemedText({
 
   return (
     <Text
+      maxFontSizeMultiplier={maxFontScales[variant]}
       {...textProps}
       style={[
         typography[variant],

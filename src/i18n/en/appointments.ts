@@ -71,7 +71,6 @@ export const booking: typeof portuguese.booking = {
   previousMonth: 'Previous month',
   nextMonth: 'Next month',
   self: 'For me',
-  dependent: 'Dependent',
   cancellationRule: 'You can cancel in the app until 24 hours before.',
   confirm: 'Confirm appointment',
   successTitle: 'Appointment booked!',

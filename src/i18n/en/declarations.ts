@@ -44,7 +44,6 @@ export const declarations: typeof portugueseDeclarations = {
   typeRequired: 'Choose a declaration',
   beneficiaryQuestion: 'Who is it for?',
   forMe: 'For me',
-  dependent: 'Dependent',
   notesLabel: 'Notes (optional)',
   notesHint: 'Say where you will use it or what it must state.',
   submit: 'Submit request',

@@ -71,7 +71,6 @@ export const booking = {
   previousMonth: 'Mês anterior',
   nextMonth: 'Próximo mês',
   self: 'Para mim',
-  dependent: 'Dependente',
   cancellationRule: 'Dá para cancelar por aqui até 24 horas antes.',
   confirm: 'Confirmar consulta',
   successTitle: 'Consulta marcada!',

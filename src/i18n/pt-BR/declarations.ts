@@ -42,7 +42,6 @@ export const declarations = {
   typeRequired: 'Escolha uma declaração',
   beneficiaryQuestion: 'Para quem?',
   forMe: 'Para mim',
-  dependent: 'Dependente',
   notesLabel: 'Observações (opcional)',
   notesHint: 'Conte onde vai usar ou o que precisa constar.',
   submit: 'Enviar pedido',

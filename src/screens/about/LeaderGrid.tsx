@@ -1,7 +1,8 @@
 import React from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Avatar, SurfaceCard, ThemedText } from '../../components';
+import { useScaledWidth } from '../../hooks';
 import type { LeaderProfile } from '../../services/api';
 import { spacing } from '../../themes';
 
@@ -13,7 +14,7 @@ function LeaderGrid({
 }: {
   leaders: LeaderProfile[];
 }): React.JSX.Element {
-  const flexBasis = MINIMUM_CARD_WIDTH * useWindowDimensions().fontScale;
+  const flexBasis = useScaledWidth(MINIMUM_CARD_WIDTH);
 
   return (
     <View style={styles.grid}>

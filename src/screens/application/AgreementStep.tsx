@@ -12,6 +12,7 @@ import {
 import { useStackNavigation } from '../../hooks';
 import type { AgreementDetail } from '../../services/api';
 import type { ApplicationValues } from '../../services/application/application-values';
+import { formatAddress, formatDate } from '../../utils';
 
 function AgreementStep({
   agreement,
@@ -21,17 +22,24 @@ function AgreementStep({
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const form = useFormContext<ApplicationValues>();
-  const { name, cpf, phone, email, employer } = form.getValues();
+  const values = form.getValues();
 
   return (
     <>
       <DetailRows
         rows={[
-          { label: t('person.name'), value: name },
-          { label: 'CPF', value: cpf },
-          { label: t('person.phone'), value: phone },
-          { label: t('person.email'), value: email },
-          { label: t('application.employer'), value: employer },
+          { label: t('person.name'), value: values.name },
+          { label: 'CPF', value: values.cpf },
+          { label: t('person.birthDate'), value: formatDate(values.birthDate) },
+          { label: t('person.phone'), value: values.phone },
+          { label: t('person.email'), value: values.email },
+          { label: t('address.title'), value: formatAddress(values.address) },
+          { label: t('application.employer'), value: values.employer },
+          { label: t('application.jobTitle'), value: values.jobTitle },
+          {
+            label: t('application.admissionDate'),
+            value: formatDate(values.admissionDate),
+          },
         ]}
       />
       <SectionHeading

@@ -25,6 +25,12 @@ function AppointmentsScreen(): React.JSX.Element {
   const [period, setPeriod] = useState<AppointmentPeriod>('upcoming');
   const query = appointmentsApi.useListAppointmentPagesInfiniteQuery(period);
 
+  // The booking returns to this screen, which must then show the new appointment.
+  function startBooking(): void {
+    setPeriod('upcoming');
+    navigation.navigate('Booking');
+  }
+
   return (
     <ScreenLayout
       header={<TopBar title={t('appointments.title')} />}
@@ -32,7 +38,7 @@ function AppointmentsScreen(): React.JSX.Element {
         <WriteButton
           icon={Plus}
           label={t('appointments.book')}
-          onPress={() => navigation.navigate('Booking')}
+          onPress={startBooking}
         />
       }
       scrollable={false}

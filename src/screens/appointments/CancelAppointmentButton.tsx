@@ -61,8 +61,8 @@ function CancelAppointmentButton({
           icon={Clock}
           title={t('errors.cancellation_too_late')}
           message={t('appointments.cancellation.tooLate')}
-          confirmLabel={t('common.close')}
-          onConfirm={() => setIsOpen(false)}
+          cancelLabel={t('common.close')}
+          onCancel={() => setIsOpen(false)}
         >
           <UnionContactButtons />
         </ConfirmDialog>

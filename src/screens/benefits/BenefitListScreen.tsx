@@ -3,10 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { QueryList, ScreenLayout, StateView } from '../../components';
 import { useIsOffline } from '../../hooks';
-import {
-  useListBenefitsQuery,
-  useListCategoriesQuery,
-} from '../../services/api';
+import { useListBenefitsQuery } from '../../services/api';
 import { matchesSearch } from '../../services/benefits/benefit-search';
 import FilterHeader from '../filters/FilterHeader';
 import NoResults from '../filters/NoResults';
@@ -18,7 +15,6 @@ function BenefitListScreen(): React.JSX.Element {
   const isOffline = useIsOffline();
   const filter = useListFilter();
   const { categoryId, search } = filter;
-  const categories = useListCategoriesQuery({ kind: 'benefit' }).currentData;
   // The API's search also reads descriptions. Offline, the saved whole list is searched.
   const query = useListBenefitsQuery(search && !isOffline ? { search } : {});
   const benefits = (query.currentData?.items ?? [])
@@ -29,15 +25,7 @@ function BenefitListScreen(): React.JSX.Element {
     <ScreenLayout
       insideTabs
       scrollable={false}
-      header={
-        <FilterHeader
-          title={t('tabs.Benefits')}
-          searchLabel={t('benefits.search')}
-          allCategoriesLabel={t('benefits.allCategories')}
-          categories={categories?.items}
-          filter={filter}
-        />
-      }
+      header={<FilterHeader kind="benefit" filter={filter} />}
     >
       <QueryList
         key={categoryId + search}

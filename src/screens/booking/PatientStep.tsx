@@ -5,6 +5,7 @@ import { Avatar, OptionRow, QueryView } from '../../components';
 import { useMemberCard } from '../../hooks';
 import { useListDependentsQuery } from '../../services/api';
 import type { Patient } from '../../services/appointments/booking-draft';
+import AddDependentButton from '../dependents/AddDependentButton';
 import BookingStepLayout from './BookingStepLayout';
 import type { BookingFlow } from './use-booking-flow';
 
@@ -43,15 +44,16 @@ function PatientStep({ flow }: PatientStepProps): React.JSX.Element {
       )}
       <QueryView query={query}>
         {({ items }) =>
-          items.map(({ id, name, photoUrl }) =>
+          items.map(({ id, name, kinship, photoUrl }) =>
             renderPatient(
               { dependentId: id, name },
-              t('booking.dependent'),
+              t(`dependents.kinships.${kinship}`),
               photoUrl,
             ),
           )
         }
       </QueryView>
+      <AddDependentButton compact variant="outline" />
     </BookingStepLayout>
   );
 }

@@ -1,7 +1,12 @@
 import React from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PillButton, QueryView, Skeleton } from '../../components';
+import {
+  LoadingRegion,
+  PillButton,
+  QueryView,
+  Skeleton,
+} from '../../components';
 import { appointmentsApi } from '../../services/appointments/appointments-api';
 import type { BookingChoices } from '../../services/appointments/booking-draft';
 import { getSlotDay } from '../../services/appointments/calendar';
@@ -37,12 +42,14 @@ function ScheduleStep({
   return (
     <BookingStepLayout
       step="schedule"
+      // Until a time is chosen, a short screen needs this space to show the times.
       footer={
-        <PillButton
-          label={t('common.continue')}
-          disabled={!slot}
-          onPress={() => flow.completeStep()}
-        />
+        slot && (
+          <PillButton
+            label={t('common.continue')}
+            onPress={() => flow.completeStep()}
+          />
+        )
       }
     >
       <ChosenProfessional
@@ -50,7 +57,14 @@ function ScheduleStep({
         subtitle={`${procedure.name} · ${duration}`}
         onChange={() => flow.goToStep('professional')}
       />
-      <QueryView query={query} skeleton={<Skeleton height={320} />}>
+      <QueryView
+        query={query}
+        skeleton={
+          <LoadingRegion>
+            <Skeleton height={320} />
+          </LoadingRegion>
+        }
+      >
         {() =>
           day ? (
             <SlotPicker

@@ -3,12 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Avatar, ThemedText } from '../../components';
+import { useScaledWidth } from '../../hooks';
 import type { MembershipCard } from '../../services/api';
 import { radius, spacing } from '../../themes';
 import { formatDate } from '../../utils';
 
 // A longer name in the heading size would push the QR code off a small screen.
 const MAXIMUM_HEADING_LENGTH = 32;
+const MINIMUM_TEXT_WIDTH = 130;
 
 interface CardIdentityProps {
   card: MembershipCard;
@@ -17,6 +19,7 @@ interface CardIdentityProps {
 function CardIdentity({ card }: CardIdentityProps): React.JSX.Element {
   const { t } = useTranslation();
   const { member } = card;
+  const flexBasis = useScaledWidth(MINIMUM_TEXT_WIDTH);
   const details = [
     { label: t('card.registration'), value: member.registrationNumber },
     { label: t('card.expiry'), value: formatDate(member.cardExpiry) },
@@ -30,11 +33,11 @@ function CardIdentity({ card }: CardIdentityProps): React.JSX.Element {
       <View style={styles.holder}>
         <Avatar
           name={member.name}
-          uri={card.member.photoUrl}
+          uri={member.photoUrl}
           size={68}
           borderRadius={radius.card}
         />
-        <View style={styles.holderTexts}>
+        <View style={[styles.holderTexts, { flexBasis }]}>
           <ThemedText
             variant={
               member.name.length > MAXIMUM_HEADING_LENGTH
@@ -76,8 +79,13 @@ const styles = StyleSheet.create({
     paddingTop: 36,
     paddingBottom: spacing.lg,
   },
-  holder: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  holderTexts: { flex: 1 },
+  holder: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
+  holderTexts: { flexGrow: 1, flexShrink: 1 },
   details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 44 },
 });
 

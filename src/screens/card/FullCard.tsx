@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Banner, UnionContactButtons } from '../../components';
+import { useHasLargeFont } from '../../hooks';
 import type { MembershipCard } from '../../services/api';
 import { spacing } from '../../themes';
 import AddPhotoButton from '../profile/AddPhotoButton';
@@ -22,6 +23,7 @@ function FullCard({ card, savedAt }: FullCardProps): React.JSX.Element {
   const { t } = useTranslation();
   const problems = useCardProblems(card);
   const isValid = problems.length === 0;
+  const hasLargeFont = useHasLargeFont();
   useMaximumBrightness();
 
   return (
@@ -36,12 +38,14 @@ function FullCard({ card, savedAt }: FullCardProps): React.JSX.Element {
       ))}
       {!isValid && <UnionContactButtons />}
       <BrandSurface active={isValid} style={styles.card}>
-        <CardIdentity card={card} />
+        {/* In a large font the texts would push the QR code off the screen. */}
+        {!hasLargeFont && <CardIdentity card={card} />}
         <CardCodes
           qrPayload={card.qrPayload}
           registrationNumber={card.member.registrationNumber}
           isValid={isValid}
         />
+        {hasLargeFont && <CardIdentity card={card} />}
       </BrandSurface>
       <CardFootnotes
         utcOffsetMinutes={card.utcOffsetMinutes}

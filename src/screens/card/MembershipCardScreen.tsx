@@ -1,7 +1,13 @@
 import React from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { QueryView, ScreenLayout, Skeleton, TopBar } from '../../components';
+import {
+  LoadingRegion,
+  QueryView,
+  ScreenLayout,
+  Skeleton,
+  TopBar,
+} from '../../components';
 import { useIsOffline, usePullToRefresh } from '../../hooks';
 import { cardApi } from '../../services/card/card-api';
 import { radius } from '../../themes';
@@ -20,7 +26,11 @@ function MembershipCardScreen(): React.JSX.Element {
     >
       <QueryView
         query={query}
-        skeleton={<Skeleton height={580} borderRadius={radius.sheet} />}
+        skeleton={
+          <LoadingRegion>
+            <Skeleton height={580} borderRadius={radius.sheet} />
+          </LoadingRegion>
+        }
         offlineTitle={t('card.notSaved')}
         hideRefreshError
       >

@@ -4,11 +4,11 @@ import React from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
+  DetailSkeleton,
   OfflineBanner,
   PillButton,
   QueryView,
   ScreenLayout,
-  SkeletonList,
   TopBar,
   WriteButton,
 } from '../../components';
@@ -60,7 +60,7 @@ function DeclarationDetailScreen({
       {declaration && <OfflineBanner />}
       <QueryView
         query={{ ...query, currentData: declaration }}
-        skeleton={<SkeletonList shape="card" />}
+        skeleton={<DetailSkeleton />}
       >
         {data => <DeclarationSummary declaration={data} />}
       </QueryView>

@@ -22,6 +22,7 @@ import {
   useListDeclarationTypesQuery,
   type DeclarationTypeOption,
 } from '../../services/api';
+import AddDependentButton from '../dependents/AddDependentButton';
 import ChoiceField from './ChoiceField';
 import { NO_DEPENDENT, useBeneficiaryChoices } from './use-beneficiary-choices';
 
@@ -75,6 +76,7 @@ function NewDeclarationScreen(): React.JSX.Element {
           label={t('declarations.beneficiaryQuestion')}
           choices={beneficiaryChoices}
         />
+        <AddDependentButton compact variant="outline" />
         <TextField
           form={form}
           name="notes"
@@ -99,7 +101,9 @@ function NewDeclarationScreen(): React.JSX.Element {
         />
       }
     >
-      <OfflineBanner message={t('declarations.offline')} />
+      {typesQuery.currentData && (
+        <OfflineBanner message={t('declarations.offline')} />
+      )}
       <QueryView
         query={typesQuery}
         skeleton={<SkeletonList shape="card" />}

@@ -21,10 +21,10 @@ export function useBeneficiaryChoices(): Choice[] {
       subtitle: member?.name,
       leading: member && <Avatar name={member.name} uri={member.photoUrl} />,
     },
-    ...dependents.map(({ id, name, photoUrl }) => ({
+    ...dependents.map(({ id, name, kinship, photoUrl }) => ({
       value: id,
       title: name,
-      subtitle: t('declarations.dependent'),
+      subtitle: t(`dependents.kinships.${kinship}`),
       leading: <Avatar name={name} uri={photoUrl} />,
     })),
   ];

@@ -1,4 +1,3 @@
-import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import React from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,31 +8,24 @@ import {
   SkeletonList,
   StateView,
   TopBar,
-  WriteButton,
 } from '../../components';
-import { usePullToRefresh, useStackNavigation } from '../../hooks';
+import { usePullToRefresh } from '../../hooks';
 import { useListDependentsQuery } from '../../services/api';
+import AddDependentButton from './AddDependentButton';
 import DependentCard from './DependentCard';
 
 function DependentsScreen(): React.JSX.Element {
   const { t } = useTranslation();
-  const navigation = useStackNavigation();
   const query = useListDependentsQuery();
   const pullToRefresh = usePullToRefresh(query);
 
   return (
     <ScreenLayout
       header={<TopBar title={t('dependents.title')} />}
-      footer={
-        <WriteButton
-          icon={UserRoundPlus}
-          label={t('dependents.add')}
-          onPress={() => navigation.navigate('DependentForm', {})}
-        />
-      }
+      footer={<AddDependentButton />}
       {...pullToRefresh}
     >
-      <OfflineBanner message={t('dependents.offline')} />
+      {query.currentData && <OfflineBanner message={t('dependents.offline')} />}
       <QueryView
         query={query}
         skeleton={<SkeletonList count={3} />}

@@ -31,9 +31,7 @@ function AmountCard({
         <ThemedText variant="caption" color="textMuted">
           {label}
         </ThemedText>
-        <ThemedText variant="display" maxFontSizeMultiplier={1.3}>
-          {formatMoney(amount)}
-        </ThemedText>
+        <ThemedText variant="display">{formatMoney(amount)}</ThemedText>
         {note !== undefined && (
           <ThemedText variant="caption" color="textMuted">
             {note}

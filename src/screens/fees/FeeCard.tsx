@@ -33,6 +33,7 @@ function FeeCard({ fee, today }: FeeCardProps): React.JSX.Element {
           ? t('fees.passedOn', { date })
           : t(`fees.states.${state}.note`, { date })
       }
+      minimumTextWidth={108}
       status={t(`fees.states.${state}.label`)}
       onPress={() => navigation.navigate('PaymentSlip', { feeId: fee.id })}
     />

@@ -27,7 +27,7 @@ function FeeHeading({ fee, today }: FeeHeadingProps): React.JSX.Element {
       <View>
         <StatusBadge label={label} tone={FEE_TONES[state]} />
       </View>
-      <ThemedText variant="display" centered maxFontSizeMultiplier={1.5}>
+      <ThemedText variant="display" centered>
         {formatMoney(getFeeAmount(fee))}
       </ThemedText>
       <ThemedText color="textMuted" centered>

@@ -1,5 +1,4 @@
 import ScrollText from 'lucide-react-native/icons/scroll-text';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import React, { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,7 +6,6 @@ import {
   Banner,
   ChipRow,
   IconButton,
-  MenuRow,
   OfflineBanner,
   QueryView,
   ScreenLayout,
@@ -20,6 +18,7 @@ import { useListFeesQuery } from '../../services/api';
 import { isUnpaid } from '../../services/fees/fee-state';
 import FeeCard from './FeeCard';
 import OutstandingCard from './OutstandingCard';
+import SlipCheckMenuRow from './SlipCheckMenuRow';
 
 function FeesScreen(): React.JSX.Element {
   const { t } = useTranslation();
@@ -90,12 +89,7 @@ function FeesScreen(): React.JSX.Element {
           );
         }}
       </QueryView>
-      <MenuRow
-        icon={ShieldCheck}
-        title={t('slipCheck.title')}
-        subtitle={t('slipCheck.invitation')}
-        onPress={() => navigation.navigate('SlipCheck')}
-      />
+      <SlipCheckMenuRow />
     </ScreenLayout>
   );
 }

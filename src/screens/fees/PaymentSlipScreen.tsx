@@ -3,10 +3,10 @@ import React from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
+  DetailSkeleton,
   OfflineBanner,
   QueryView,
   ScreenLayout,
-  SkeletonList,
   TopBar,
 } from '../../components';
 import { usePullToRefresh } from '../../hooks';
@@ -29,7 +29,7 @@ function PaymentSlipScreen({
       {query.currentData && (
         <OfflineBanner message={hasSlip ? t('slip.offline') : undefined} />
       )}
-      <QueryView query={query} skeleton={<SkeletonList shape="card" />}>
+      <QueryView query={query} skeleton={<DetailSkeleton />}>
         {fee => <FeeDetails fee={fee} />}
       </QueryView>
     </ScreenLayout>

@@ -3,7 +3,13 @@ import React from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { QueryList, ScreenLayout, StateView, TopBar } from '../../components';
+import {
+  QueryList,
+  ScreenLayout,
+  SkeletonList,
+  StateView,
+  TopBar,
+} from '../../components';
 import { feesApi } from '../../services/fees/fees-api';
 import { spacing } from '../../themes';
 import { isNegativeAmount } from '../../utils';
@@ -26,19 +32,18 @@ function StatementScreen(): React.JSX.Element {
         query={query}
         paging={query}
         items={pages.flatMap(page => page.items)}
-        renderItem={({ item, index }) => (
-          <View style={styles.item}>
-            {index === 0 && (
-              <AmountCard
-                label={t(isInDebt ? 'statement.debt' : 'statement.balance')}
-                amount={balance}
-                icon={ScrollText}
-                tone={isInDebt ? 'warning' : 'success'}
-              />
-            )}
-            <StatementRow entry={item} />
+        header={
+          <View style={styles.header}>
+            <AmountCard
+              label={t(isInDebt ? 'statement.debt' : 'statement.balance')}
+              amount={balance}
+              icon={ScrollText}
+              tone={isInDebt ? 'warning' : 'success'}
+            />
           </View>
-        )}
+        }
+        renderItem={({ item }) => <StatementRow entry={item} />}
+        skeleton={<SkeletonList shape="row" />}
         empty={
           <StateView
             illustration="statement"
@@ -52,7 +57,7 @@ function StatementScreen(): React.JSX.Element {
 }
 
 const styles = StyleSheet.create({
-  item: { gap: spacing.lg },
+  header: { marginBottom: spacing.lg },
 });
 
 export default StatementScreen;

@@ -5,38 +5,44 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ChipRow, IconButton, SearchField, TabTitle } from '../../components';
-import type { CategoryChip } from '../../services/api';
+import { useListCategoriesQuery } from '../../services/api';
 import { spacing } from '../../themes';
 import type { ListFilter } from './use-list-filter';
 
+const TEXT_KEYS = {
+  news: {
+    title: 'tabs.News',
+    search: 'news.search',
+    all: 'news.allCategories',
+  },
+  benefit: {
+    title: 'tabs.Benefits',
+    search: 'benefits.search',
+    all: 'benefits.allCategories',
+  },
+} as const;
+
 interface FilterHeaderProps {
-  title: string;
-  searchLabel: string;
-  allCategoriesLabel: string;
-  categories?: CategoryChip[];
+  kind: keyof typeof TEXT_KEYS;
   filter: ListFilter;
 }
 
 /** A tab's title, with a search field that opens on demand and the category chips. */
-function FilterHeader({
-  title,
-  searchLabel,
-  allCategoriesLabel,
-  categories = [],
-  filter,
-}: FilterHeaderProps): React.JSX.Element {
+function FilterHeader({ kind, filter }: FilterHeaderProps): React.JSX.Element {
   const { t } = useTranslation();
+  const textKeys = TEXT_KEYS[kind];
+  const categories = useListCategoriesQuery({ kind }).currentData?.items ?? [];
   const { searchText, setSearchText } = filter;
   const isSearchOpen = searchText !== null;
   const options = [
-    { value: '', label: allCategoriesLabel },
+    { value: '', label: t(textKeys.all) },
     ...categories.map(({ id, name }) => ({ value: id, label: name })),
   ];
 
   return (
     <>
       <TabTitle
-        title={title}
+        title={t(textKeys.title)}
         actions={
           <IconButton
             fill="surface"
@@ -50,16 +56,18 @@ function FilterHeader({
         {isSearchOpen && (
           <SearchField
             autoFocus
-            placeholder={searchLabel}
+            placeholder={t(textKeys.search)}
             value={searchText}
             onChangeText={setSearchText}
           />
         )}
-        <ChipRow
-          options={options}
-          value={filter.categoryId}
-          onChange={filter.setCategoryId}
-        />
+        {categories.length > 0 && (
+          <ChipRow
+            options={options}
+            value={filter.categoryId}
+            onChange={filter.setCategoryId}
+          />
+        )}
       </View>
     </>
   );

@@ -7,7 +7,10 @@ import {
   ThemedText,
   type IconComponent,
 } from '../../components';
+import { useScaledWidth } from '../../hooks';
 import { spacing, type Tone } from '../../themes';
+
+const MINIMUM_TILE_WIDTH = 84;
 
 interface ShortcutTileProps {
   icon: IconComponent;
@@ -22,8 +25,10 @@ function ShortcutTile({
   label,
   onPress,
 }: ShortcutTileProps): React.JSX.Element {
+  const flexBasis = useScaledWidth(MINIMUM_TILE_WIDTH);
+
   return (
-    <SurfaceCard onPress={onPress} style={styles.tile}>
+    <SurfaceCard onPress={onPress} style={[styles.tile, { flexBasis }]}>
       <IconDisc icon={icon} tone={tone} size={42} />
       <ThemedText
         variant="captionStrong"
@@ -38,7 +43,7 @@ function ShortcutTile({
 
 const styles = StyleSheet.create({
   tile: {
-    flex: 1,
+    flexGrow: 1,
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: 0,

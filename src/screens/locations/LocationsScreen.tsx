@@ -3,17 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import {
+  LoadingRegion,
   OfflineBanner,
   QueryView,
   ScreenLayout,
   SegmentedTabs,
-  SkeletonList,
+  Skeleton,
   StateView,
   TopBar,
 } from '../../components';
 import type { Coordinates } from '../../platform';
 import { useListLocationsQuery } from '../../services/api';
-import { spacing } from '../../themes';
+import { sizes, spacing } from '../../themes';
 import LocationList from './LocationList';
 import LocationMap from './LocationMap';
 
@@ -34,7 +35,12 @@ function LocationsScreen(): React.JSX.Element {
     >
       <QueryView
         query={query}
-        skeleton={<SkeletonList shape="media" />}
+        skeleton={
+          <LoadingRegion>
+            <Skeleton height={sizes.touchTarget} />
+            <Skeleton height={440} />
+          </LoadingRegion>
+        }
         bannerStyle={styles.inset}
         isEmpty={() => !hasLocations}
         empty={

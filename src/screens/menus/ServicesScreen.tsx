@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ScreenLayout, SectionHeading, TabTitle } from '../../components';
+import SlipCheckMenuRow from '../fees/SlipCheckMenuRow';
 import MemberTaskRows from './MemberTaskRows';
 import OnlineServices from './OnlineServices';
 
@@ -14,6 +15,7 @@ function ServicesScreen(): React.JSX.Element {
       <View>
         <SectionHeading title={t('menus.forMembers')} />
         <MemberTaskRows />
+        <SlipCheckMenuRow />
       </View>
       <OnlineServices />
     </ScreenLayout>

@@ -1,5 +1,4 @@
 import React from 'react';
-import { useTranslation } from 'react-i18next';
 
 import {
   ArticleSkeleton,
@@ -7,7 +6,6 @@ import {
   ScreenLayout,
   SkeletonList,
 } from '../../components';
-import { useListCategoriesQuery } from '../../services/api';
 import { newsApi } from '../../services/news/news-api';
 import FilterHeader from '../filters/FilterHeader';
 import NoResults from '../filters/NoResults';
@@ -17,10 +15,8 @@ import NewsRow from './NewsRow';
 import NoNews from './NoNews';
 
 function NewsFeedScreen(): React.JSX.Element {
-  const { t } = useTranslation();
   const filter = useListFilter();
   const { categoryId, search } = filter;
-  const categories = useListCategoriesQuery({ kind: 'news' }).currentData;
   const query = newsApi.useListNewsPagesInfiniteQuery({
     categoryId: categoryId || undefined,
     search: search || undefined,
@@ -30,15 +26,7 @@ function NewsFeedScreen(): React.JSX.Element {
     <ScreenLayout
       insideTabs
       scrollable={false}
-      header={
-        <FilterHeader
-          title={t('tabs.News')}
-          searchLabel={t('news.search')}
-          allCategoriesLabel={t('news.allCategories')}
-          categories={categories?.items}
-          filter={filter}
-        />
-      }
+      header={<FilterHeader kind="news" filter={filter} />}
     >
       <QueryList
         key={categoryId + search}

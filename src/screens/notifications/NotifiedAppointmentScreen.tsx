@@ -2,7 +2,12 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import React from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { QueryView, ScreenLayout, TopBar } from '../../components';
+import {
+  DetailSkeleton,
+  QueryView,
+  ScreenLayout,
+  TopBar,
+} from '../../components';
 import { appointmentsApi } from '../../services/appointments/appointments-api';
 import AppointmentScreen from '../appointments/AppointmentScreen';
 
@@ -18,7 +23,9 @@ function NotifiedAppointmentScreen({
     <AppointmentScreen route={{ params: { appointment } }} />
   ) : (
     <ScreenLayout header={<TopBar title={t('appointments.detailTitle')} />}>
-      <QueryView query={query}>{() => null}</QueryView>
+      <QueryView query={query} skeleton={<DetailSkeleton />}>
+        {() => null}
+      </QueryView>
     </ScreenLayout>
   );
 }

@@ -34,7 +34,7 @@ function AccountDeletionScreen(): React.JSX.Element {
         )
       }
     >
-      <OfflineBanner message={t('privacy.deletion.offline')} />
+      {request && <OfflineBanner message={t('privacy.deletion.offline')} />}
       <QueryView
         query={query}
         skeleton={<SkeletonList shape="row" count={4} />}

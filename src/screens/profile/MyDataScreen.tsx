@@ -67,7 +67,7 @@ function MyDataScreen(): React.JSX.Element {
         )
       }
     >
-      <OfflineBanner message={t('profile.offline')} />
+      {query.currentData && <OfflineBanner message={t('profile.offline')} />}
       <QueryView query={query} skeleton={<FormSkeleton />}>
         {profile => (
           <FormProvider {...form}>

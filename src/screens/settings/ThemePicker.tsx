@@ -1,9 +1,8 @@
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import React from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ThemedIcon, ThemedText, Touchable } from '../../components';
+import { SelectionMark, ThemedText, Touchable } from '../../components';
 import {
   selectSettings,
   settingsChanged,
@@ -36,20 +35,20 @@ function ThemePicker(): React.JSX.Element {
           >
             <View style={[styles.frame, { borderColor }]}>
               <ThemePreview theme={theme} />
-            </View>
-            <View style={styles.caption}>
               {isSelected && (
-                <ThemedIcon icon={CircleCheck} color="success" size={16} />
+                <View style={styles.mark}>
+                  <SelectionMark shape="circle" checked />
+                </View>
               )}
-              <ThemedText
-                variant="captionStrong"
-                maxFontSizeMultiplier={1.3}
-                color={isSelected ? 'success' : 'text'}
-                centered
-              >
-                {t(`settings.themes.${theme}`)}
-              </ThemedText>
             </View>
+            <ThemedText
+              variant="captionStrong"
+              maxFontSizeMultiplier={1.2}
+              color={isSelected ? 'success' : 'text'}
+              centered
+            >
+              {t(`settings.themes.${theme}`)}
+            </ThemedText>
           </Touchable>
         );
       })}
@@ -61,13 +60,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md },
   option: { flex: 1, gap: spacing.sm },
   frame: { borderRadius: radius.card, borderWidth: 2, overflow: 'hidden' },
-  caption: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'center',
-    columnGap: spacing.xs,
-  },
+  mark: { position: 'absolute', right: 6, bottom: 6 },
 });
 
 export default ThemePicker;

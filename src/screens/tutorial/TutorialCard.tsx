@@ -33,7 +33,7 @@ function TutorialCard({ topic }: TutorialCardProps): React.JSX.Element {
         role="heading"
         variant="title"
         centered
-        maxFontSizeMultiplier={1.5}
+
         style={styles.title}
       >
         {t(`tutorial.cards.${topic}.title`)}
