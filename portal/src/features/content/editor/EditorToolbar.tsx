@@ -1,5 +1,9 @@
 import { Stack, ToggleButton } from '@mui/material';
-import { useEditorState, type ChainedCommands } from '@tiptap/react';
+import {
+  useEditorState,
+  type ChainedCommands,
+  type Editor,
+} from '@tiptap/react';
 import {
   Bold,
   Heading,
@@ -10,7 +14,6 @@ import {
   Quote,
   type LucideIcon,
 } from 'lucide-react';
-import { useTiptapEditor } from 'ra-input-rich-text';
 import { useState, type ReactElement } from 'react';
 import { LinkDialog } from './LinkDialog';
 
@@ -63,14 +66,13 @@ const FORMATS: Format[] = [
   { name: 'link', label: 'Link', icon: Link },
 ];
 
-export function EditorToolbar(): ReactElement {
-  const editor = useTiptapEditor();
+export function EditorToolbar({ editor }: { editor: Editor }): ReactElement {
   const [isLinkDialogOpen, setIsLinkDialogOpen] = useState(false);
   const activeFormats = useEditorState({
     editor,
     selector: state =>
       FORMATS.map(({ name }) => name).filter(name =>
-        state.editor?.isActive(name),
+        state.editor.isActive(name),
       ),
   });
   return (
@@ -80,7 +82,11 @@ export function EditorToolbar(): ReactElement {
       direction="row"
       flexWrap="wrap"
       gap={0.5}
-      mb={1}
+      py={0.75}
+      position="sticky"
+      top={0}
+      zIndex={1}
+      bgcolor="tokens.card"
     >
       {FORMATS.map(({ name, label, icon: Icon, toggle }) => (
         <ToggleButton
@@ -95,7 +101,13 @@ export function EditorToolbar(): ReactElement {
               ? toggle(editor.chain().focus()).run()
               : setIsLinkDialogOpen(true)
           }
-          sx={{ gap: 0.75, px: 1.5, borderRadius: 5, textTransform: 'none' }}
+          sx={{
+            gap: 0.75,
+            px: 1.25,
+            borderRadius: 5,
+            color: 'text.primary',
+            textTransform: 'none',
+          }}
         >
           <Icon size={16} />
           {label}
