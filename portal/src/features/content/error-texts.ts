@@ -8,7 +8,7 @@ export const errorTexts: ErrorTexts = {
   invalid_panorama:
     'Esta não é uma foto 360° completa: a largura precisa ser o dobro da altura.',
   one_tour_source_required:
-    'Envie a foto 360° ou informe o link, mas não os dois.',
+    'Envie a foto 360° ou informe o link. Use só uma das opções.',
   outside_brazil:
     'Este ponto fica fora do Brasil. Confira o sinal de menos e a ordem dos números.',
   schedule_in_past: 'Escolha um dia e uma hora que ainda não passaram.',

@@ -16,7 +16,6 @@ export function CategoryList(): ReactElement {
       title="Categorias"
       description="Os filtros das notícias e dos benefícios no aplicativo."
       actions={createButton}
-
       empty={{
         icon: Tags,
         title: 'Nenhuma categoria ainda',

@@ -16,7 +16,6 @@ export function LeaderList(): ReactElement {
       title="Diretoria"
       description="Quem aparece na tela sobre o sindicato."
       actions={createButton}
-
       empty={{
         icon: UsersRound,
         title: 'Nenhum dirigente ainda',
@@ -41,7 +40,7 @@ export function LeaderList(): ReactElement {
           )}
         />
         <Column label="Cargo" source="role" />
-        <Column label="Ordem" source="position" disableSort />
+        <Column label="Ordem" source="position" />
       </DataTable>
     </ListPage>
   );

@@ -18,7 +18,6 @@ export function LocationList(): ReactElement {
       title="Locais"
       description="Os endereços do mapa “Onde estamos”."
       actions={createButton}
-
       empty={{
         icon: MapPin,
         title: 'Nenhum local ainda',

@@ -1,7 +1,7 @@
+import { Box, Stack } from '@mui/material';
 import type { ReactElement } from 'react';
 import { maxLength, required, TextInput } from 'react-admin';
 import { DeleteRecordButton } from '../../../components/actions/DeleteRecordButton';
-import { FieldRow } from '../../../components/inputs/FieldRow';
 import { requireText } from '../../../components/inputs/validators';
 import {
   CreatePage,
@@ -24,36 +24,43 @@ const previewButton = (
 
 function NewsInputs(): ReactElement {
   return (
-    <>
-      <SectionCard title="Conteúdo">
-        <FieldRow columns="5fr 2fr">
+    <Box
+      display="grid"
+      gap={2}
+      alignItems="start"
+      gridTemplateColumns={{ xs: 'minmax(0, 1fr)', lg: 'minmax(0, 1fr) 280px' }}
+    >
+      <Stack gap={2}>
+        <SectionCard title="Conteúdo">
           <TextInput
             source="title"
             label="Título"
             validate={requireText(120)}
           />
+          <TextInput
+            source="summary"
+            label="Resumo"
+            multiline
+            helperText="Uma ou duas frases que aparecem abaixo do título."
+            validate={maxLength(240)}
+          />
+          <BodyInput />
+        </SectionCard>
+        <SectionCard
+          title="Fotos"
+          description="A capa abre a notícia. A galeria aparece depois do texto."
+        >
+          <ContentImageInput source="cover" label="Capa" purpose="picture" />
+          <GalleryInput source="gallery" />
+        </SectionCard>
+      </Stack>
+      <Box position="sticky" top={16}>
+        <SectionCard title="Publicação">
           <CategoryInput kind="news" validate={required()} />
-        </FieldRow>
-        <TextInput
-          source="summary"
-          label="Resumo"
-          multiline
-          helperText="Uma ou duas frases que aparecem abaixo do título."
-          validate={maxLength(240)}
-        />
-        <BodyInput />
-      </SectionCard>
-      <SectionCard
-        title="Fotos"
-        description="A capa abre a notícia. A galeria aparece depois do texto."
-      >
-        <ContentImageInput source="cover" label="Capa" purpose="picture" />
-        <GalleryInput source="gallery" />
-      </SectionCard>
-      <SectionCard title="Publicação">
-        <PublicationInputs />
-      </SectionCard>
-    </>
+          <PublicationInputs />
+        </SectionCard>
+      </Box>
+    </Box>
   );
 }
 

@@ -23,7 +23,8 @@ export function PublicationInputs(): ReactElement {
     <>
       <RadioButtonGroupInput
         source="status"
-        label={false}
+        label="Ao salvar"
+        row={false}
         choices={choices}
         helperText={STATUS_HINTS[status]}
       />
@@ -32,7 +33,7 @@ export function PublicationInputs(): ReactElement {
           source="publishedAt"
           label="Publicar em"
           validate={required()}
-          sx={{ maxWidth: 280 }}
+          sx={{ maxWidth: 280, mt: 1 }}
         />
       )}
     </>

@@ -20,6 +20,7 @@ export function PreviewButton({
       <Button
         variant="outlined"
         startIcon={<Smartphone />}
+        aria-haspopup="dialog"
         onClick={() => setIsOpen(true)}
       >
         Ver no celular

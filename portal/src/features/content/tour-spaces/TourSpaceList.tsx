@@ -17,7 +17,6 @@ export function TourSpaceList(): ReactElement {
       title="Tour virtual"
       description="Os espaços que podem ser visitados em 360°."
       actions={createButton}
-
       empty={{
         icon: Rotate3d,
         title: 'Nenhum espaço ainda',
