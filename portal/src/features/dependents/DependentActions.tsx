@@ -11,6 +11,7 @@ import { DayInput } from '../../components/inputs/date-inputs';
 import { FieldRow } from '../../components/inputs/FieldRow';
 import { CpfInput } from '../../components/inputs/masked-inputs';
 import { PhotoUploadButton } from '../../components/inputs/PhotoUploadButton';
+import { updateDependent } from './dependent-requests';
 
 type DependentInput = Schemas['DependentInput'];
 
@@ -93,7 +94,6 @@ export function DependentActions({
       <PhotoUploadButton
         photoUrl={photoUrl}
         size="small"
-
         onUpload={uploadPhoto}
       />
       <ActionButton<DependentInput, unknown>
@@ -103,12 +103,7 @@ export function DependentActions({
         icon={Pencil}
         title="Editar dependente"
         defaultValues={{ name, birthDate, kinship, cpf }}
-        onSubmit={body =>
-          api.PUT('/staff/members/{member_id}/dependents/{dependent_id}', {
-            params,
-            body,
-          })
-        }
+        onSubmit={values => updateDependent(memberId, dependent, values)}
         successMessage="Dependente alterado."
       >
         <DependentInputs />

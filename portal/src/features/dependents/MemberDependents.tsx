@@ -3,7 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { UsersRound } from 'lucide-react';
 import type { ReactElement } from 'react';
 
-import { api, unwrapData, type Schemas } from '../../api/client';
+import type { Schemas } from '../../api/client';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { QueryView } from '../../components/feedback/QueryView';
 import { PersonAvatar } from '../../components/fields/PersonAvatar';
@@ -12,6 +12,7 @@ import { SectionCard } from '../../components/pages/SectionCard';
 import { formatDate } from '../../utils/dates';
 import { formatCpf } from '../../utils/formats';
 import { ImportButton } from '../imports/ImportButton';
+import { fetchDependents } from './dependent-requests';
 import {
   AddDependentButton,
   DependentActions,
@@ -46,12 +47,7 @@ export function MemberDependents({
 }): ReactElement {
   const query = useQuery({
     queryKey: ['members', memberId, 'dependents'],
-    queryFn: () =>
-      unwrapData(
-        api.GET('/staff/members/{member_id}/dependents', {
-          params: { path: { member_id: memberId } },
-        }),
-      ),
+    queryFn: () => fetchDependents(memberId),
   });
 
   return (
@@ -65,8 +61,8 @@ export function MemberDependents({
       }
     >
       <QueryView query={query}>
-        {({ items }) =>
-          items.length === 0 ? (
+        {dependents =>
+          dependents.length === 0 ? (
             <EmptyState
               icon={UsersRound}
               title="Nenhum dependente"
@@ -74,7 +70,7 @@ export function MemberDependents({
             />
           ) : (
             <Stack gap={1.5} divider={<Divider />}>
-              {items.map(dependent => (
+              {dependents.map(dependent => (
                 <Stack
                   key={dependent.id}
                   direction="row"

@@ -35,7 +35,7 @@ export function EmployerEdit(): ReactElement {
       actions={
         <DeleteRecordButton
           title="Excluir esta empresa?"
-          description="Só é possível excluir uma empresa sem sócios."
+          description="Só é possível excluir uma empresa sem sócios e sem mensalidades em aberto."
         />
       }
     >

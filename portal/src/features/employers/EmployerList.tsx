@@ -1,14 +1,30 @@
 import { Store } from 'lucide-react';
-import type { ReactElement } from 'react';
-import { DataTable } from 'react-admin';
+import type { MouseEvent, ReactElement } from 'react';
+import { DataTable, Link } from 'react-admin';
 import type { Schemas } from '../../api/client';
 import { NewRecordButton } from '../../components/actions/NewRecordButton';
 import { CnpjField } from '../../components/fields/formatted-fields';
 import { TitleCell } from '../../components/fields/TitleCell';
 import { SearchFilter } from '../../components/inputs/SearchFilter';
 import { ListPage } from '../../components/pages/ListPage';
+import { formatQuantity } from '../../utils/formats';
+import { getFilteredListPath } from '../../utils/paths';
 
 const Column = DataTable.Col<Schemas['EmployerSummary']>;
+
+function renderMemberLink({
+  id,
+  activeMemberCount,
+}: Schemas['EmployerSummary']): ReactElement {
+  return (
+    <Link
+      to={getFilteredListPath('members', { employerId: id, status: 'active' })}
+      onClick={(event: MouseEvent) => event.stopPropagation()}
+    >
+      {formatQuantity(activeMemberCount, 'sócio')}
+    </Link>
+  );
+}
 
 export function EmployerList(): ReactElement {
   return (
@@ -32,11 +48,7 @@ export function EmployerList(): ReactElement {
           )}
         />
         <Column source="cnpj" label="CNPJ" field={CnpjField} />
-        <DataTable.NumberCol
-          source="activeMemberCount"
-          label="Sócios ativos"
-          locales="pt-BR"
-        />
+        <Column label="Sócios ativos" align="right" render={renderMemberLink} />
       </DataTable>
     </ListPage>
   );

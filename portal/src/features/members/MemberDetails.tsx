@@ -45,18 +45,26 @@ export function MemberDetails({
             details={{
               CPF: formatCpf(member.cpf),
               Nascimento: member.birthDate && formatDate(member.birthDate),
-              Telefone: member.phone && formatPhone(member.phone),
+              Aplicativo: member.hasPassword
+                ? 'Senha criada'
+                : 'Ainda não acessou',
             }}
           />
           <Stack gap={2} mt={2}>
-            <DetailList
-              details={{
-                'E-mail': member.email,
-                Aplicativo: member.hasPassword
-                  ? 'Senha criada'
-                  : 'Ainda não acessou',
-              }}
-            />
+            <Box
+              display="grid"
+              gap={2}
+              gridTemplateColumns={{ xs: '1fr', sm: 'repeat(3, 1fr)' }}
+            >
+              <DetailList
+                details={{
+                  Telefone: member.phone && formatPhone(member.phone),
+                }}
+              />
+              <Box gridColumn={{ sm: 'span 2' }}>
+                <DetailList details={{ 'E-mail': member.email }} />
+              </Box>
+            </Box>
             <DetailList details={{ Endereço: formatAddress(member.address) }} />
           </Stack>
         </SectionCard>

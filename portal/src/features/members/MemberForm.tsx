@@ -1,5 +1,11 @@
 import type { ReactElement } from 'react';
-import { required, SelectInput, TextInput, useParams } from 'react-admin';
+import {
+  email,
+  required,
+  SelectInput,
+  TextInput,
+  useParams,
+} from 'react-admin';
 import { AddressInputs } from '../../components/inputs/AddressInputs';
 import { createChoices } from '../../components/inputs/choices';
 import { DayInput } from '../../components/inputs/date-inputs';
@@ -12,6 +18,8 @@ import {
 } from '../../components/inputs/masked-inputs';
 import { CreatePage, EditPage } from '../../components/pages/RecordFormPages';
 import { SectionCard } from '../../components/pages/SectionCard';
+import { NewEmployerDialog } from '../employers/NewEmployerDialog';
+import { ExistingMemberAlert } from './ExistingMemberAlert';
 import { PAYMENT_METHOD_LABELS } from './member-labels';
 
 function MemberInputs(): ReactElement {
@@ -28,11 +36,13 @@ function MemberInputs(): ReactElement {
           <CpfInput source="cpf" label="CPF" validate={required()} />
           <DayInput source="birthDate" label="Nascimento" />
         </FieldRow>
+        <ExistingMemberAlert />
         <FieldRow>
           <TextInput
             source="email"
             label="E-mail"
             type="email"
+            validate={email()}
             helperText="Sem e-mail próprio, o sócio entra com um código de acesso impresso."
           />
           <PhoneInput source="phone" label="Telefone" />
@@ -40,7 +50,10 @@ function MemberInputs(): ReactElement {
       </SectionCard>
       <SectionCard title="Trabalho e mensalidade">
         <FieldRow>
-          <EmployerPicker noOptionsText='Não encontrada. Cadastre em "Empresas".' />
+          <EmployerPicker
+            create={<NewEmployerDialog />}
+            createItemLabel="Cadastrar “%{item}”"
+          />
           <TextInput source="jobTitle" label="Cargo" />
           <DayInput source="admissionDate" label="Admissão" />
         </FieldRow>

@@ -13,6 +13,7 @@ import { EmployerPicker } from '../../components/inputs/EmployerPicker';
 import { SearchFilter } from '../../components/inputs/SearchFilter';
 import { ListPage } from '../../components/pages/ListPage';
 import { useContributions } from '../feature';
+import { ImportButton } from '../imports/ImportButton';
 import { CardExpiry } from './CardExpiry';
 import { CARD_STATE_LABELS, MEMBER_CHIPS } from './member-labels';
 import {
@@ -80,6 +81,9 @@ export function MemberList(): ReactElement {
         title: 'Nenhum sócio ainda',
         description:
           'Importe a planilha do sindicato ou cadastre o primeiro em "Novo sócio".',
+        action: canEdit && (
+          <ImportButton kind="members" label="Importar planilha" />
+        ),
       }}
     >
       <DataTable

@@ -1,17 +1,33 @@
 import { Button, OutlinedInput, Stack } from '@mui/material';
+import { useMutation } from '@tanstack/react-query';
 import { Search } from 'lucide-react';
 import { useState, type FormEvent, type ReactElement } from 'react';
 import { useNavigate } from 'react-admin';
+import { api, unwrapData } from '../../api/client';
 import { getFilteredListPath } from '../../utils/paths';
 
-/** The dashboard's shortcut to the member list's search. */
+/** The dashboard's search. A single match opens its record; anything else opens the list. */
 export function MemberQuickSearch(): ReactElement {
   const navigate = useNavigate();
   const [text, setText] = useState('');
 
+  const search = useMutation({
+    mutationFn: (q: string) =>
+      unwrapData(
+        api.GET('/staff/members', { params: { query: { q, perPage: 1 } } }),
+      ),
+  });
+
   function openResults(event: FormEvent): void {
     event.preventDefault();
-    navigate(getFilteredListPath('members', { q: text }));
+    search.mutate(text, {
+      onSettled: page =>
+        navigate(
+          page?.total === 1
+            ? `/members/${page.items[0]!.id}/show`
+            : getFilteredListPath('members', { q: text }),
+        ),
+    });
   }
 
   return (
@@ -34,7 +50,12 @@ export function MemberQuickSearch(): ReactElement {
         onChange={event => setText(event.target.value)}
         sx={{ gap: 1, borderRadius: 99 }}
       />
-      <Button type="submit" variant="contained" sx={{ flexShrink: 0 }}>
+      <Button
+        type="submit"
+        variant="contained"
+        loading={search.isPending}
+        sx={{ flexShrink: 0 }}
+      >
         Buscar
       </Button>
     </Stack>

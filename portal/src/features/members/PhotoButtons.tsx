@@ -21,11 +21,7 @@ export function PhotoButtons({
 
   return (
     <Stack direction="row" gap={1} sx={{ '& > button': { flex: 1 } }}>
-      <PhotoUploadButton
-        photoUrl={member.photoUrl}
-
-        onUpload={uploadPhoto}
-      />
+      <PhotoUploadButton photoUrl={member.photoUrl} onUpload={uploadPhoto} />
       {member.photoUrl && (
         <ActionButton
           label="Remover foto"

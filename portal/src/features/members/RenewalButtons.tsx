@@ -18,6 +18,7 @@ interface RenewalButtonProps {
   /** The suggested expiry is one year after this date. */
   startDate?: string;
   size?: 'small';
+  disabled?: boolean;
   onSuccess?: () => void;
 }
 
@@ -100,6 +101,7 @@ export function RenewFilteredCardsButton(): ReactElement {
       label="Renovar em lote"
       description={`Vale para toda a lista atual, em todas as páginas (total: ${formatCount(total)}). ${BULK_RULE}`}
       selection={{ filter: filterValues }}
+      disabled={total === 0}
     />
   );
 }
