@@ -77,7 +77,9 @@ function SampleTable({
           <TableHead>
             <TableRow>
               <TableCell width={80}>Linha</TableCell>
-              <TableCell>No arquivo</TableCell>
+              <TableCell width={hasDetails ? '38%' : undefined}>
+                No arquivo
+              </TableCell>
               {hasDetails && (
                 <TableCell>
                   {outcome === 'rejected' ? 'Motivo' : 'Detalhes'}

@@ -17,6 +17,9 @@ import { WizardLayout } from './WizardLayout';
 
 const MEGABYTE = 1024 * 1024;
 
+/** The file chooser lists these too, so that the server's refusal explains how to convert them. */
+const UNSUPPORTED_EXTENSIONS = ['.xls', '.ods'];
+
 function formatSizeLimit(kind: ImportKind): string {
   return `${kind.limits.maxFileSize / MEGABYTE} MB`;
 }
@@ -57,7 +60,7 @@ function UploadStep({ kind }: { kind: ImportKind }): ReactElement {
     <>
       {upload.error && <Alert severity="error">{upload.error.message}</Alert>}
       <FileDropZone
-        extensions={kind.extensions}
+        extensions={[...kind.extensions, ...UNSUPPORTED_EXTENSIONS]}
         caption={describeAcceptedFiles(kind)}
         isUploading={upload.isPending}
         onChoose={file => upload.mutate(file, { onSuccess: openWizard })}

@@ -17,7 +17,7 @@ import {
 } from './import-queries';
 import { MappingStep } from './MappingStep';
 import { PreviewStep, ResultStep } from './ReportSteps';
-import { WizardLayout, type WizardStep } from './WizardLayout';
+import { WizardLayout } from './WizardLayout';
 
 const PROGRESS_LABELS = {
   mapping: 'Lendo o arquivo',
@@ -80,7 +80,9 @@ function StoppedStep({
 function WizardPage({ fileImport }: { fileImport: FileImport }): ReactElement {
   const [isEditingMapping, setIsEditingMapping] = useState(false);
   const { job, layout, counts, isExpired } = fileImport;
-  const step: WizardStep = isEditingMapping ? 'mapping' : fileImport.step;
+  const step = isEditingMapping ? 'mapping' : fileImport.step;
+  const isUnreadable = step === 'mapping' && job.status === 'failed' && !layout;
+  const activeStep = isUnreadable ? 'upload' : step;
 
   function editMapping(): void {
     setIsEditingMapping(true);
@@ -124,7 +126,7 @@ function WizardPage({ fileImport }: { fileImport: FileImport }): ReactElement {
     <WizardLayout
       kindName={fileImport.kind}
       fileName={fileImport.fileName}
-      step={isCommitted(fileImport) ? undefined : step}
+      step={isCommitted(fileImport) ? undefined : activeStep}
     >
       {renderStep}
     </WizardLayout>

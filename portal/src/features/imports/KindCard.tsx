@@ -1,8 +1,12 @@
 import { Box, Card, CardActionArea, Typography } from '@mui/material';
 import {
   Baby,
+  Banknote,
+  Barcode,
   FileSpreadsheet,
+  History,
   MapPin,
+  QrCode,
   Users,
   type LucideIcon,
 } from 'lucide-react';
@@ -15,6 +19,10 @@ const KIND_ICONS: Partial<Record<string, LucideIcon>> = {
   members: Users,
   dependents: Baby,
   'postal-codes': MapPin,
+  'fee-history': History,
+  'payroll-payments': Banknote,
+  'pix-payments': QrCode,
+  'digital-lines': Barcode,
 };
 
 export function KindCard({ kind }: { kind: ImportKind }): ReactElement {
@@ -26,6 +34,7 @@ export function KindCard({ kind }: { kind: ImportKind }): ReactElement {
         sx={{
           display: 'flex',
           justifyContent: 'flex-start',
+          alignItems: 'flex-start',
           gap: 2,
           height: '100%',
           p: 2,

@@ -7,6 +7,12 @@ import { DayInput } from '../../components/inputs/date-inputs';
 
 type FileColumn = Schemas['FileColumn'];
 
+const inputGrid = {
+  display: 'grid',
+  gridTemplateColumns: 'repeat(auto-fill, minmax(240px, 1fr))',
+  gap: 2,
+};
+
 function getColumnLabel({ header }: FileColumn, index: number): string {
   return header || `Coluna ${index + 1}, sem nome`;
 }
@@ -17,10 +23,7 @@ interface ColumnInputProps {
 }
 
 /** Chooses the file's column for one piece of data, and shows examples from it. */
-export function ColumnInput({
-  column,
-  fileColumns,
-}: ColumnInputProps): ReactElement {
+function ColumnInput({ column, fileColumns }: ColumnInputProps): ReactElement {
   const source = `mapping.${column.name}`;
   const selected: FileColumn | undefined =
     fileColumns[useWatch({ name: source })];
@@ -51,6 +54,26 @@ export function ColumnInput({
   );
 }
 
+export function ColumnInputs({
+  columns,
+  fileColumns,
+}: {
+  columns: Schemas['ImportColumn'][];
+  fileColumns: FileColumn[];
+}): ReactElement {
+  return (
+    <Box sx={inputGrid}>
+      {columns.map(column => (
+        <ColumnInput
+          key={column.name}
+          column={column}
+          fileColumns={fileColumns}
+        />
+      ))}
+    </Box>
+  );
+}
+
 /** Names the file's columns that have data but are mapped to nothing. */
 export function IgnoredColumns({
   fileColumns,
@@ -76,7 +99,7 @@ export function IgnoredColumns({
   );
 }
 
-export function ParameterInput({
+function ParameterInput({
   parameter,
 }: {
   parameter: Schemas['ImportParameter'];
@@ -91,5 +114,19 @@ export function ParameterInput({
     <DayInput {...props} />
   ) : (
     <TextInput {...props} placeholder="mm/aaaa" />
+  );
+}
+
+export function ParameterInputs({
+  parameters,
+}: {
+  parameters: Schemas['ImportParameter'][];
+}): ReactElement {
+  return (
+    <Box sx={inputGrid}>
+      {parameters.map(parameter => (
+        <ParameterInput key={parameter.name} parameter={parameter} />
+      ))}
+    </Box>
   );
 }

@@ -1,12 +1,13 @@
-import { Alert, Box, Stack } from '@mui/material';
+import { Alert, Stack } from '@mui/material';
 import { useMutation } from '@tanstack/react-query';
 import { ArrowRight } from 'lucide-react';
 import type { ReactElement } from 'react';
-import { Form, SaveButton } from 'react-admin';
+import { Form } from 'react-admin';
 import type { FieldValues } from 'react-hook-form';
 import { getFormErrors } from '../../api/api-error';
 import { api, unwrapData, type Schemas } from '../../api/client';
 import { LinkButton } from '../../components/actions/LinkButton';
+import { SubmitButton } from '../../components/actions/SubmitButton';
 import { SectionCard } from '../../components/pages/SectionCard';
 import { StickyActionBar } from '../../components/pages/StickyActionBar';
 import {
@@ -14,7 +15,7 @@ import {
   type FileImport,
   type ImportKind,
 } from './import-queries';
-import { ColumnInput, IgnoredColumns, ParameterInput } from './MappingInputs';
+import { ColumnInputs, IgnoredColumns, ParameterInputs } from './MappingInputs';
 
 interface MappingStepProps {
   kind: ImportKind;
@@ -22,12 +23,6 @@ interface MappingStepProps {
   layout: Schemas['FileLayout'];
   onConfirmed: (fileImport: FileImport) => void;
 }
-
-const inputGrid = {
-  display: 'grid',
-  gridTemplateColumns: 'repeat(auto-fill, minmax(240px, 1fr))',
-  gap: 2,
-};
 
 function omitEmpty<Value>(
   values: Record<string, Value> = {},
@@ -55,6 +50,12 @@ export function MappingStep({
         }),
       ),
   });
+  const mainColumns = kind.columns.filter(
+    column => column.isRequired || column.name in mapping,
+  );
+  const otherColumns = kind.columns.filter(
+    column => !mainColumns.includes(column),
+  );
   return (
     <Form
       noValidate
@@ -73,11 +74,7 @@ export function MappingStep({
         )}
         {kind.parameters.length > 0 && (
           <SectionCard title="Sobre este arquivo">
-            <Box sx={inputGrid}>
-              {kind.parameters.map(parameter => (
-                <ParameterInput key={parameter.name} parameter={parameter} />
-              ))}
-            </Box>
+            <ParameterInputs parameters={kind.parameters} />
           </SectionCard>
         )}
         <SectionCard
@@ -85,21 +82,23 @@ export function MappingStep({
           description={`Lemos os nomes das colunas na linha ${layout.headerRowNumber} e já escolhemos as que reconhecemos. Confira pelos exemplos.`}
         >
           <IgnoredColumns fileColumns={layout.columns} />
-          <Box sx={inputGrid}>
-            {kind.columns.map(column => (
-              <ColumnInput
-                key={column.name}
-                column={column}
-                fileColumns={layout.columns}
-              />
-            ))}
-          </Box>
+          <ColumnInputs columns={mainColumns} fileColumns={layout.columns} />
         </SectionCard>
-        {confirm.error && (
-          <Alert severity="error">{confirm.error.message}</Alert>
+        {otherColumns.length > 0 && (
+          <SectionCard
+            title="Dados sem coluna"
+            description="Se algum deles estiver no arquivo com outro nome, escolha a coluna."
+          >
+            <ColumnInputs columns={otherColumns} fileColumns={layout.columns} />
+          </SectionCard>
         )}
         <StickyActionBar>
-          <SaveButton label="Continuar" icon={<ArrowRight />} alwaysEnable />
+          {confirm.error && (
+            <Alert severity="error" sx={{ width: '100%' }}>
+              {confirm.error.message}
+            </Alert>
+          )}
+          <SubmitButton endIcon={<ArrowRight />}>Continuar</SubmitButton>
           <LinkButton to={getUploadPath(kind.name)} label="Trocar arquivo" />
         </StickyActionBar>
       </Stack>

@@ -46,7 +46,9 @@ function ExportDialog({
           </Alert>
         )}
         <DialogButtons>
-          <Button onClick={onClose}>Fechar</Button>
+          <Button variant="outlined" onClick={onClose}>
+            Fechar
+          </Button>
           {result && (
             <DownloadButton
               url={`/staff/member-exports/${jobId}`}
@@ -62,7 +64,7 @@ function ExportDialog({
 }
 
 export function MemberExportButton(): ReactElement {
-  const { filterValues } = useListContext();
+  const { filterValues, total } = useListContext();
   const start = useMutation({
     mutationFn: () =>
       unwrapData(api.POST('/staff/member-exports', { body: filterValues })),
@@ -72,6 +74,8 @@ export function MemberExportButton(): ReactElement {
       <Button
         variant="outlined"
         startIcon={<FileDown />}
+        aria-haspopup="dialog"
+        disabled={total === 0}
         onClick={() => start.mutate()}
       >
         Exportar

@@ -2,7 +2,6 @@ import { Alert, Box, Button, Stack, Typography } from '@mui/material';
 import { useMutation } from '@tanstack/react-query';
 import { Check, CircleCheck, Eye, type LucideIcon } from 'lucide-react';
 import type { ReactElement } from 'react';
-import { useNotify } from 'react-admin';
 import { api, unwrapData, type Schemas } from '../../api/client';
 import { DownloadButton } from '../../components/actions/DownloadButton';
 import { LinkButton } from '../../components/actions/LinkButton';
@@ -34,6 +33,7 @@ function ReportSection({
   title,
   description,
 }: ReportSectionProps): ReactElement {
+  const hasRejectedRows = counts.rejected > 0 && !fileImport.isExpired;
   return (
     <>
       <Stack direction="row" alignItems="center" flexWrap="wrap" gap={2}>
@@ -42,7 +42,7 @@ function ReportSection({
           <Typography variant="h2">{title}</Typography>
           <Typography color="textSecondary">{description}</Typography>
         </Box>
-        {counts.rejected > 0 && !fileImport.isExpired && (
+        {hasRejectedRows && (
           <DownloadButton
             url={`/staff/imports/${fileImport.id}/rejected-rows`}
             fileName="Linhas recusadas.xlsx"
@@ -50,7 +50,7 @@ function ReportSection({
           />
         )}
       </Stack>
-      {counts.rejected > 0 && !fileImport.isExpired && (
+      {hasRejectedRows && (
         <Alert severity="info">
           As linhas recusadas ficam de fora e não impedem as outras. Baixe-as,
           corrija e importe esse novo arquivo quando quiser.
@@ -66,7 +66,6 @@ export function PreviewStep({
   counts,
   onEditMapping,
 }: ReportProps & { onEditMapping: () => void }): ReactElement {
-  const notify = useNotify();
   const commit = useMutation({
     mutationFn: () =>
       unwrapData(
@@ -75,7 +74,6 @@ export function PreviewStep({
         }),
       ),
     onSuccess: cacheFileImport,
-    onError: error => notify(error.message, { type: 'error' }),
   });
   const writtenCount = countWrittenRows(counts);
   return (
@@ -92,6 +90,11 @@ export function PreviewStep({
         }
       />
       <StickyActionBar>
+        {commit.error && (
+          <Alert severity="error" sx={{ width: '100%' }}>
+            {commit.error.message}
+          </Alert>
+        )}
         {writtenCount > 0 && (
           <Button
             variant="contained"

@@ -12,7 +12,7 @@ const STEP_LABELS = {
   commit: 'Importação',
 };
 
-export type WizardStep = keyof typeof STEP_LABELS;
+type WizardStep = keyof typeof STEP_LABELS;
 
 interface WizardLayoutProps {
   kindName: string | null;

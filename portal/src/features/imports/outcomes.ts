@@ -1,6 +1,6 @@
 import type { Schemas } from '../../api/client';
 import type { Tone } from '../../components/feedback/tones';
-import { formatCount } from '../../utils/formats';
+import { formatCount, formatQuantity } from '../../utils/formats';
 
 export type Outcome = Schemas['RowOutcome'];
 type Counts = Schemas['ImportCounts'];
@@ -25,7 +25,7 @@ export function countWrittenRows(counts: Counts): number {
 }
 
 export function formatRowCount(count: number): string {
-  return `${formatCount(count)} ${count === 1 ? 'linha' : 'linhas'}`;
+  return formatQuantity(count, 'linha');
 }
 
 export function describeCounts(counts: Counts): string {
