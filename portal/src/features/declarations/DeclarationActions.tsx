@@ -1,8 +1,14 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { Button } from '@mui/material';
-import { FileCheck, FileSignature, FileX, Play } from 'lucide-react';
+import {
+  ExternalLink,
+  FileCheck,
+  FileSignature,
+  FileX,
+  Play,
+} from 'lucide-react';
 import { useState, type ReactElement } from 'react';
-import { required, TextInput, useNotify, useRefresh } from 'react-admin';
+import { TextInput, useNotify, useRefresh } from 'react-admin';
 
 import {
   api,
@@ -15,6 +21,7 @@ import { ActionDialog } from '../../components/actions/ActionDialog';
 import { QueryView } from '../../components/feedback/QueryView';
 import { ReasonInput } from '../../components/inputs/ReasonInput';
 import { UploadButton } from '../../components/inputs/UploadButton';
+import { requireText } from '../../components/inputs/validators';
 
 const READY_MESSAGE = 'Declaração pronta. O sócio foi avisado.';
 
@@ -66,7 +73,7 @@ function DraftInput({ request }: ActionProps): ReactElement {
           defaultValue={text}
           multiline
           minRows={6}
-          validate={required()}
+          validate={requireText(5000)}
           helperText={request.notes && `O sócio escreveu: ${request.notes}`}
         />
       )}
@@ -97,6 +104,13 @@ export function GenerateButton({ request }: ActionProps): ReactElement {
   );
 }
 
+function openPdf(file: File): void {
+  // The fixed type keeps a misnamed HTML file from running in the panel's origin.
+  window.open(
+    URL.createObjectURL(new Blob([file], { type: 'application/pdf' })),
+  );
+}
+
 export function AttachButton({ request }: ActionProps): ReactElement {
   const [file, setFile] = useState<File>();
 
@@ -121,7 +135,17 @@ export function AttachButton({ request }: ActionProps): ReactElement {
               ...createFileUpload(file),
             })
           }
-        />
+        >
+          <Button
+            fullWidth
+            variant="outlined"
+            startIcon={<ExternalLink />}
+            onClick={() => openPdf(file)}
+            sx={{ mb: 2 }}
+          >
+            Conferir o arquivo
+          </Button>
+        </ActionDialog>
       )}
     </>
   );
@@ -144,7 +168,10 @@ export function RejectButton({ request }: ActionProps): ReactElement {
         })
       }
     >
-      <ReasonInput helperText="O sócio lê este motivo no aplicativo." />
+      <ReasonInput
+        helperText="O sócio lê este motivo no aplicativo."
+        validate={requireText(500)}
+      />
     </ActionButton>
   );
 }

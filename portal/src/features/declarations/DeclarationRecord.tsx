@@ -1,4 +1,4 @@
-import { Alert, Stack, Typography } from '@mui/material';
+import { Alert, Stack } from '@mui/material';
 import type { ReactElement, ReactNode } from 'react';
 
 import type { Schemas } from '../../api/client';
@@ -9,7 +9,8 @@ import { DetailList } from '../../components/fields/DetailList';
 import { PageHeader } from '../../components/pages/PageHeader';
 import { RecordView } from '../../components/pages/RecordView';
 import { SectionCard } from '../../components/pages/SectionCard';
-import { formatDate, formatDateTime } from '../../utils/dates';
+import { formatDateTime } from '../../utils/dates';
+import { CardExpiry } from '../members/CardExpiry';
 import { MEMBER_CHIPS } from '../members/member-labels';
 import { DECLARATION_CHIPS } from './declaration-labels';
 import {
@@ -47,31 +48,43 @@ function renderActions(request: StaffDeclaration): ReactNode {
 }
 
 function RequestCard({ request }: { request: StaffDeclaration }): ReactElement {
-  const { status, startedAt, updatedAt, verificationCode } = request;
-  const isFinished = status === 'ready' || status === 'rejected';
-
+  const { dependent, notes } = request;
   return (
     <SectionCard title="Pedido">
-      <DetailList
-        details={{
-          'Pedido em': formatDateTime(request.createdAt),
-          'Iniciado em': startedAt && formatDateTime(startedAt),
-          'Concluído em': isFinished && formatDateTime(updatedAt),
-          Atendente: request.clerkName,
-          Para: request.dependent
-            ? `${request.dependent.name} (dependente)`
-            : 'O titular',
-          ...(verificationCode && {
-            'Código de verificação': verificationCode,
-          }),
-        }}
-      />
-      <Typography variant="caption" component="p" color="textSecondary" mt={2}>
-        Observações do sócio
-      </Typography>
-      <Typography whiteSpace="pre-line" sx={{ overflowWrap: 'anywhere' }}>
-        {request.notes ?? '—'}
-      </Typography>
+      <Stack gap={2} whiteSpace="pre-line">
+        <DetailList
+          details={{
+            Para: dependent ? `${dependent.name} (dependente)` : 'O titular',
+          }}
+        />
+        <DetailList details={{ 'Observações do sócio': notes }} />
+      </Stack>
+    </SectionCard>
+  );
+}
+
+function ProgressCard({
+  request,
+}: {
+  request: StaffDeclaration;
+}): ReactElement {
+  const { status, startedAt, updatedAt, verificationCode } = request;
+  const isFinished = status === 'ready' || status === 'rejected';
+  return (
+    <SectionCard title="Andamento">
+      <Stack gap={2}>
+        <DetailList
+          details={{
+            'Pedido em': formatDateTime(request.createdAt),
+            'Iniciado em': startedAt && formatDateTime(startedAt),
+            'Concluído em': isFinished && formatDateTime(updatedAt),
+            Atendente: request.clerkName,
+          }}
+        />
+        {verificationCode && (
+          <DetailList details={{ 'Código de verificação': verificationCode }} />
+        )}
+      </Stack>
     </SectionCard>
   );
 }
@@ -95,7 +108,9 @@ function MemberCard({
           Nome: member.name,
           Matrícula: member.registrationNumber,
           Filiação: <StatusChip {...MEMBER_CHIPS[member.status]} />,
-          'Validade da carteirinha': formatDate(member.cardExpiry),
+          'Validade da carteirinha': (
+            <CardExpiry cardExpiry={member.cardExpiry} />
+          ),
         }}
       />
     </SectionCard>
@@ -121,6 +136,7 @@ export function DeclarationRecord(): ReactElement {
             )}
             <MemberCard member={request.member} />
             <RequestCard request={request} />
+            <ProgressCard request={request} />
           </Stack>
         </>
       )}
