@@ -2,6 +2,7 @@ import { LockKeyhole } from 'lucide-react';
 import type { ReactElement } from 'react';
 import {
   BooleanInput,
+  email,
   RadioButtonGroupInput,
   required,
   TextInput,
@@ -55,7 +56,7 @@ function StaffAccountInputs({
             label="E-mail"
             type="email"
             autoComplete="off"
-            validate={required()}
+            validate={[required(), email()]}
           />
         </FieldRow>
         {children}

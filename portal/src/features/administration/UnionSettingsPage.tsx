@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { required, SelectInput, TextInput } from 'react-admin';
+import { email, required, SelectInput, TextInput } from 'react-admin';
 import { api, unwrapData, type Schemas } from '../../api/client';
 import { AddressInputs } from '../../components/inputs/AddressInputs';
 import { createChoices } from '../../components/inputs/choices';
@@ -56,7 +56,12 @@ export function UnionSettingsPage(): ReactElement {
         >
           <FieldRow>
             <PhoneInput source="whatsapp" label="WhatsApp" />
-            <TextInput source="email" label="E-mail" type="email" />
+            <TextInput
+              source="email"
+              label="E-mail"
+              type="email"
+              validate={email()}
+            />
           </FieldRow>
           <FieldRow>
             <WebAddressInput source="websiteUrl" label="Site" />
