@@ -28,12 +28,12 @@ def run_server() -> None:
     configure_logging()
     if server_settings.run_jobs:
         start_job_supervisor(create_runtime)
-    run_workers(server_settings)
+    run_workers("balcao.production.app:create_production_app", server_settings)
 
 
-def run_workers(settings: ServerSettings) -> None:
+def run_workers(app_factory: str, settings: ServerSettings) -> None:
     uvicorn.run(
-        "balcao.production.app:create_production_app",
+        app_factory,
         factory=True,
         host=settings.host,
         port=settings.port,
