@@ -11,7 +11,7 @@ from balcao.core.database import Database
 from balcao.core.settings import Settings
 from balcao.mail.mailer import Mailer
 from balcao.media.signing import UrlSigner
-from balcao.media.store import MediaStore
+from balcao.media.store import MediaStore, delete_saved_files_on_error
 from balcao.middleware.public_cache import create_response_cache
 from balcao.notifications.gateway import PushGateway
 
@@ -48,10 +48,19 @@ def get_after_commit_tasks(session: AsyncSession) -> list[AfterCommitTask]:
 
 
 @asynccontextmanager
+async def commit_unless_failed(runtime: Runtime) -> AsyncIterator[AsyncSession]:
+    """Provide a session. If the block raises, roll it back and delete the files saved in it."""
+    async with runtime.database.create_session() as session:
+        with delete_saved_files_on_error():
+            yield session
+            await session.flush()
+        await session.commit()
+
+
+@asynccontextmanager
 async def open_transaction(runtime: Runtime) -> AsyncIterator[AsyncSession]:
     """Provide a job or command with a session that commits unless the block raises."""
-    async with runtime.database.create_session() as session:
+    async with commit_unless_failed(runtime) as session:
         yield session
-        await session.commit()
     for task in get_after_commit_tasks(session):
         await task(runtime)

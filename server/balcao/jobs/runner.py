@@ -16,6 +16,7 @@ from balcao.core.errors import ApiError, InternalError
 from balcao.core.runtime import Runtime, get_after_commit_tasks, open_transaction
 from balcao.jobs.kinds import JobContext, JobKind, JobRefusedError
 from balcao.jobs.models import Job, JobStatus
+from balcao.media.store import delete_saved_files_on_error
 from balcao.staff.models import StaffAccount
 from balcao.union.service import apply_union_zone
 
@@ -65,8 +66,9 @@ async def execute_job(runtime: Runtime, session: AsyncSession, job: Job, kind: J
     await apply_union_zone(runtime)
     staff = await session.get(StaffAccount, job.staff_id) if job.staff_id else None
     try:
-        async with session.begin_nested():
-            result = await kind.run(JobContext(runtime, session, job, staff))
+        with delete_saved_files_on_error():
+            async with session.begin_nested():
+                result = await kind.run(JobContext(runtime, session, job, staff))
     except ApiError as error:
         get_after_commit_tasks(session).clear()
         await session.refresh(job)

@@ -1,6 +1,9 @@
 import asyncio
 import os
 import shutil
+from collections.abc import Iterator
+from contextlib import contextmanager, suppress
+from contextvars import ContextVar
 from io import BytesIO
 from pathlib import Path
 from typing import BinaryIO, Literal
@@ -10,6 +13,27 @@ from balcao.media.errors import StorageUnavailableError
 from balcao.media.signing import UrlSigner
 
 DOWNLOAD_PURPOSE = "download"
+
+uncommitted_paths: ContextVar[list[Path]] = ContextVar("uncommitted_paths")
+
+
+@contextmanager
+def delete_saved_files_on_error() -> Iterator[None]:
+    """If the block raises, delete what `MediaStore.save` wrote in it.
+
+    Commit after the block: a commit that fails with a lost connection can still have happened.
+    """
+    paths: list[Path] = []
+    token = uncommitted_paths.set(paths)
+    try:
+        yield
+    except BaseException:
+        for path in paths:
+            with suppress(OSError):
+                path.unlink()
+        raise
+    finally:
+        uncommitted_paths.reset(token)
 
 
 def write_atomically(path: Path, content: bytes | BinaryIO) -> None:
@@ -51,8 +75,10 @@ class MediaStore:
     ) -> str:
         name = uuid4().hex
         media_path = f"{visibility}/{name[:2]}/{name}{suffix}"
+        path = self.get_file_path(media_path)
+        uncommitted_paths.get([]).append(path)
         try:
-            await asyncio.to_thread(write_atomically, self.get_file_path(media_path), content)
+            await asyncio.to_thread(write_atomically, path, content)
         except OSError as error:
             raise StorageUnavailableError from error
         return media_path

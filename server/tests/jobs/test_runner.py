@@ -63,6 +63,18 @@ async def test_refused_job_keeps_its_cause_and_none_of_its_work(enqueue, runtime
     assert await count_employers(session) == 0
 
 
+async def test_refused_job_leaves_no_file(enqueue, runtime):
+    async def save_and_refuse(context):
+        await runtime.media.save(b"rows", ".xlsx")
+        raise JobRefusedError("O arquivo está vazio.")
+
+    await enqueue(save_and_refuse)
+
+    await run_next_job(runtime, JOB_KINDS_BY_NAME)
+
+    assert list(runtime.media.directory.rglob("*.xlsx")) == []
+
+
 async def test_concurrent_runners_run_a_job_once(enqueue, runtime, session):
     await enqueue(return_result)
 
