@@ -1,3 +1,4 @@
+from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import select
@@ -22,6 +23,8 @@ from balcao.members.errors import IdentityUnconfirmedError
 from balcao.members.models import Employer, Member, MemberStatus
 from balcao.members.registry import register_member, replace_member_data
 from balcao.members.schemas import MemberCreation, MemberInput
+
+REJECTED_APPLICATION_LIFETIME = timedelta(days=180)
 
 
 async def decide_application(
@@ -86,4 +89,5 @@ async def reject_application(
 ) -> None:
     application = await decide_application(session, application_id, ApplicationStatus.REJECTED)
     application.rejection_reason = reason
+    application.expires_at = get_now() + REJECTED_APPLICATION_LIFETIME
     await emails.queue_rejection_email(runtime, session, application)

@@ -49,3 +49,5 @@ class MembershipApplication(AddressColumns, Record):
     status: Mapped[ApplicationStatus] = mapped_column(default=ApplicationStatus.PENDING)
     rejection_reason: Mapped[str | None]
     decided_at: Mapped[datetime | None]
+    expires_at: Mapped[datetime | None]
+    """When the job process deletes a rejected application."""

@@ -1,5 +1,6 @@
 from sqlalchemy import delete
 
+from balcao.applications.models import MembershipApplication
 from balcao.auth.models import AccessCode, MemberSession
 from balcao.core.clock import get_now
 from balcao.core.runtime import Runtime, open_transaction
@@ -13,6 +14,7 @@ EXPIRY_COLUMNS = (
     AttemptCounter.expires_at,
     IdempotencyKey.expires_at,
     MemberSession.expires_at,
+    MembershipApplication.expires_at,
     OutgoingEmail.expires_at,
     StaffSession.expires_at,
 )

@@ -20,7 +20,7 @@
 <h2>Permissões do celular</h2>
 <p>Câmera e galeria servem para as fotos que você escolhe enviar. A localização serve para mostrar você no mapa e não é enviada ao sindicato. Todas as permissões, inclusive a de notificações, são opcionais. A carteirinha fica salva no aparelho para funcionar sem internet e é apagada quando você sai da conta.</p>
 <h2>Por quanto tempo guardamos</h2>
-<p>Enquanto durar a sua filiação. Depois dela, ou da exclusão da conta, guardamos somente o que a lei exige, como os registros financeiros, e pelo prazo exigido.</p>
+<p>Enquanto durar a sua filiação. Depois dela, ou da exclusão da conta, guardamos somente o que a lei exige, como os registros financeiros, e pelo prazo exigido. Um pedido de filiação recusado é apagado depois de 180 dias.</p>
 <h2>Seus direitos</h2>
 <p>Você pode pedir a confirmação do tratamento, o acesso, a correção, a cópia e a exclusão dos seus dados, saber com quem foram compartilhados e retirar o consentimento. Corrija seu cadastro em <strong>Meus dados</strong> e peça a exclusão da conta nas configurações do aplicativo.</p>
 <h2>Como falar conosco</h2>

@@ -1,13 +1,17 @@
 import asyncio
+from datetime import timedelta
 
 import pytest
 from sqlalchemy import select
 
+from balcao.applications.models import MembershipApplication
 from balcao.audit.models import AuditEntry
+from balcao.jobs.cleanup import delete_expired_rows
 from balcao.members.models import Employer, MemberStatus
 from balcao.staff.models import StaffRole
 from dev.factories import create_member, generate_cpf
 from tests.support.auth import extract_access_code, sign_in
+from tests.support.clock import travel_by
 from tests.support.forms import ADDRESS
 
 CPF = "52998224725"
@@ -146,3 +150,18 @@ async def test_approval_does_not_choose_between_employers_of_one_name(client, se
     response = await apply_and_decide(client, front_desk, "approval")
 
     assert response.json()["fieldErrors"] == {"employerId": "employer_ambiguous"}
+
+
+@pytest.mark.parametrize(
+    ("decision", "day_count", "expected_cpfs"),
+    [("rejection", 179, [CPF]), ("rejection", 181, []), ("approval", 181, [CPF])],
+)
+async def test_only_a_rejected_application_is_deleted_after_180_days(
+    client, front_desk, runtime, session, decision, day_count, expected_cpfs
+):
+    await apply_and_decide(client, front_desk, decision, reason="Fora da base territorial")
+
+    with travel_by(timedelta(days=day_count)):
+        await delete_expired_rows(runtime)
+
+    assert list(await session.scalars(select(MembershipApplication.cpf))) == expected_cpfs
