@@ -11,8 +11,7 @@ from balcao.fees.ledger import Entry, Posting, post_entries
 from balcao.fees.locking import lock_fee, lock_open_fee
 from balcao.fees.models import EntryKind, Fee, FeeStatus
 from balcao.fees.staff_schemas import FeeAdjustment, FeeCancellation
-from balcao.members.models import PaymentMethod
-from balcao.slips.lifecycle import queue_slips, withdraw_slips
+from balcao.slips.lifecycle import queue_reopened_slip, queue_slips, withdraw_slips
 
 
 async def adjust_fee(session: AsyncSession, fee_id: UUID, adjustment: FeeAdjustment) -> Fee:
@@ -40,8 +39,7 @@ async def reopen_fee(session: AsyncSession, fee_id: UUID, reason: str) -> Fee:
     if fee.status != FeeStatus.CANCELLED:
         raise FeeNotCancelledError
     await post_entry(session, fee, Entry(EntryKind.REOPENING, -fee.amount, reason))
-    if fee.payment_method == PaymentMethod.SLIP:
-        await queue_slips(session, [fee.id])
+    await queue_reopened_slip(session, fee)
     return fee
 
 

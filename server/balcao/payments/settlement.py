@@ -12,7 +12,7 @@ from balcao.core.database import get_record
 from balcao.fees.ledger import Entry, FeeBalance, Posting, post_entries
 from balcao.fees.models import EntryKind, Fee
 from balcao.payments.models import Payment
-from balcao.slips.lifecycle import withdraw_slips
+from balcao.slips.lifecycle import queue_reopened_slip, withdraw_slips
 
 
 class PaidAmounts(Protocol):
@@ -51,7 +51,7 @@ async def settle_fees(session: AsyncSession, settlements: Sequence[Posting]) -> 
 
 
 async def undo_settlement(session: AsyncSession, payment: Payment, reason: str) -> None:
-    """Make the fee of an applied `payment` owe what it owed before."""
+    """Make the fee of an applied `payment` owe what it owed before, with a new slip."""
     assert payment.fee_id and payment.settled_amount  # noqa: PT018
     fee = await get_record(session, Fee, payment.fee_id, for_update=True)
     entries = [
@@ -59,3 +59,4 @@ async def undo_settlement(session: AsyncSession, payment: Payment, reason: str) 
         Entry(EntryKind.ADJUSTMENT_REVERSAL, payment.amount - payment.settled_amount, reason),
     ]
     await post_entries(session, [Posting(fee, get_union_today(), entries)])
+    await queue_reopened_slip(session, fee)

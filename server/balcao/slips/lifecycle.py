@@ -10,7 +10,7 @@ from balcao.core.bulk import bind_array, generate_clustered_id, match_any
 from balcao.fees.locking import lock_ledger, lock_open_fee
 from balcao.fees.models import Fee
 from balcao.live.events import LiveTopic, publish_event
-from balcao.members.models import PaymentMethod
+from balcao.members.models import Member, PaymentMethod
 from balcao.slips.models import IS_CURRENT_SLIP, Slip, SlipStatus
 
 STATUS_AFTER_WITHDRAWAL = case(
@@ -46,6 +46,13 @@ async def withdraw_slips(session: AsyncSession, fee_ids: Sequence[UUID]) -> list
 async def replace_slips(session: AsyncSession, fee_ids: Sequence[UUID]) -> None:
     await withdraw_slips(session, fee_ids)
     await queue_slips(session, fee_ids)
+
+
+async def queue_reopened_slip(session: AsyncSession, fee: Fee) -> None:
+    """Give a fee that is owed again a slip, unless it is deducted from pay or has no payer."""
+    erased_at = await session.scalar(select(Member.erased_at).where(Member.id == fee.member_id))
+    if fee.payment_method == PaymentMethod.SLIP and erased_at is None:
+        await replace_slips(session, [fee.id])
 
 
 async def reissue_slip(session: AsyncSession, fee_id: UUID) -> Fee:

@@ -3,6 +3,7 @@ from decimal import Decimal
 
 import pytest
 
+from balcao.core.clock import get_now
 from dev.fee_factories import create_fee
 
 
@@ -38,6 +39,24 @@ async def test_reversing_a_counter_payment_restores_the_amount_owed(treasury, fe
         ("payment_reversal", "-40.00"),
         ("adjustment_reversal", "2.00"),
     ]
+
+
+async def test_reversing_a_counter_payment_queues_a_new_slip(treasury, fee, remittance):
+    payment = (await treasury.pay_at_counter(fee.id)).json()
+
+    await treasury.post(f"/payments/{payment['id']}/reverse", reason="Sócio errado")
+
+    assert await treasury.list_slip_statuses(fee.id) == ["write_off_pending", "pending"]
+
+
+async def test_reversal_queues_no_slip_for_an_erased_member(treasury, session, member, fee):
+    payment = (await treasury.pay_at_counter(fee.id)).json()
+    member.erased_at = get_now()
+    await session.commit()
+
+    await treasury.post(f"/payments/{payment['id']}/reverse", reason="Sócio errado")
+
+    assert await treasury.list_slip_statuses(fee.id) == ["discarded"]
 
 
 async def test_a_reversed_bank_payment_returns_to_review(treasury, remittance):

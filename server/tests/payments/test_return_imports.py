@@ -140,6 +140,12 @@ async def test_the_banks_reversal_reopens_the_fee(treasury, fee, remittance):
     assert await treasury.list_entries(fee.id) == [*PAID_ENTRIES, ("payment_reversal", "-38.00")]
 
 
+async def test_the_banks_reversal_replaces_the_slip(treasury, fee, remittance):
+    await treasury.import_return(build_return(remittance, variations=[{}, {"movement": "44"}]))
+
+    assert await treasury.list_slip_statuses(fee.id) == ["write_off_pending", "pending"]
+
+
 async def test_a_reversal_reported_twice_reverses_one_of_two_payments(treasury, fee, remittance):
     for movement in ("46", "17", "47", "44"):
         await treasury.answer(remittance, movement=movement)
