@@ -14,6 +14,7 @@ from cachetools import TTLCache
 from fastapi import Depends, Request
 from starlette.datastructures import Headers
 from starlette.responses import Response
+from starlette.routing import BaseRoute
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 REFRESH_SECONDS = 2
@@ -35,6 +36,7 @@ class CachedBody:
     compressed: bytes
     etag: str
     refresh_at: float
+    route: BaseRoute
 
 
 ResponseCache = MutableMapping[tuple[str, bytes], CachedBody]
@@ -54,12 +56,13 @@ def compute_etag(content: bytes) -> str:
     return f'W/"{hashlib.blake2b(content, digest_size=12).hexdigest()}"'
 
 
-def create_cached_body(content: bytes) -> CachedBody:
+def create_cached_body(content: bytes, route: BaseRoute) -> CachedBody:
     return CachedBody(
         plain=content,
         compressed=gzip.compress(content, compresslevel=6),
         etag=compute_etag(content),
         refresh_at=time.monotonic() + REFRESH_SECONDS,
+        route=route,
     )
 
 
@@ -101,6 +104,7 @@ class PublicCacheMiddleware:
         key = (scope["path"], scope["query_string"])
         body = self.cache.get(key)
         if body is not None and time.monotonic() < body.refresh_at:
+            scope["route"] = body.route  # For the request log.
             await build_response(body, Headers(scope=scope))(scope, receive, send)
             return
         if body is not None:
@@ -115,7 +119,7 @@ class PublicCacheMiddleware:
             if not is_cacheable:
                 await send(message)
             elif message["type"] == "http.response.body":
-                self.cache[key] = new_body = create_cached_body(message["body"])
+                self.cache[key] = new_body = create_cached_body(message["body"], scope["route"])
                 await build_response(new_body, Headers(scope=scope))(scope, receive, send)
 
         await self.app(scope, receive, store_and_send)

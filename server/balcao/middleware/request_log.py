@@ -7,6 +7,14 @@ from starlette.types import ASGIApp, Message, Receive, Scope, Send
 logger = structlog.get_logger()
 
 
+def get_route_template(scope: Scope) -> str | None:
+    """A route's `path` omits the prefix under which `balcao.routers` includes its router."""
+    path: str | None = getattr(scope.get("route"), "path", None)
+    if path is not None and scope["path"].startswith(("/staff/", "/web/")):
+        return f"/{scope['path'].split('/')[1]}{path}"
+    return path
+
+
 class RequestLogMiddleware:
     """Gives each request an id and logs its route template, since a path can hold a secret."""
 
@@ -27,7 +35,7 @@ class RequestLogMiddleware:
                 logger.info(
                     "request",
                     method=scope["method"],
-                    route=getattr(scope.get("route"), "path", None),
+                    route=get_route_template(scope),
                     status=message["status"],
                     duration_ms=round((time.perf_counter() - started_at) * 1000, 1),
                 )
