@@ -10,11 +10,13 @@ from balcao.core.logging import configure_logging
 from balcao.core.settings import ServerSettings, Settings, SmtpSettings
 from balcao.mail.mailer import SmtpMailer
 from balcao.notifications.gateway import LivePushGateway
+from balcao.production.allocator import limit_retained_memory
 from balcao.production.portal import mount_portal
 
 
 def create_production_app() -> FastAPI:
     configure_logging()
+    limit_retained_memory()
     app = create_app(Settings(), SmtpMailer(SmtpSettings()), LivePushGateway())
     mount_portal(app, ServerSettings().portal_directory)
     # FastAPI prepares included routes on first use, which would stall the first requests.
