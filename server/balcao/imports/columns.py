@@ -26,6 +26,8 @@ class Column:
     """Other headers, the preferred first. Case, accents, punctuation and "de" are ignored."""
     is_required: bool = False
     hint: str = ""
+    companions: tuple[str, ...] = ()
+    """For a header that can also be a row counter's: columns of which the file must have one."""
 
     @property
     def header_keys(self) -> list[str]:
@@ -51,7 +53,15 @@ def suggest_mapping(columns: Sequence[Column], headers: Sequence[str]) -> Column
         key = next((key for key in column.header_keys if key in file_keys), None)
         if key and file_keys.count(key) == 1 and file_keys.index(key) not in mapping.values():
             mapping[column.name] = file_keys.index(key)
+    for column in columns:
+        if column.name in mapping and is_likely_row_counter(column, mapping):
+            del mapping[column.name]
     return mapping
+
+
+def is_likely_row_counter(column: Column, mapping: ColumnMapping) -> bool:
+    has_companion = any(name in mapping for name in column.companions)
+    return bool(column.companions) and (mapping[column.name] == 0 or not has_companion)
 
 
 def check_required_columns(columns: Sequence[Column], mapping: ColumnMapping) -> None:

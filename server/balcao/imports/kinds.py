@@ -23,8 +23,8 @@ class Parameter:
 
     name: str
     label: str
-    input_type: Literal["date", "month", "employer"]
-    """Yields a `date`, the month's first day, or an employer's id."""
+    input_type: Literal["date", "month"]
+    """Yields a `date`; for a month, its first day."""
     is_required: bool = True
     hint: str = ""
 

@@ -1,6 +1,5 @@
 from collections.abc import Callable
 from typing import Any
-from uuid import UUID
 
 from balcao.core.errors import ValidationFailedError
 from balcao.imports.kinds import ImportKind
@@ -9,7 +8,6 @@ from balcao.spreadsheets.dates import parse_date, parse_month
 PARSERS: dict[str, Callable[[str], object]] = {
     "date": parse_date,
     "month": parse_month,
-    "employer": UUID,
 }
 
 

@@ -17,7 +17,7 @@ class ImportColumn(ApiModel):
 
 
 class ImportParameter(ImportColumn):
-    input_type: Literal["date", "month", "employer"]
+    input_type: Literal["date", "month"]
 
 
 class ImportLimits(ApiModel):

@@ -122,7 +122,12 @@ MEMBER_COLUMNS = (
     ),
     Column("postal_code", "CEP", cells.parse_postal_code, ("Código postal",)),
     Column("street", "Logradouro", synonyms=("Rua", "Endereço", "End.")),
-    Column("number", "Número", synonyms=("Nº", "Núm.", "Nro.", "Número da casa")),
+    Column(
+        "number",
+        "Número",
+        synonyms=("Nº", "Núm.", "Nro.", "Número da casa"),
+        companions=("street", "postal_code"),
+    ),
     Column("complement", "Complemento", synonyms=("Compl.",)),
     Column("district", "Bairro"),
     Column("city", "Cidade", synonyms=("Município",)),

@@ -7,6 +7,7 @@ from sqlalchemy import select
 
 from balcao.core.clock import get_now
 from balcao.imports import execution
+from balcao.imports.columns import suggest_mapping
 from balcao.member_spreadsheets import importing
 from balcao.members.models import Employer, Member
 from dev.factories import create_member, save_record
@@ -173,3 +174,13 @@ async def test_import_keeps_a_change_made_after_its_batch_was_read(driver, sessi
 
     await session.refresh(member)
     assert (member.job_title, member.phone) == ("Gerente", "1935550100")
+
+
+@pytest.mark.parametrize(
+    ("headers", "expected_index"),
+    [("CPF;Nº;Nome", None), ("Nº;CPF;Rua", None), ("CPF;Rua;Nº", 2), ("CPF;Número;CEP", 1)],
+)
+def test_number_column_is_a_street_number_only_beside_an_address(headers, expected_index):
+    mapping = suggest_mapping(importing.MEMBER_IMPORT.columns, headers.split(";"))
+
+    assert mapping.get("number") == expected_index
