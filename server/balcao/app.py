@@ -23,8 +23,7 @@ from balcao.routers import include_routers
 @asynccontextmanager
 async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
     runtime: Runtime = app.state.runtime
-    app.state.live_hub = hub = LiveHub(runtime.settings.database_url, runtime.clear_caches)
-    listener = asyncio.create_task(hub.listen_forever())
+    listener = asyncio.create_task(app.state.live_hub.listen_forever())
     yield
     listener.cancel()
     await asyncio.wait([listener])
@@ -50,6 +49,7 @@ def create_api() -> FastAPI:
 def create_app(settings: Settings, mailer: Mailer, push_gateway: PushGateway) -> FastAPI:
     app = create_api()
     app.state.runtime = runtime = Runtime(settings, mailer, push_gateway)
+    app.state.live_hub = LiveHub(settings.database_url, runtime.clear_caches)
     # The last middleware added is the first to see a request.
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(StaffUploadMiddleware)

@@ -72,8 +72,8 @@ APP_ROUTERS = [
     balcao.notifications.device_router.router,
     balcao.cards.router.router,
     balcao.fees.router.router,
-    balcao.appointments.router.router,
     balcao.clinic.router.router,
+    balcao.appointments.router.router,
     balcao.declarations.router.router,
     balcao.notifications.router.router,
     balcao.union.router.router,
@@ -151,12 +151,12 @@ async def apply_request_zone(connection: HTTPConnection) -> None:
 
 def include_routers(root: APIRouter) -> None:
     zone = Depends(apply_request_zone)
-    for router in STANDALONE_ROUTERS:
-        root.include_router(router)
     for router in APP_ROUTERS:
         root.include_router(
             router, dependencies=[zone], responses=errors.declare_errors(*COMMON_ERRORS)
         )
+    for router in STANDALONE_ROUTERS:
+        root.include_router(router)
     for router in STAFF_ROUTERS:
         root.include_router(
             router,

@@ -1,7 +1,7 @@
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, bindparam, func, select
-from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from balcao.appointments.models import Appointment, AppointmentStatus
 from balcao.appointments.schemas import (
@@ -12,7 +12,7 @@ from balcao.appointments.schemas import (
 )
 from balcao.clinic.models import Procedure, Professional, Slot
 from balcao.core.clock import get_now
-from balcao.core.database import fetch_rows
+from balcao.core.database import Database
 from balcao.core.errors import NotFoundError
 from balcao.dependents.models import Dependent
 from balcao.members.models import Member
@@ -64,10 +64,10 @@ STATEMENTS_BY_PERIOD = {
 
 
 async def find_member_appointments(
-    connection: AsyncConnection, member_id: UUID, period: AppointmentPeriod | None, offset: int
+    database: Database, member_id: UUID, period: AppointmentPeriod | None, offset: int
 ) -> AppointmentList:
     parameters = {"member_id": member_id, "now": get_now(), "offset": offset}
-    rows = await fetch_rows(connection, STATEMENTS_BY_PERIOD[period], parameters)
+    rows = await database.read_rows(STATEMENTS_BY_PERIOD[period], parameters)
     next_cursor = str(offset + PAGE_SIZE) if len(rows) > PAGE_SIZE else None
     return AppointmentList.model_validate({"items": rows[:PAGE_SIZE], "next_cursor": next_cursor})
 

@@ -16,7 +16,7 @@ from balcao.appointments.schemas import (
 from balcao.auth.dependencies import CurrentClaims, CurrentMember
 from balcao.clinic.availability import BOOKING_NOTICE
 from balcao.core.clock import get_now
-from balcao.core.dependencies import ReadConnection, ReadSession, TransactionSession
+from balcao.core.dependencies import CurrentRuntime, ReadSession, TransactionSession
 from balcao.core.errors import NotFoundError, UnauthenticatedError, declare_errors
 from balcao.dependents.errors import DependentNotFoundError
 from balcao.idempotency.dependencies import Idempotency
@@ -29,11 +29,13 @@ router = APIRouter(
 @router.get("")
 async def list_appointments(
     claims: CurrentClaims,
-    connection: ReadConnection,
+    runtime: CurrentRuntime,
     period: AppointmentPeriod | None = None,
     cursor: Annotated[str, Query(pattern=r"^[0-9]{1,6}$")] = "0",
 ) -> AppointmentList:
-    return await listing.find_member_appointments(connection, claims.member_id, period, int(cursor))
+    return await listing.find_member_appointments(
+        runtime.database, claims.member_id, period, int(cursor)
+    )
 
 
 @router.post(

@@ -3,7 +3,6 @@ from uuid import UUID
 
 import structlog
 from sqlalchemy import bindparam, select
-from sqlalchemy.ext.asyncio import AsyncConnection
 
 from balcao.cards.schemas import MembershipCard, MemberSnapshot
 from balcao.cards.signing import SignedCard, create_qr_payload
@@ -47,17 +46,16 @@ def read_photo_data_uri(media: MediaStore, photo_path: str | None) -> str | None
     return f"data:image/jpeg;base64,{base64.b64encode(photo).decode()}"
 
 
-async def build_card(
-    runtime: Runtime, connection: AsyncConnection, member_id: UUID
-) -> MembershipCard:
-    row = (await connection.execute(SELECT_CARD, {"member_id": member_id})).one_or_none()
-    if row is None:
+async def build_card(runtime: Runtime, member_id: UUID) -> MembershipCard:
+    rows = await runtime.database.read_rows(SELECT_CARD, {"member_id": member_id})
+    if not rows:
         raise UnauthenticatedError("The access token's account was erased.")
-    photo_url = read_photo_data_uri(runtime.media, row.photo_path)
-    signed_card = SignedCard(row.registration_number, row.card_expiry)
+    [row] = rows
+    photo_url = read_photo_data_uri(runtime.media, row["photo_path"])
+    signed_card = SignedCard(row["registration_number"], row["card_expiry"])
     return MembershipCard(
-        member=MemberSnapshot(**row._asdict(), photo_url=photo_url),
+        member=MemberSnapshot(**row, photo_url=photo_url),
         qr_payload=create_qr_payload(runtime.settings, signed_card),
-        union_name=row.union_name,
+        union_name=row["union_name"],
         utc_offset_minutes=get_union_offset_minutes(),
     )

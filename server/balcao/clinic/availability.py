@@ -4,12 +4,12 @@ from datetime import datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy import and_, any_, bindparam, exists, extract, select
-from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from balcao.clinic.models import Procedure, Professional, ScheduleBlock, Slot, Specialty
 from balcao.clinic.schemas import BookableProfessional, FreeSlotList, ProcedureDetail
 from balcao.core.clock import get_now
-from balcao.core.database import fetch_rows
+from balcao.core.database import Database
 
 BOOKING_NOTICE = timedelta(hours=2)
 LISTING_HORIZON = timedelta(days=90)
@@ -60,10 +60,10 @@ def get_listing_window() -> dict[str, datetime]:
 
 
 async def find_free_slots(
-    connection: AsyncConnection, professional_id: UUID, procedure_id: UUID
+    database: Database, professional_id: UUID, procedure_id: UUID
 ) -> FreeSlotList:
     parameters = {"professional_id": professional_id, "procedure_id": procedure_id}
-    rows = await fetch_rows(connection, SELECT_FREE_SLOTS, {**parameters, **get_listing_window()})
+    rows = await database.read_rows(SELECT_FREE_SLOTS, {**parameters, **get_listing_window()})
     return FreeSlotList.model_validate({"items": rows})
 
 

@@ -7,7 +7,7 @@ from balcao.auth.dependencies import CurrentClaims
 from balcao.clinic import availability
 from balcao.clinic.models import Specialty
 from balcao.clinic.schemas import BookableProfessional, FreeSlotList, ProcedureDetail
-from balcao.core.dependencies import ReadConnection, ReadSession
+from balcao.core.dependencies import CurrentRuntime, ReadSession
 from balcao.core.errors import UnauthenticatedError, declare_errors
 from balcao.core.schemas import ItemList
 
@@ -17,12 +17,12 @@ router = APIRouter(tags=["Appointments"], responses=declare_errors(Unauthenticat
 @router.get("/slots")
 async def list_slots(
     _claims: CurrentClaims,
-    connection: ReadConnection,
+    runtime: CurrentRuntime,
     professional_id: Annotated[UUID, Query(alias="professionalId")],
     procedure_id: Annotated[UUID, Query(alias="procedureId")],
 ) -> FreeSlotList:
     """List the free slots from two hours to 90 days ahead, earliest first."""
-    return await availability.find_free_slots(connection, professional_id, procedure_id)
+    return await availability.find_free_slots(runtime.database, professional_id, procedure_id)
 
 
 @router.get("/professionals")

@@ -1,6 +1,7 @@
 from uuid import UUID
 
-from pydantic import Field, computed_field
+from pydantic import Field, computed_field, with_config
+from typing_extensions import TypedDict
 
 from balcao.clinic.models import Specialty
 from balcao.core.schemas import ApiModel, ItemList, ShortText, UnionDateTime
@@ -47,7 +48,9 @@ class ProcedureDetail(ApiModel):
     active: bool
 
 
-class FreeSlot(ApiModel):
+# A response holds hundreds of these, and a dictionary is cheaper to build than a model.
+@with_config(ApiModel.model_config)
+class FreeSlot(TypedDict):
     id: UUID
     starts_at: UnionDateTime
 

@@ -1,20 +1,23 @@
-from collections.abc import Iterator, Mapping
-from contextlib import contextmanager
-from functools import partial
+from collections.abc import Iterable, Iterator, Mapping
+from contextlib import closing, contextmanager
+from functools import lru_cache, partial
 from typing import Any, TypeVar
 from uuid import UUID
 
 import asyncpg
-from sqlalchemy import Executable
-from sqlalchemy.exc import IntegrityError
+from sqlalchemy import event
+from sqlalchemy.dialects.postgresql.asyncpg import PGDialect_asyncpg
+from sqlalchemy.exc import DisconnectionError, IntegrityError
 from sqlalchemy.ext.asyncio import (
-    AsyncConnection,
     AsyncEngine,
     AsyncSession,
     async_sessionmaker,
     create_async_engine,
 )
+from sqlalchemy.pool import ConnectionPoolEntry
+from sqlalchemy.sql.compiler import SQLCompiler
 
+from balcao.core.bulk import AnySelect
 from balcao.core.errors import ApiError, NotFoundError
 from balcao.core.models import Record
 from balcao.core.settings import DatabaseSettings
@@ -22,7 +25,6 @@ from balcao.core.settings import DatabaseSettings
 CONNECT_TIMEOUT_SECONDS = 5
 
 RecordT = TypeVar("RecordT", bound=Record)
-Executor = AsyncSession | AsyncConnection
 
 
 async def connect_to_database(database_url: str) -> asyncpg.Connection:
@@ -45,6 +47,16 @@ def create_engine(settings: DatabaseSettings, **options: Any) -> AsyncEngine:
     )
 
 
+def discard_closed_connection(_connection: object, entry: ConnectionPoolEntry, _: object) -> None:
+    if entry.driver_connection is not None and entry.driver_connection.is_closed():
+        raise DisconnectionError
+
+
+@lru_cache(maxsize=64)
+def compile_statement(statement: AnySelect) -> SQLCompiler:
+    return statement.compile(dialect=PGDialect_asyncpg())  # type: ignore[no-untyped-call]
+
+
 class Database:
     def __init__(self, settings: DatabaseSettings) -> None:
         self.engine = create_engine(settings)
@@ -55,6 +67,25 @@ class Database:
             settings, isolation_level="AUTOCOMMIT", skip_autocommit_rollback=True
         )
         self.create_read_session = async_sessionmaker(self.read_engine, autoflush=False)
+        event.listen(self.read_engine.sync_engine, "checkout", discard_closed_connection)
+
+    async def read_rows(
+        self, statement: AnySelect, parameters: Mapping[str, Any]
+    ) -> list[dict[str, Any]]:
+        """Run a module-level `statement` on the driver, at under half the CPU of `fetch_rows`.
+
+        Values skip SQLAlchemy's types, so an enum column is text, and `in_` takes no list.
+        """
+        compiled = compile_statement(statement)
+        values = compiled.construct_params(parameters)
+        arguments = [values[name] for name in compiled.positiontup or ()]
+        with closing(await self.read_engine.raw_connection()) as pooled:
+            connection: asyncpg.Connection = pooled.driver_connection
+            try:
+                records = await connection.fetch(compiled.string, *arguments)
+            except (asyncpg.InterfaceError, asyncpg.InternalClientError) as error:
+                raise ConnectionError("The database connection is unusable.") from error
+        return convert_to_dictionaries(records[0].keys(), records) if records else []
 
     async def close(self) -> None:
         await self.engine.dispose()
@@ -62,12 +93,18 @@ class Database:
 
 
 async def fetch_rows(
-    executor: Executor, statement: Executable, parameters: Mapping[str, Any]
+    session: AsyncSession, statement: AnySelect, parameters: Mapping[str, Any]
 ) -> list[dict[str, Any]]:
-    """Return the rows as plain dictionaries, which Pydantic validates fastest."""
-    result = await executor.execute(statement, parameters)
-    names = tuple(result.keys())
-    return [dict(zip(names, row, strict=True)) for row in result.all()]
+    result = await session.execute(statement, parameters)
+    return convert_to_dictionaries(result.keys(), result.all())
+
+
+def convert_to_dictionaries(
+    column_names: Iterable[str], rows: Iterable[Iterable[Any]]
+) -> list[dict[str, Any]]:
+    """Pydantic validates plain dictionaries faster than any row type."""
+    names = tuple(column_names)
+    return [dict(zip(names, row, strict=True)) for row in rows]
 
 
 async def add_record(session: AsyncSession, record: RecordT) -> RecordT:

@@ -3,10 +3,10 @@ from ipaddress import IPv6Address, IPv6Network
 from typing import Annotated
 
 from fastapi import BackgroundTasks, Depends, Request
-from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
+from sqlalchemy.ext.asyncio import AsyncSession
 from starlette.requests import HTTPConnection
 
-from balcao.core.runtime import Runtime, get_after_commit_tasks
+from balcao.core.runtime import Runtime, commit_unless_failed, get_after_commit_tasks
 
 
 def get_app_runtime(connection: HTTPConnection) -> Runtime:
@@ -22,9 +22,8 @@ async def provide_transaction_session(
     request: Request, background_tasks: BackgroundTasks
 ) -> AsyncIterator[AsyncSession]:
     runtime = get_app_runtime(request)
-    async with runtime.database.create_session() as session:
+    async with commit_unless_failed(runtime) as session:
         yield session
-        await session.commit()
     for task in get_after_commit_tasks(session):
         background_tasks.add_task(task, runtime)
 
@@ -32,11 +31,6 @@ async def provide_transaction_session(
 async def provide_read_session(request: Request) -> AsyncIterator[AsyncSession]:
     async with get_app_runtime(request).database.create_read_session() as session:
         yield session
-
-
-async def provide_read_connection(request: Request) -> AsyncIterator[AsyncConnection]:
-    async with get_app_runtime(request).database.read_engine.connect() as connection:
-        yield connection
 
 
 async def get_client_address(connection: HTTPConnection) -> str:
@@ -53,6 +47,4 @@ CurrentRuntime = Annotated[Runtime, Depends(provide_runtime)]
 # The "function" scope commits and releases the connection before the response is sent.
 TransactionSession = Annotated[AsyncSession, Depends(provide_transaction_session, scope="function")]
 ReadSession = Annotated[AsyncSession, Depends(provide_read_session, scope="function")]
-# For the busiest reads, which select columns: a connection costs about half the CPU of a session.
-ReadConnection = Annotated[AsyncConnection, Depends(provide_read_connection, scope="function")]
 ClientAddress = Annotated[str, Depends(get_client_address)]

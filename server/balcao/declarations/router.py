@@ -4,7 +4,7 @@ from fastapi import APIRouter
 from sqlalchemy import select
 
 from balcao.auth.dependencies import CurrentClaims, CurrentMember
-from balcao.core.dependencies import CurrentRuntime, ReadConnection, ReadSession, TransactionSession
+from balcao.core.dependencies import CurrentRuntime, ReadSession, TransactionSession
 from balcao.core.errors import NotFoundError, UnauthenticatedError, declare_errors
 from balcao.core.schemas import ItemList
 from balcao.declarations import service
@@ -19,9 +19,9 @@ router = APIRouter(tags=["Declarations"], responses=declare_errors(Unauthenticat
 
 @router.get("/declarations")
 async def list_declarations(
-    claims: CurrentClaims, connection: ReadConnection, runtime: CurrentRuntime
+    claims: CurrentClaims, runtime: CurrentRuntime
 ) -> ItemList[Declaration]:
-    items = await service.fetch_declarations(connection, runtime.media, claims.member_id)
+    items = await service.fetch_declarations(runtime.database, runtime.media, claims.member_id)
     return ItemList[Declaration](items=items)
 
 

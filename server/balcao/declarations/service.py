@@ -3,10 +3,10 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, bindparam, func, select
-from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
+from sqlalchemy import bindparam, func, select
+from sqlalchemy.ext.asyncio import AsyncSession
 
-from balcao.core.database import add_record
+from balcao.core.database import Database, add_record, fetch_rows
 from balcao.core.errors import NotFoundError
 from balcao.declarations.errors import DeclarationTypeUnavailableError, TooManyOpenDeclarationsError
 from balcao.declarations.models import OPEN_STATUSES, DeclarationRequest, DeclarationType
@@ -39,15 +39,15 @@ SELECT_DECLARATIONS = (
 SELECT_DECLARATION = SELECT_DECLARATIONS.where(DeclarationRequest.id == bindparam("request_id"))
 
 
-def build_declaration(row: Row[*tuple[Any, ...]], media: MediaStore) -> Declaration:
-    file_url = media.get_signed_url(row.file_path) if row.file_path else None
-    return Declaration.model_validate(row._asdict() | {"file_url": file_url})
+def build_declaration(row: dict[str, Any], media: MediaStore) -> Declaration:
+    file_url = media.get_signed_url(row["file_path"]) if row["file_path"] else None
+    return Declaration.model_validate(row | {"file_url": file_url})
 
 
 async def fetch_declarations(
-    connection: AsyncConnection, media: MediaStore, member_id: UUID
+    database: Database, media: MediaStore, member_id: UUID
 ) -> list[Declaration]:
-    rows = await connection.execute(SELECT_DECLARATIONS, {"member_id": member_id})
+    rows = await database.read_rows(SELECT_DECLARATIONS, {"member_id": member_id})
     return [build_declaration(row, media) for row in rows]
 
 
@@ -55,10 +55,10 @@ async def fetch_declaration(
     session: AsyncSession, media: MediaStore, member_id: UUID, request_id: UUID
 ) -> Declaration:
     parameters = {"member_id": member_id, "request_id": request_id}
-    row = (await session.execute(SELECT_DECLARATION, parameters)).one_or_none()
-    if row is None:
+    rows = await fetch_rows(session, SELECT_DECLARATION, parameters)
+    if not rows:
         raise NotFoundError(f"The member has no declaration request {request_id}.")
-    return build_declaration(row, media)
+    return build_declaration(rows[0], media)
 
 
 async def check_open_request_limit(session: AsyncSession, member_id: UUID) -> None:

@@ -16,13 +16,13 @@ from sqlalchemy import (
     select,
     true,
 )
-from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from balcao.banking.digital_line import format_digital_line
 from balcao.banking.pix import build_pix_payload
 from balcao.core.bulk import AnySelect
 from balcao.core.clock import get_union_today
-from balcao.core.database import fetch_rows
+from balcao.core.database import Database, fetch_rows
 from balcao.core.errors import NotFoundError
 from balcao.fees.columns import FEE_COLUMNS, IS_OVERDUE, OPEN
 from balcao.fees.models import Fee
@@ -129,10 +129,10 @@ async def get_outstanding_fees(session: AsyncSession, member_id: UUID) -> Outsta
 
 
 async def list_member_fees(
-    connection: AsyncConnection, signer: UrlSigner, member_id: UUID, year: int | None
+    database: Database, signer: UrlSigner, member_id: UUID, year: int | None
 ) -> MemberFeeList:
     parameters = {"member_id": member_id, "year": year}
-    rows = await fetch_rows(connection, SELECT_YEAR, parameters)
+    rows = await database.read_rows(SELECT_YEAR, parameters)
     return MemberFeeList.model_validate(
         {
             "items": [get_fee_values(row, signer) for row in rows if row["id"]],

@@ -4,7 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from balcao.auth.dependencies import CurrentClaims, CurrentMember
-from balcao.core.dependencies import CurrentRuntime, ReadConnection, ReadSession, TransactionSession
+from balcao.core.dependencies import CurrentRuntime, ReadSession, TransactionSession
 from balcao.core.errors import NotFoundError, UnauthenticatedError, declare_errors
 from balcao.fees import member_fees
 from balcao.fees.errors import TreasuryBusyError
@@ -26,13 +26,12 @@ router = APIRouter(tags=["Fees"], responses=declare_errors(UnauthenticatedError)
 @router.get("/fees")
 async def list_fees(
     claims: CurrentClaims,
-    connection: ReadConnection,
     runtime: CurrentRuntime,
     year: Annotated[int | None, Query(ge=1900, le=2100)] = None,
 ) -> MemberFeeList:
     """List the fees of `year`, which defaults to the latest year that has any."""
     return await member_fees.list_member_fees(
-        connection, runtime.url_signer, claims.member_id, year
+        runtime.database, runtime.url_signer, claims.member_id, year
     )
 
 
@@ -69,7 +68,7 @@ async def request_slip(
 @router.get("/statement")
 async def get_statement(
     claims: CurrentClaims,
-    connection: ReadConnection,
+    runtime: CurrentRuntime,
     cursor: Annotated[str | None, Query(pattern=r"^[0-9]{1,18}$")] = None,
 ) -> StatementPage:
-    return await get_statement_page(connection, claims.member_id, cursor)
+    return await get_statement_page(runtime.database, claims.member_id, cursor)

@@ -3,11 +3,11 @@
 from uuid import UUID
 
 from sqlalchemy import BigInteger, and_, bindparam, func, or_, select, tuple_
-from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from balcao.banking.amounts import ZERO
 from balcao.core.bulk import AnySelect
-from balcao.core.database import fetch_rows
+from balcao.core.database import Database
 from balcao.fees.models import Fee, StatementEntry
 from balcao.fees.schemas import StatementItem, StatementPage
 
@@ -69,11 +69,11 @@ SELECT_PAGE = select_entries(
 
 
 async def get_statement_page(
-    connection: AsyncConnection, member_id: UUID, cursor: str | None
+    database: Database, member_id: UUID, cursor: str | None
 ) -> StatementPage:
     """Return the entries before `cursor`, which is the number of the previous page's last one."""
     parameters = {"member_id": member_id, "cursor": int(cursor) if cursor else None}
-    rows = await fetch_rows(connection, SELECT_PAGE, parameters)
+    rows = await database.read_rows(SELECT_PAGE, parameters)
     return StatementPage.model_validate(
         {
             "items": rows[:PAGE_SIZE],

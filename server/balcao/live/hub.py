@@ -1,14 +1,19 @@
 """Routes the events of every process to the WebSockets of this worker."""
 
 import asyncio
+import math
 from collections import defaultdict
-from collections.abc import Callable, Iterator
+from collections.abc import Callable, Iterator, MutableMapping
 from contextlib import contextmanager
+from datetime import datetime
 from uuid import UUID
 
 import asyncpg
 import structlog
+from cachetools import TTLCache
 
+from balcao.auth.access_tokens import ACCESS_TOKEN_LIFETIME
+from balcao.core.clock import get_now
 from balcao.live.events import CHANNEL, LiveEvent, LiveTopic
 
 RECONNECT_DELAY_SECONDS = 1
@@ -54,6 +59,16 @@ class LiveHub:
         self.is_listening = asyncio.Event()
         # Visitors share the key `None`.
         self.subscriptions: defaultdict[UUID | None, set[Subscription]] = defaultdict(set)
+        self.listening_since = get_now()
+        # Members with a recent `SESSION` event. Only expiry evicts, once their tokens are invalid.
+        self.signed_out_members: MutableMapping[UUID, bool] = TTLCache(
+            maxsize=math.inf, ttl=2 * ACCESS_TOKEN_LIFETIME.total_seconds()
+        )
+
+    def can_session_have_ended(self, member_id: UUID, since: datetime) -> bool:
+        """Whether a session of `member_id` ended lately, or an event after `since` was missed."""
+        has_every_event = self.is_listening.is_set() and self.listening_since <= since
+        return not has_every_event or member_id in self.signed_out_members
 
     @contextmanager
     def subscribe(self, member_id: UUID | None) -> Iterator[Subscription]:
@@ -72,6 +87,8 @@ class LiveHub:
         if event.member_ids is None:
             # Clients refetch at once, and must not get a public response from before the event.
             self.clear_caches()
+        elif event.topic is LiveTopic.SESSION:
+            self.signed_out_members.update(dict.fromkeys(event.member_ids, True))
         for member_id in self.subscriptions if event.member_ids is None else event.member_ids:
             for subscription in self.subscriptions.get(member_id, ()):
                 subscription.add_topic(event.topic)
@@ -97,6 +114,7 @@ class LiveHub:
         )
         try:
             await connection.add_listener(CHANNEL, self.handle_notify)
+            self.listening_since = get_now()
             self.is_listening.set()
             await wait_until_disconnected(connection)
         finally:

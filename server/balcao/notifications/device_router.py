@@ -6,7 +6,7 @@ from fastapi.security import APIKeyHeader
 
 from balcao.auth.access_tokens import AccessClaims
 from balcao.auth.dependencies import MemberBearer, lock_current_member
-from balcao.core.dependencies import ClientAddress, ReadConnection, TransactionSession
+from balcao.core.dependencies import ClientAddress, CurrentRuntime, TransactionSession
 from balcao.core.errors import UnauthenticatedError, declare_errors
 from balcao.core.schemas import ItemList
 from balcao.notifications import devices
@@ -47,10 +47,11 @@ router = APIRouter(
 
 @router.get("/current/notifications")
 async def poll_notifications(
-    token: DeviceToken, connection: ReadConnection
+    token: DeviceToken, runtime: CurrentRuntime
 ) -> ItemList[NotificationContent]:
     """List the last week's unread notifications. The device skips those it already displayed."""
-    return ItemList[NotificationContent](items=await fetch_pending_pushes(connection, token))
+    pushes = await fetch_pending_pushes(runtime.database, token)
+    return ItemList[NotificationContent](items=pushes)
 
 
 @router.post("", status_code=201, responses=declare_errors(RateLimitedError))

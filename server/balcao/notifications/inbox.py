@@ -21,10 +21,11 @@ from sqlalchemy import (
     update,
 )
 from sqlalchemy.dialects.postgresql import insert
-from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
+from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
 from balcao.core.clock import get_now
+from balcao.core.database import Database
 from balcao.core.digests import compute_digest
 from balcao.core.errors import NotFoundError, UnauthenticatedError
 from balcao.members.models import Member, MemberStatus
@@ -109,23 +110,21 @@ SELECT_DEVICE_PUSHES = (
 
 
 async def fetch_inbox_page(
-    session: AsyncSession, member_id: UUID | None, cursor: UUID | None
+    database: Database, member_id: UUID | None, cursor: UUID | None
 ) -> InboxPage:
     statement = SELECT_NEXT_PAGE if cursor else SELECT_FIRST_PAGE
-    rows = (await session.execute(statement, {"member_id": member_id, "cursor": cursor})).all()
-    items = [InboxItem.model_validate(row._asdict()) for row in rows[:PAGE_SIZE]]
+    rows = await database.read_rows(statement, {"member_id": member_id, "cursor": cursor})
+    items = [InboxItem.model_validate(row) for row in rows[:PAGE_SIZE]]
     return InboxPage(items=items, next_cursor=items[-1].id if len(rows) > PAGE_SIZE else None)
 
 
-async def fetch_pending_pushes(
-    connection: AsyncConnection, token: str
-) -> list[NotificationContent]:
+async def fetch_pending_pushes(database: Database, token: str) -> list[NotificationContent]:
     """Return the recent unread notifications of the device with `token`, newest first."""
     parameters = {"token_digest": compute_digest(token), "oldest_time": get_now() - PUSH_LIFETIME}
-    rows = (await connection.execute(SELECT_DEVICE_PUSHES, parameters)).all()
+    rows = await database.read_rows(SELECT_DEVICE_PUSHES, parameters)
     if not rows:
         raise UnauthenticatedError
-    return [NotificationContent.model_validate(row._asdict()) for row in rows if row.id]
+    return [NotificationContent.model_validate(row) for row in rows if row["id"]]
 
 
 async def mark_inbox_read(session: AsyncSession, member_id: UUID, newest_id: UUID) -> None:

@@ -3,7 +3,7 @@ from uuid import UUID
 from fastapi import APIRouter
 
 from balcao.auth.dependencies import CurrentClaims, CurrentMember
-from balcao.core.dependencies import ReadSession, TransactionSession
+from balcao.core.dependencies import CurrentRuntime, TransactionSession
 from balcao.core.errors import NotFoundError, UnauthenticatedError, declare_errors
 from balcao.live.events import LiveTopic, publish_event
 from balcao.middleware.public_cache import PUBLIC_READ
@@ -15,15 +15,15 @@ router = APIRouter(tags=["Notifications"])
 
 @router.get("/notifications", responses=declare_errors(UnauthenticatedError))
 async def list_notifications(
-    claims: CurrentClaims, session: ReadSession, cursor: UUID | None = None
+    claims: CurrentClaims, runtime: CurrentRuntime, cursor: UUID | None = None
 ) -> InboxPage:
-    return await inbox.fetch_inbox_page(session, claims.member_id, cursor)
+    return await inbox.fetch_inbox_page(runtime.database, claims.member_id, cursor)
 
 
 @router.get("/notices", dependencies=[PUBLIC_READ])
-async def list_public_notices(session: ReadSession, cursor: UUID | None = None) -> InboxPage:
+async def list_public_notices(runtime: CurrentRuntime, cursor: UUID | None = None) -> InboxPage:
     """A visitor's inbox. `isRead` is always false, because the device keeps that state."""
-    return await inbox.fetch_inbox_page(session, None, cursor)
+    return await inbox.fetch_inbox_page(runtime.database, None, cursor)
 
 
 @router.put(

@@ -1,10 +1,13 @@
 from zoneinfo import ZoneInfo
 
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from balcao.core.clock import union_zone
 from balcao.core.runtime import Runtime
 from balcao.union.models import UnionSettings
+
+SELECT_TIME_ZONE = select(UnionSettings.time_zone)
 
 
 async def get_union_settings(session: AsyncSession) -> UnionSettings:
@@ -15,7 +18,6 @@ async def apply_union_zone(runtime: Runtime) -> None:
     """Set the time zone that `balcao.core.clock` uses in the current request or job."""
     zone: ZoneInfo | None = runtime.settings_cache.get("union_zone")
     if zone is None:
-        async with runtime.database.create_read_session() as session:
-            zone = ZoneInfo((await get_union_settings(session)).time_zone)
-        runtime.settings_cache["union_zone"] = zone
+        [row] = await runtime.database.read_rows(SELECT_TIME_ZONE, {})
+        runtime.settings_cache["union_zone"] = zone = ZoneInfo(row["time_zone"])
     union_zone.set(zone)

@@ -39,4 +39,4 @@ async def create_test_practice(
         member = await get_record(session, Member, options.booked_by_member_id)
         for slot in slots:
             await clinic_factories.create_appointment(session, member, slot)
-    return ItemList(items=[FreeSlot.model_validate(slot) for slot in slots])
+    return ItemList(items=[FreeSlot(id=slot.id, starts_at=slot.starts_at) for slot in slots])

@@ -99,6 +99,41 @@ const injectedRtkApi = api
         }),
         providesTags: ["Fees"],
       }),
+      listSlots: build.query<ListSlotsApiResponse, ListSlotsApiArg>({
+        query: (queryArg) => ({
+          url: `/slots`,
+          params: {
+            professionalId: queryArg.professionalId,
+            procedureId: queryArg.procedureId,
+          },
+        }),
+        providesTags: ["Appointments"],
+      }),
+      listProfessionals: build.query<
+        ListProfessionalsApiResponse,
+        ListProfessionalsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/professionals`,
+          params: {
+            specialty: queryArg.specialty,
+          },
+        }),
+        providesTags: ["Appointments"],
+      }),
+      listProcedures: build.query<
+        ListProceduresApiResponse,
+        ListProceduresApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/procedures`,
+          params: {
+            specialty: queryArg.specialty,
+            professionalId: queryArg.professionalId,
+          },
+        }),
+        providesTags: ["Appointments"],
+      }),
       listAppointments: build.query<
         ListAppointmentsApiResponse,
         ListAppointmentsApiArg
@@ -141,41 +176,6 @@ const injectedRtkApi = api
           method: "DELETE",
         }),
         invalidatesTags: ["Appointments"],
-      }),
-      listSlots: build.query<ListSlotsApiResponse, ListSlotsApiArg>({
-        query: (queryArg) => ({
-          url: `/slots`,
-          params: {
-            professionalId: queryArg.professionalId,
-            procedureId: queryArg.procedureId,
-          },
-        }),
-        providesTags: ["Appointments"],
-      }),
-      listProfessionals: build.query<
-        ListProfessionalsApiResponse,
-        ListProfessionalsApiArg
-      >({
-        query: (queryArg) => ({
-          url: `/professionals`,
-          params: {
-            specialty: queryArg.specialty,
-          },
-        }),
-        providesTags: ["Appointments"],
-      }),
-      listProcedures: build.query<
-        ListProceduresApiResponse,
-        ListProceduresApiArg
-      >({
-        query: (queryArg) => ({
-          url: `/procedures`,
-          params: {
-            specialty: queryArg.specialty,
-            professionalId: queryArg.professionalId,
-          },
-        }),
-        providesTags: ["Appointments"],
       }),
       listDeclarations: build.query<
         ListDeclarationsApiResponse,
@@ -539,6 +539,23 @@ export type GetStatementApiResponse =
 export type GetStatementApiArg = {
   cursor?: string | null;
 };
+export type ListSlotsApiResponse =
+  /** status 200 Successful Response */ ItemListFreeSlot;
+export type ListSlotsApiArg = {
+  professionalId: string;
+  procedureId: string;
+};
+export type ListProfessionalsApiResponse =
+  /** status 200 Successful Response */ ItemListBookableProfessionalRead;
+export type ListProfessionalsApiArg = {
+  specialty?: Specialty | null;
+};
+export type ListProceduresApiResponse =
+  /** status 200 Successful Response */ ItemListProcedureDetail;
+export type ListProceduresApiArg = {
+  specialty?: Specialty | null;
+  professionalId?: string | null;
+};
 export type ListAppointmentsApiResponse =
   /** status 200 Successful Response */ AppointmentListRead;
 export type ListAppointmentsApiArg = {
@@ -558,23 +575,6 @@ export type GetAppointmentApiArg = {
 export type CancelAppointmentApiResponse = unknown;
 export type CancelAppointmentApiArg = {
   appointmentId: string;
-};
-export type ListSlotsApiResponse =
-  /** status 200 Successful Response */ ItemListFreeSlot;
-export type ListSlotsApiArg = {
-  professionalId: string;
-  procedureId: string;
-};
-export type ListProfessionalsApiResponse =
-  /** status 200 Successful Response */ ItemListBookableProfessionalRead;
-export type ListProfessionalsApiArg = {
-  specialty?: Specialty | null;
-};
-export type ListProceduresApiResponse =
-  /** status 200 Successful Response */ ItemListProcedureDetail;
-export type ListProceduresApiArg = {
-  specialty?: Specialty | null;
-  professionalId?: string | null;
 };
 export type ListDeclarationsApiResponse =
   /** status 200 Successful Response */ ItemListDeclaration;
@@ -1008,9 +1008,49 @@ export type StatementPageRead = {
   balance: string;
   nextCursor: string | null;
 };
+export type FreeSlot = {
+  id: string;
+  startsAt: string;
+};
+export type ItemListFreeSlot = {
+  items: FreeSlot[];
+};
+export type Specialty = "medical" | "dental";
+export type BookableProfessional = {
+  id: string;
+  name: string;
+  specialty: Specialty;
+  practiceArea: string | null;
+  active: boolean;
+  nextFreeAt: string | null;
+};
+export type BookableProfessionalRead = {
+  id: string;
+  name: string;
+  specialty: Specialty;
+  practiceArea: string | null;
+  active: boolean;
+  nextFreeAt: string | null;
+  photoUrl: string | null;
+};
+export type ItemListBookableProfessional = {
+  items: BookableProfessional[];
+};
+export type ItemListBookableProfessionalRead = {
+  items: BookableProfessionalRead[];
+};
+export type ProcedureDetail = {
+  id: string;
+  name: string;
+  specialty: Specialty;
+  durationMin: number;
+  active: boolean;
+};
+export type ItemListProcedureDetail = {
+  items: ProcedureDetail[];
+};
 export type AppointmentStatus =
   "scheduled" | "cancelled" | "attended" | "missed";
-export type Specialty = "medical" | "dental";
 export type AppointmentDetail = {
   id: string;
   status: AppointmentStatus;
@@ -1052,46 +1092,6 @@ export type BookingInput = {
   slotId: string;
   procedureId: string;
   patientDependentId?: string | null;
-};
-export type FreeSlot = {
-  id: string;
-  startsAt: string;
-};
-export type ItemListFreeSlot = {
-  items: FreeSlot[];
-};
-export type BookableProfessional = {
-  id: string;
-  name: string;
-  specialty: Specialty;
-  practiceArea: string | null;
-  active: boolean;
-  nextFreeAt: string | null;
-};
-export type BookableProfessionalRead = {
-  id: string;
-  name: string;
-  specialty: Specialty;
-  practiceArea: string | null;
-  active: boolean;
-  nextFreeAt: string | null;
-  photoUrl: string | null;
-};
-export type ItemListBookableProfessional = {
-  items: BookableProfessional[];
-};
-export type ItemListBookableProfessionalRead = {
-  items: BookableProfessionalRead[];
-};
-export type ProcedureDetail = {
-  id: string;
-  name: string;
-  specialty: Specialty;
-  durationMin: number;
-  active: boolean;
-};
-export type ItemListProcedureDetail = {
-  items: ProcedureDetail[];
 };
 export type DeclarationStatus =
   "submitted" | "in_progress" | "ready" | "rejected";
@@ -1458,18 +1458,18 @@ export const {
   useRequestSlipMutation,
   useGetStatementQuery,
   useLazyGetStatementQuery,
-  useListAppointmentsQuery,
-  useLazyListAppointmentsQuery,
-  useCreateAppointmentMutation,
-  useGetAppointmentQuery,
-  useLazyGetAppointmentQuery,
-  useCancelAppointmentMutation,
   useListSlotsQuery,
   useLazyListSlotsQuery,
   useListProfessionalsQuery,
   useLazyListProfessionalsQuery,
   useListProceduresQuery,
   useLazyListProceduresQuery,
+  useListAppointmentsQuery,
+  useLazyListAppointmentsQuery,
+  useCreateAppointmentMutation,
+  useGetAppointmentQuery,
+  useLazyGetAppointmentQuery,
+  useCancelAppointmentMutation,
   useListDeclarationsQuery,
   useLazyListDeclarationsQuery,
   useCreateDeclarationMutation,
