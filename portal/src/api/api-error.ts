@@ -40,7 +40,7 @@ export async function readApiError(response: Response): Promise<ApiError> {
   return new ApiError(response.status, body);
 }
 
-export function isSessionExpired(error: unknown): boolean {
+export function isUnauthenticated(error: unknown): boolean {
   return error instanceof ApiError && error.code === 'unauthenticated';
 }
 

@@ -54,6 +54,8 @@ const commonErrorTexts: ErrorTexts = {
   payload_too_large: 'O arquivo é grande demais.',
   rate_limited: body =>
     `Limite de tentativas atingido. Tente de novo em ${formatWait(body)}.`,
+  render_failed:
+    'Esta página teve um problema. Tente de novo e, se continuar, avise o suporte técnico.',
   service_unavailable:
     'O servidor está fora do ar. Tente de novo em instantes.',
   storage_unavailable:

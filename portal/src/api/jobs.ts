@@ -9,6 +9,7 @@ import { getErrorText } from './error-texts';
 export type Job = Schemas['JobDetail'];
 
 const POLL_INTERVAL_MS = 500;
+const RETRY_INTERVAL_MS = 3_000;
 
 export function isJobPending(job: Job): boolean {
   return job.finishedAt === null;
@@ -35,6 +36,8 @@ export function useJob(jobId: string | undefined): UseQueryResult<Job> {
             }),
           )
       : skipToken,
-    refetchInterval: query => getPollInterval(query.state.data),
+    // Without data the first request has failed, and the job is still running.
+    refetchInterval: ({ state }) =>
+      state.data ? getPollInterval(state.data) : RETRY_INTERVAL_MS,
   });
 }

@@ -5,7 +5,7 @@ import {
   queryOptions,
   skipToken,
 } from '@tanstack/react-query';
-import { isSessionExpired } from './api-error';
+import { isUnauthenticated } from './api-error';
 
 /** Holds true from a request's 401 until the person signs in again. */
 export const sessionExpiryQuery = queryOptions<boolean>({
@@ -14,7 +14,7 @@ export const sessionExpiryQuery = queryOptions<boolean>({
 });
 
 function recordSessionExpiry(error: Error): void {
-  if (isSessionExpired(error)) {
+  if (isUnauthenticated(error)) {
     queryClient.setQueryData(sessionExpiryQuery.queryKey, true);
   }
 }
@@ -28,6 +28,7 @@ export const queryClient: QueryClient = new QueryClient({
       retry: false,
       networkMode: 'always',
       refetchOnWindowFocus: false,
+      refetchOnReconnect: query => query.state.status === 'error',
     },
     mutations: { networkMode: 'always' },
   },

@@ -36,7 +36,6 @@ export function SessionExpiryDialog(): ReactElement | null {
       icon={LockKeyhole}
       title="Sua sessão terminou"
       description={`Digite a senha de ${email} para continuar de onde parou.`}
-      onClose={() => {}}
     >
       <Form
         noValidate

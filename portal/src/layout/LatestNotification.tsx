@@ -1,6 +1,6 @@
 import { Alert, Snackbar } from '@mui/material';
-import type { ReactElement } from 'react';
-import { useNotificationContext, useTranslate } from 'react-admin';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { useLocation, useNotificationContext, useTranslate } from 'react-admin';
 
 const SUCCESS_DURATION_MS = 4_000;
 const ERROR_DURATION_MS = 10_000;
@@ -10,11 +10,19 @@ export function LatestNotification(): ReactElement | null {
   const { notifications, resetNotifications } = useNotificationContext();
   const translate = useTranslate();
   const notification = notifications.at(-1);
+  const isError = ['error', 'warning'].includes(notification?.type ?? '');
+
+  // A failure belongs to its page, while a success is announced on the page that follows.
+  const { pathname } = useLocation();
+  const dismissError = useEffectEvent(() => isError && resetNotifications());
+  useEffect(() => {
+    dismissError();
+  }, [pathname]);
+
   if (!notification) {
     return null;
   }
-  const { message, type, notificationOptions } = notification;
-  const isError = type === 'error' || type === 'warning';
+  const { message, notificationOptions } = notification;
   return (
     <Snackbar
       key={notifications.length}

@@ -10,7 +10,9 @@ import { Menu } from 'lucide-react';
 import { Suspense, useState, type ReactElement, type ReactNode } from 'react';
 import { SkipNavigationButton } from 'react-admin';
 import { SessionExpiryDialog } from '../auth/SessionExpiryDialog';
-import { LoadingSkeleton } from '../components/feedback/LoadingSkeleton';
+import { PageSkeleton } from '../components/feedback/skeletons';
+import { OfflineBanner } from './OfflineBanner';
+import { PageErrorBoundary } from './PageErrorBoundary';
 import { Sidebar } from './Sidebar';
 import { Wordmark } from './Wordmark';
 
@@ -57,8 +59,11 @@ export function PanelLayout({ children }: PanelLayoutProps): ReactElement {
         ml={isWide ? `${SIDEBAR_WIDTH}px` : 0}
         sx={{ outline: 0 }}
       >
+        <OfflineBanner />
         <Box maxWidth={1320} mx="auto" p={{ xs: 2, md: 4 }}>
-          <Suspense fallback={<LoadingSkeleton />}>{children}</Suspense>
+          <PageErrorBoundary>
+            <Suspense fallback={<PageSkeleton />}>{children}</Suspense>
+          </PageErrorBoundary>
         </Box>
       </Box>
     </Suspense>

@@ -84,7 +84,7 @@ a {
   font-size: 0.8125rem;
   font-weight: 600;
 }
-.field :is(input, textarea) {
+.field input {
   width: 100%;
   min-height: 56px;
   padding: 12px 16px;
@@ -95,6 +95,12 @@ a {
   font:
     400 1rem 'Noto Sans',
     sans-serif;
+}
+.field [aria-invalid='true'] {
+  border-color: var(--danger);
+}
+.field-error {
+  color: var(--danger);
 }
 .field ::placeholder {
   color: var(--textMuted);
@@ -107,7 +113,7 @@ a {
   gap: 8px;
   width: 100%;
   min-height: 54px;
-  padding: 0 24px;
+  padding: 8px 24px;
   border: 0;
   border-radius: 27px;
   background: var(--accent);
@@ -138,27 +144,51 @@ a {
   text-align: center;
 }
 .verdict h2 {
-  font-size: 1.75rem;
+  margin-bottom: 4px;
+  font-size: 1.625rem;
+  line-height: 1.25;
 }
-.holder {
-  display: flex;
-  align-items: center;
-  gap: 16px;
-  padding: 16px 16px 0;
-}
-.holder-photo {
+
+.prompt {
   display: grid;
-  flex: none;
   place-content: center;
   justify-items: center;
-  width: 128px;
-  height: 128px;
-  border-radius: 16px;
-  background: var(--input);
-  object-fit: cover;
+  gap: 24px;
+  min-height: 280px;
+  padding: 32px;
+  border-radius: 24px;
+  background: var(--brand);
+  color: var(--onBrand);
   text-align: center;
 }
-.checked-at {
-  padding: 12px;
+.prompt-disc {
+  display: grid;
+  place-items: center;
+  width: 96px;
+  height: 96px;
+  border-radius: 50%;
+  outline: 2px solid var(--accent);
+  outline-offset: 5px;
+  background: var(--accent);
+  color: var(--onAccent);
+}
+@keyframes spin {
+  to {
+    rotate: 1turn;
+  }
+}
+@media (prefers-reduced-motion: no-preference) {
+  .spinner {
+    animation: spin 1s linear infinite;
+  }
+}
+
+.failure {
+  display: grid;
+  justify-items: center;
+  gap: 16px;
+  padding: 28px 20px 20px;
+  border-radius: 24px;
+  font-weight: 600;
   text-align: center;
 }

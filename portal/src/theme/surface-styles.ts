@@ -31,8 +31,18 @@ export function createSurfaceStyles(
     },
     MuiDialog: {
       styleOverrides: {
-        paper: { borderRadius: 24, border: `1px solid ${colors.border}` },
+        paper: {
+          borderRadius: 24,
+          border: `1px solid ${colors.border}`,
+          outline: 0,
+        },
       },
+    },
+    MuiPopover: {
+      styleOverrides: { paper: { border: `1px solid ${colors.border}` } },
+    },
+    MuiSkeleton: {
+      styleOverrides: { root: { backgroundColor: colors.border } },
     },
     MuiAlert: {
       styleOverrides: {
@@ -93,6 +103,8 @@ export function createSurfaceStyles(
             color: colors.success,
             backgroundColor: colors.successTint,
           },
+          // Its buttons would otherwise stay reachable by keyboard.
+          '& .RaBulkActionsToolbar-collapsed': { visibility: 'hidden' },
         },
       },
     },

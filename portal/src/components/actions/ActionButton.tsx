@@ -24,6 +24,7 @@ export function ActionButton<Values, Result>({
   return (
     <>
       <Button
+        aria-haspopup="dialog"
         variant={variant}
         size={size}
         disabled={disabled}

@@ -11,6 +11,7 @@ import {
 import { SubmitButton } from './SubmitButton';
 
 export interface ActionDialogProps<Values, Result> extends PanelDialogProps {
+  onClose: () => void;
   confirmLabel: string;
   defaultValues?: Partial<Values>;
   onSubmit: (values: Values) => Promise<Result>;

@@ -2,6 +2,7 @@ import { Trash2 } from 'lucide-react';
 import type { ReactElement } from 'react';
 import { useRecordContext, useRedirect, useResourceContext } from 'react-admin';
 import { dataProvider } from '../../api/data-provider';
+import { getReturnPath } from '../../utils/paths';
 import { ActionButton } from './ActionButton';
 
 interface DeleteRecordButtonProps {
@@ -29,7 +30,7 @@ export function DeleteRecordButton({
       }
       successMessage="ra.notification.deleted"
       refetchesPage={false}
-      onSuccess={() => redirect('list', resource)}
+      onSuccess={() => redirect(getReturnPath(`/${resource}`))}
     />
   );
 }

@@ -6,7 +6,7 @@ import {
   type DialogProps,
 } from '@mui/material';
 import type { LucideIcon } from 'lucide-react';
-import { useId, type ReactElement, type ReactNode } from 'react';
+import { useId, useRef, type ReactElement, type ReactNode } from 'react';
 import { IconDisc } from '../feedback/IconDisc';
 import type { Tone } from '../feedback/tones';
 
@@ -17,11 +17,12 @@ export interface PanelDialogProps extends Pick<DialogProps, 'maxWidth'> {
   description?: ReactNode;
   /** Makes the backdrop opaque. */
   hidesPage?: boolean;
-  onClose: () => void;
+  /** Without it, the dialog cannot be dismissed. */
+  onClose?: () => void;
   children?: ReactNode;
 }
 
-/** An open dialog. A click outside does not close it, so that typed text is not lost. */
+/** An open dialog. So that typed text is not lost, a click outside is ignored and Escape asks first. */
 export function PanelDialog({
   icon,
   tone,
@@ -33,6 +34,19 @@ export function PanelDialog({
   children,
 }: PanelDialogProps): ReactElement {
   const titleId = useId();
+  const hasTypedText = useRef(false);
+
+  function closeOnEscape(_event: object, reason: string): void {
+    if (
+      onClose &&
+      reason === 'escapeKeyDown' &&
+      (!hasTypedText.current ||
+        window.confirm('Fechar e descartar o que você digitou?'))
+    ) {
+      onClose();
+    }
+  }
+
   return (
     <Dialog
       open
@@ -42,7 +56,8 @@ export function PanelDialog({
         backdrop: { sx: hidesPage ? { bgcolor: 'tokens.surface' } : {} },
       }}
       aria-labelledby={titleId}
-      onClose={(_event, reason) => reason === 'escapeKeyDown' && onClose()}
+      onClose={closeOnEscape}
+      onInput={() => (hasTypedText.current = true)}
       // React events bubble out of the portal, to the table row that holds the dialog's button.
       onClick={event => event.stopPropagation()}
     >

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { ErrorState } from './ErrorState';
-import { LoadingSkeleton } from './LoadingSkeleton';
+import { SectionsSkeleton } from './skeletons';
 
 interface QueryViewProps<Data> {
   query: {
@@ -8,12 +8,15 @@ interface QueryViewProps<Data> {
     error: Error | null | undefined;
     refetch: () => void;
   };
+  /** The loading state, in the shape of the content. */
+  skeleton?: ReactNode;
   children: (data: Data) => ReactNode;
 }
 
 /** Renders a query's loading and error states, then `children` with its data. */
 export function QueryView<Data>({
   query,
+  skeleton = <SectionsSkeleton />,
   children,
 }: QueryViewProps<Data>): ReactNode {
   if (query.data !== undefined) {
@@ -22,6 +25,6 @@ export function QueryView<Data>({
   return query.error ? (
     <ErrorState error={query.error} onRetry={query.refetch} />
   ) : (
-    <LoadingSkeleton />
+    skeleton
   );
 }

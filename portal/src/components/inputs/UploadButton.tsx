@@ -5,12 +5,13 @@ import { useRef, type ChangeEvent, type ReactElement } from 'react';
 import { useNotify } from 'react-admin';
 
 export const IMAGE_TYPES = 'image/jpeg,image/png,image/webp';
+export const UPLOAD_MUTATION_KEY = ['upload'];
 
 interface UploadButtonProps extends Pick<ButtonProps, 'variant' | 'size'> {
   label: string;
   accept: string;
   multiple?: boolean;
-  /** Called once per file, in order. A rejection is shown as a notification. */
+  /** Called once per file, in order. A rejection is shown, and skips no other file. */
   onUpload: (file: File) => Promise<unknown>;
 }
 
@@ -26,12 +27,21 @@ export function UploadButton({
   const inputRef = useRef<HTMLInputElement>(null);
   const notify = useNotify();
   const upload = useMutation({
+    mutationKey: UPLOAD_MUTATION_KEY,
     mutationFn: async (files: File[]) => {
+      const failures: [File, Error][] = [];
       for (const file of files) {
-        await onUpload(file);
+        await onUpload(file).catch(error => failures.push([file, error]));
+      }
+      if (failures.length > 0) {
+        const texts = failures.map(
+          ([file, error]) => `${file.name}: ${error.message}`,
+        );
+        notify(texts.join(' '), { type: 'error' });
+        // The mutation cache watches failures for an expired session.
+        throw failures[0]![1];
       }
     },
-    onError: error => notify(error.message, { type: 'error' }),
   });
 
   function uploadChosenFiles({ target }: ChangeEvent<HTMLInputElement>): void {

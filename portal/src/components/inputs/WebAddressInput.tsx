@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { regex, TextInput, type TextInputProps } from 'react-admin';
+import { useFormContext } from 'react-hook-form';
 
 const validateWebAddress = regex(
   /^\s*https?:\/\/\S+\s*$/,
@@ -7,11 +8,21 @@ const validateWebAddress = regex(
 );
 
 export function WebAddressInput(props: TextInputProps): ReactElement {
+  const { getValues, setValue } = useFormContext();
+
+  function addMissingScheme(): void {
+    const address: string = getValues(props.source)?.trim() ?? '';
+    if (/^[\w-]+(\.[\w-]+)+(\/|$)/.test(address)) {
+      setValue(props.source, `https://${address}`, { shouldValidate: true });
+    }
+  }
+
   return (
     <TextInput
       type="url"
       placeholder="https://"
       validate={validateWebAddress}
+      onBlur={addMissingScheme}
       {...props}
     />
   );

@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
+import { useRefresh } from 'react-admin';
 import { getFormErrors, type FormErrors } from '../../api/api-error';
 import {
   findChangedPaths,
@@ -37,6 +38,7 @@ export function EditForm({
   save,
   ...formProps
 }: EditFormProps): ReactElement {
+  const refresh = useRefresh();
   const [conflict, setConflict] = useState<EditConflict>();
   // Other people's values that this person has chosen to keep or to replace.
   const [reviewedValues, setReviewedValues] = useState<RecordValues>({});
@@ -47,7 +49,9 @@ export function EditForm({
     const names = findConflictingFields({ original, edited, latest });
     if (names.length === 0) {
       setConflict(undefined);
-      return save(mergeChanges({ original, edited, latest }));
+      const errors = await save(mergeChanges({ original, edited, latest }));
+      // Other queries show the record too, as the sidebar does the signed-in account.
+      return errors ?? refresh();
     }
     const newConflict = {
       edited: pickFields(edited, names),

@@ -4,7 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Pagination, useListContext } from 'react-admin';
 import { EmptyState, type EmptyStateProps } from '../feedback/EmptyState';
 import { ErrorState } from '../feedback/ErrorState';
-import { LoadingSkeleton } from '../feedback/LoadingSkeleton';
+import { TableSkeleton } from '../feedback/skeletons';
 import { ListFilters } from './ListFilters';
 
 export const PAGE_SIZES = [25, 50, 100] as const;
@@ -23,7 +23,7 @@ function ListRows({ empty, children }: ListContentProps): ReactNode {
     return <ErrorState error={error} onRetry={refetch} />;
   }
   if (isPending) {
-    return <LoadingSkeleton />;
+    return <TableSkeleton />;
   }
   if (total !== 0) {
     return children;

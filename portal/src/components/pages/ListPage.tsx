@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
-import { ListBase, type ListBaseProps } from 'react-admin';
+import { useEffect, type ReactElement } from 'react';
+import { ListBase, useLocation, type ListBaseProps } from 'react-admin';
 import { LIST_META } from '../../api/data-provider';
+import { storeListSearch } from '../../utils/paths';
 import { ListContent, PAGE_SIZES, type ListContentProps } from './ListContent';
 import { PageHeader, type PageHeaderProps } from './PageHeader';
 
@@ -27,6 +28,8 @@ export function ListPage({
   children,
   ...query
 }: PageHeaderProps & ListContentProps & ListQueryProps): ReactElement {
+  const { pathname, search } = useLocation();
+  useEffect(() => storeListSearch(pathname, search), [pathname, search]);
   return (
     <ListBase {...listDefaults} {...query}>
       <PageHeader

@@ -2,6 +2,7 @@ import { Box, IconButton, Stack, Typography } from '@mui/material';
 import { ArrowLeft } from 'lucide-react';
 import type { ReactElement, ReactNode } from 'react';
 import { LinkBase } from 'react-admin';
+import { getReturnPath } from '../../utils/paths';
 
 export interface PageHeaderProps {
   title: string;
@@ -23,7 +24,7 @@ export function PageHeader({
       {backTo && (
         <IconButton
           component={LinkBase}
-          to={backTo}
+          to={getReturnPath(backTo)}
           aria-label="Voltar"
           size="large"
           sx={{ bgcolor: 'tokens.surface' }}

@@ -6,6 +6,7 @@ import {
   type CreateBaseProps,
 } from 'react-admin';
 import { dataProvider } from '../../api/data-provider';
+import { getReturnPath } from '../../utils/paths';
 import { QueryView } from '../feedback/QueryView';
 import { EditForm } from './EditForm';
 import { PageForm, type PageFormProps } from './PageForm';
@@ -41,7 +42,7 @@ export function CreatePage({
 
 /** A form that reads and updates `/staff/<resource>/<id>`. */
 export function EditPage({
-  redirect = 'list',
+  redirect,
   secondaryActions,
   actions,
   children,
@@ -51,7 +52,7 @@ export function EditPage({
   return (
     <EditBase
       mutationMode="pessimistic"
-      redirect={redirect}
+      redirect={redirect ?? getReturnPath(`/${resource}`)}
       redirectOnError={false}
       // `QueryView` shows a failure, so react-admin's notification would repeat it.
       queryOptions={{ onError: () => {} }}

@@ -7,6 +7,7 @@ import {
   type RaRecord,
 } from 'react-admin';
 import { QueryView } from '../feedback/QueryView';
+import { PageSkeleton } from '../feedback/skeletons';
 
 interface RecordViewProps<Item> {
   children: (record: Item) => ReactNode;
@@ -20,7 +21,9 @@ export function RecordView<Item extends RaRecord<string>>({
   const query = useGetOne<Item>(useResourceContext()!, { id: id! });
   return (
     <RecordContextProvider value={query.data}>
-      <QueryView query={query}>{children}</QueryView>
+      <QueryView query={query} skeleton={<PageSkeleton />}>
+        {children}
+      </QueryView>
     </RecordContextProvider>
   );
 }

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
-import { useNotify, useRefresh } from 'react-admin';
+import { useNotify } from 'react-admin';
 import type { RecordValues } from '../../utils/merge-changes';
 import { QueryView } from '../feedback/QueryView';
 import { EditForm } from './EditForm';
@@ -22,12 +22,10 @@ export function SettingsForm<Values extends object>({
 }: SettingsFormProps<Values>): ReactElement {
   const query = useQuery({ queryKey: ['settings', name], queryFn: load });
   const notify = useNotify();
-  const refresh = useRefresh();
 
   async function saveDocument(values: RecordValues): Promise<void> {
     await save(values as Values);
     notify('ra.notification.updated');
-    refresh();
   }
 
   return (

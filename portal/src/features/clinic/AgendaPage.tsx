@@ -8,6 +8,7 @@ import { LinkButton } from '../../components/actions/LinkButton';
 import { PrintButton } from '../../components/actions/PrintButton';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { QueryView } from '../../components/feedback/QueryView';
+import { TableSkeleton } from '../../components/feedback/skeletons';
 import { PageHeader } from '../../components/pages/PageHeader';
 import { PrintSheet } from '../../components/pages/PrintSheet';
 import { SectionCard } from '../../components/pages/SectionCard';
@@ -113,7 +114,14 @@ export function AgendaPage(): ReactElement {
           Atualização pausada. Mexa o mouse para ver as novas consultas.
         </Alert>
       )}
-      <QueryView query={query}>
+      <QueryView
+        query={query}
+        skeleton={
+          <Card>
+            <TableSkeleton />
+          </Card>
+        }
+      >
         {slots =>
           slots.length > 0 ? (
             <DayAgenda day={day} slots={slots} />

@@ -1,20 +1,20 @@
 import { Alert, Box, Stack } from '@mui/material';
 import { useQuery } from '@tanstack/react-query';
 import { CalendarPlus } from 'lucide-react';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { required } from 'react-admin';
 import { useWatch } from 'react-hook-form';
 import { api, unwrapData, type Schemas } from '../../api/client';
 import { ActionButton } from '../../components/actions/ActionButton';
 import { LinkButton } from '../../components/actions/LinkButton';
-import { LoadingSkeleton } from '../../components/feedback/LoadingSkeleton';
+import { FieldsSkeleton } from '../../components/feedback/skeletons';
 import { DetailList } from '../../components/fields/DetailList';
 import { DayInput } from '../../components/inputs/date-inputs';
 import { isCompleteDate } from '../../components/inputs/dates/date-notations';
 import { FieldRow } from '../../components/inputs/FieldRow';
 import { formatDate } from '../../utils/dates';
 import { formatCount, formatMoney } from '../../utils/formats';
-import { JobDialog } from './JobDialog';
+import { JobLauncher } from './JobLauncher';
 import { getCurrentMonth, MonthInput } from './MonthInput';
 
 type BillingPeriod = Schemas['BillingPeriod'];
@@ -35,7 +35,7 @@ function BillingPreview(): ReactElement {
     return <Alert severity="warning">{error.message}</Alert>;
   }
   if (!data) {
-    return <LoadingSkeleton />;
+    return <FieldsSkeleton />;
   }
   return (
     <Stack gap={2}>
@@ -59,12 +59,12 @@ function BillingPreview(): ReactElement {
   );
 }
 
-function renderBillingResult(result: {
+function BillingResult(result: {
   feeCount: number;
   totalAmount: string;
 }): ReactElement {
   return (
-    <Stack gap={2}>
+    <>
       <Alert severity="success">
         Mensalidades emitidas: {formatCount(result.feeCount)}, somando{' '}
         {formatMoney(result.totalAmount)}.
@@ -74,46 +74,41 @@ function renderBillingResult(result: {
         label="Ir para a remessa"
         variant="contained"
       />
-    </Stack>
+    </>
   );
 }
 
 export function IssueMonthButton(): ReactElement {
-  const [jobId, setJobId] = useState<string>();
   return (
-    <>
-      <ActionButton
-        label="Emitir o mês"
-        confirmLabel="Emitir mensalidades"
-        variant="contained"
-        icon={CalendarPlus}
-        title="Emitir as mensalidades do mês"
-        description="Vale para os sócios ativos. Quem já tem a mensalidade não é cobrado de novo."
-        defaultValues={{ referenceMonth: getCurrentMonth() }}
-        onSubmit={(body: BillingPeriod) =>
-          unwrapData(api.POST('/staff/billing/runs', { body }))
-        }
-        onSuccess={job => setJobId(job.id)}
-      >
-        <FieldRow>
-          <MonthInput validate={required()} />
-          <DayInput source="dueDate" label="Outro vencimento" />
-        </FieldRow>
-        <Box mb={2}>
-          <BillingPreview />
-        </Box>
-      </ActionButton>
-      {jobId && (
-        <JobDialog
-          key={jobId}
-          jobId={jobId}
+    <JobLauncher
+      icon={CalendarPlus}
+      title="Emissão do mês"
+      progressLabel="Emitindo as mensalidades"
+      resultView={BillingResult}
+    >
+      {followJob => (
+        <ActionButton
+          label="Emitir o mês"
+          confirmLabel="Emitir mensalidades"
+          variant="contained"
           icon={CalendarPlus}
-          title="Emissão do mês"
-          progressLabel="Emitindo as mensalidades"
-          renderResult={renderBillingResult}
-          onClose={() => setJobId(undefined)}
-        />
+          title="Emitir as mensalidades do mês"
+          description="Vale para os sócios ativos. Quem já tem a mensalidade não é cobrado de novo."
+          defaultValues={{ referenceMonth: getCurrentMonth() }}
+          onSubmit={(body: BillingPeriod) =>
+            unwrapData(api.POST('/staff/billing/runs', { body }))
+          }
+          onSuccess={followJob}
+        >
+          <FieldRow>
+            <MonthInput validate={required()} />
+            <DayInput source="dueDate" label="Outro vencimento" />
+          </FieldRow>
+          <Box mb={2}>
+            <BillingPreview />
+          </Box>
+        </ActionButton>
       )}
-    </>
+    </JobLauncher>
   );
 }

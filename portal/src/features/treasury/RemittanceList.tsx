@@ -1,21 +1,16 @@
 import { Stack } from '@mui/material';
 import { Ban, FileUp } from 'lucide-react';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { DataTable } from 'react-admin';
-import { api, unwrapData, type Schemas } from '../../api/client';
+import { api, type Schemas } from '../../api/client';
 import { ActionButton } from '../../components/actions/ActionButton';
 import { DownloadButton } from '../../components/actions/DownloadButton';
 import { StatusChip } from '../../components/feedback/StatusChip';
 import { MoneyField } from '../../components/fields/formatted-fields';
-import { TitleCell } from '../../components/fields/TitleCell';
 import { ListPage } from '../../components/pages/ListPage';
-import { formatDateTime } from '../../utils/dates';
 import { formatQuantity } from '../../utils/formats';
-import { JobDialog } from './JobDialog';
-import {
-  RemittanceResult,
-  type RemittanceResultProps,
-} from './RemittanceResult';
+import { renderBankFile, renderCountColumns } from './bank-file-columns';
+import { GenerateRemittanceButton } from './GenerateRemittanceButton';
 import { useWorkload } from './use-workload';
 
 type Remittance = Schemas['RemittanceItem'];
@@ -53,10 +48,6 @@ function renderActions({ id, fileName, voidedAt }: Remittance): ReactElement {
   );
 }
 
-function renderRemittanceResult(result: RemittanceResultProps): ReactElement {
-  return <RemittanceResult {...result} />;
-}
-
 function describePendingSlips({
   pendingSlipCount,
   pendingWriteOffCount,
@@ -67,72 +58,36 @@ function describePendingSlips({
 }
 
 export function RemittanceList(): ReactElement {
-  const [jobId, setJobId] = useState<string>();
   const { data: workload } = useWorkload();
   const pendingSummary = workload && describePendingSlips(workload);
 
   return (
-    <>
-      <ListPage
-        title="Remessas"
-        description={
-          pendingSummary ?? 'Os arquivos que levam os boletos ao banco.'
-        }
-        actions={
-          <ActionButton
-            label="Gerar remessa"
-            confirmLabel="Gerar arquivo"
-            variant="contained"
-            icon={FileUp}
-            title="Gerar a remessa?"
-            description={pendingSummary}
-            onSubmit={() => unwrapData(api.POST('/staff/remittances'))}
-            onSuccess={job => setJobId(job.id)}
-          />
-        }
-        empty={{
-          icon: FileUp,
-          title: 'Nenhuma remessa ainda',
-          description: 'Emita as mensalidades e depois use "Gerar remessa".',
-        }}
-      >
-        <DataTable rowClick={false}>
-          <Column
-            label="Arquivo"
-            render={({ fileName, createdAt }) => (
-              <TitleCell title={fileName} caption={formatDateTime(createdAt)} />
-            )}
-          />
-          <DataTable.NumberCol
-            source="registrationCount"
-            label="Boletos"
-            locales="pt-BR"
-          />
-          <DataTable.NumberCol
-            source="writeOffCount"
-            label="Baixas"
-            locales="pt-BR"
-          />
-          <Column
-            source="registeredAmount"
-            label="Valor"
-            field={MoneyField}
-            align="right"
-          />
-          <Column label="Ações" align="right" render={renderActions} />
-        </DataTable>
-      </ListPage>
-      {jobId && (
-        <JobDialog
-          key={jobId}
-          jobId={jobId}
-          icon={FileUp}
-          title="Arquivo de remessa"
-          progressLabel="Gerando o arquivo"
-          renderResult={renderRemittanceResult}
-          onClose={() => setJobId(undefined)}
+    <ListPage
+      title="Remessas"
+      description={
+        pendingSummary ?? 'Os arquivos que levam os boletos ao banco.'
+      }
+      actions={<GenerateRemittanceButton description={pendingSummary} />}
+      empty={{
+        icon: FileUp,
+        title: 'Nenhuma remessa ainda',
+        description: 'Emita as mensalidades e depois use "Gerar remessa".',
+      }}
+    >
+      <DataTable rowClick={false}>
+        <Column label="Arquivo" render={renderBankFile} />
+        {renderCountColumns({
+          registrationCount: 'Boletos',
+          writeOffCount: 'Baixas',
+        })}
+        <Column
+          source="registeredAmount"
+          label="Valor"
+          field={MoneyField}
+          align="right"
         />
-      )}
-    </>
+        <Column label="Ações" align="right" render={renderActions} />
+      </DataTable>
+    </ListPage>
   );
 }

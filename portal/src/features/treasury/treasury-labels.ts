@@ -45,3 +45,11 @@ export const REVIEW_REASON_LABELS: Record<Schemas['ReviewReason'], string> = {
   excess: 'Valor a mais',
   reversed: 'Estornado',
 };
+
+export const RETURN_COUNT_LABELS = {
+  paidCount: 'Pagos',
+  registeredCount: 'Registrados',
+  rejectedCount: 'Rejeitados',
+  writtenOffCount: 'Baixados',
+  reviewCount: 'A conferir',
+};

@@ -1,8 +1,8 @@
-import { CircleCheckBig } from 'lucide-react';
 import { useState, type ReactElement } from 'react';
 
 import { privacy } from '../../../../src/i18n/pt-BR/privacy';
 import { PublicLayout } from '../PublicLayout';
+import { Verdict } from '../Verdict';
 import { DeletionForm } from './DeletionForm';
 
 export function AccountDeletionPage(): ReactElement {
@@ -22,16 +22,13 @@ export function AccountDeletionPage(): ReactElement {
         Tem o aplicativo? Peça em Mais, Ajustes, {privacy.deletion.title}.
       </p>
       {isSent ? (
-        <section role="status" className="card result">
-          <div className="verdict success">
-            <CircleCheckBig size={64} />
-            <h2>Pedido recebido</h2>
-            <p>
-              Se este CPF tiver uma conta, o sindicato vai falar com você em até
-              15 dias para confirmar sua identidade.
-            </p>
-          </div>
-        </section>
+        <div role="status">
+          <Verdict
+            isPositive
+            title="Pedido recebido"
+            explanation="Se este CPF tiver uma conta, o sindicato vai falar com você em até 15 dias para confirmar sua identidade."
+          />
+        </div>
       ) : (
         <DeletionForm onSent={() => setIsSent(true)} />
       )}

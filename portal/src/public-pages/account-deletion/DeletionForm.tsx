@@ -7,27 +7,22 @@ import {
   isValidPhone,
 } from '../../../../src/utils/validation';
 import { api } from '../../api/client';
-
-function findInputError(cpf: string, contact: string): string | undefined {
-  if (!isValidCpf(cpf)) {
-    return 'CPF inválido. Confira os números.';
-  }
-  if (!isValidPhone(contact) && !isValidEmail(contact)) {
-    return 'Informe um e-mail ou um telefone com DDD.';
-  }
-}
+import { TextField } from './TextField';
 
 export function DeletionForm({ onSent }: { onSent: () => void }): ReactElement {
   const [cpf, setCpf] = useState('');
   const [contact, setContact] = useState('');
   const [errorText, setErrorText] = useState<string>();
   const [isSending, setIsSending] = useState(false);
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const isCpfValid = isValidCpf(cpf);
+  const isContactValid = isValidPhone(contact) || isValidEmail(contact);
 
   async function sendRequest(event: FormEvent): Promise<void> {
     event.preventDefault();
-    const inputError = findInputError(cpf, contact);
-    setErrorText(inputError);
-    if (inputError) {
+    setIsSubmitted(true);
+    setErrorText(undefined);
+    if (!isCpfValid || !isContactValid) {
       return;
     }
     setIsSending(true);
@@ -42,26 +37,30 @@ export function DeletionForm({ onSent }: { onSent: () => void }): ReactElement {
   return (
     <form className="stack" onSubmit={sendRequest}>
       <h2>Pedir por aqui</h2>
-      <label className="field">
-        CPF
-        <input
-          required
-          inputMode="numeric"
-          placeholder="000.000.000-00"
-          value={cpf}
-          onChange={({ target }) => setCpf(formatCpf(target.value))}
-        />
-      </label>
-      <label className="field">
-        Telefone ou e-mail para contato
-        <input
-          required
-          maxLength={120}
-          autoCapitalize="none"
-          value={contact}
-          onChange={({ target }) => setContact(target.value)}
-        />
-      </label>
+      <TextField
+        label="CPF"
+        errorText={
+          isSubmitted && !isCpfValid
+            ? 'CPF inválido. Confira os números.'
+            : undefined
+        }
+        inputMode="numeric"
+        placeholder="000.000.000-00"
+        value={cpf}
+        onChange={({ target }) => setCpf(formatCpf(target.value))}
+      />
+      <TextField
+        label="Telefone ou e-mail para contato"
+        errorText={
+          isSubmitted && !isContactValid
+            ? 'Informe um e-mail ou um telefone com DDD.'
+            : undefined
+        }
+        maxLength={120}
+        autoCapitalize="none"
+        value={contact}
+        onChange={({ target }) => setContact(target.value)}
+      />
       <p className="caption">
         Nada é apagado antes de o sindicato confirmar que o pedido é seu.
       </p>

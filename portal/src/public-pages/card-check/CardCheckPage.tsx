@@ -1,6 +1,9 @@
 import { Camera, ScanQrCode } from 'lucide-react';
 import { useRef, useState, type ReactElement } from 'react';
+import type { ApiError } from '../../api/api-error';
 import { api, unwrapData, type Schemas } from '../../api/client';
+import { Failure } from '../Failure';
+import { Prompt } from '../Prompt';
 import { PublicLayout } from '../PublicLayout';
 import { CameraScanner } from './CameraScanner';
 import { CardCheckResult } from './CardCheckResult';
@@ -11,7 +14,7 @@ import { PartnerKeySettings } from './PartnerKeySettings';
 type PageState =
   | { step: 'idle' | 'scanning' | 'checking' }
   | { step: 'checked'; check: Schemas['CardCheck'] }
-  | { step: 'failed'; message: string };
+  | { step: 'failed'; code: string; error: ApiError };
 
 function requestCardCheck(code: string): Promise<Schemas['CardCheck']> {
   const key = readPartnerKey()?.key;
@@ -32,7 +35,7 @@ export function CardCheckPage(): ReactElement {
     setState({ step: 'checking' });
     const outcome = await requestCardCheck(code).then(
       (check): PageState => ({ step: 'checked', check }),
-      (error: Error): PageState => ({ step: 'failed', message: error.message }),
+      (error: ApiError): PageState => ({ step: 'failed', code, error }),
     );
     // A slow response for the previous customer must not replace this one's.
     if (checkNumber === latestCheckNumber.current) {
@@ -44,21 +47,24 @@ export function CardCheckPage(): ReactElement {
     <PublicLayout title="Validar carteirinha">
       <div role="status">
         {state.step === 'idle' && (
-          <div className="viewfinder-placeholder">
-            <span className="scan-disc">
-              <ScanQrCode size={44} />
-            </span>
-            Peça ao sócio para abrir a carteirinha no aplicativo e leia o código
-            QR.
-          </div>
+          <Prompt
+            icon={ScanQrCode}
+            text="Peça ao sócio para abrir a carteirinha no aplicativo e leia o código QR."
+          />
         )}
         {state.step === 'checking' && (
-          <p className="viewfinder-placeholder">Consultando o sindicato…</p>
+          <Prompt text="Consultando o sindicato…" />
         )}
         {state.step === 'checked' && <CardCheckResult check={state.check} />}
-        {state.step === 'failed' && (
-          <p className="notice warning">{state.message}</p>
-        )}
+        {state.step === 'failed' &&
+          (state.error.isOutcomeUnknown ? (
+            <Failure
+              message={state.error.message}
+              onRetry={() => checkCode(state.code)}
+            />
+          ) : (
+            <p className="notice warning">{state.error.message}</p>
+          ))}
       </div>
       {state.step === 'scanning' ? (
         <CameraScanner
@@ -77,7 +83,9 @@ export function CardCheckPage(): ReactElement {
         </button>
       )}
       <CodeForm onCode={checkCode} />
-      <PartnerKeySettings />
+      <PartnerKeySettings
+        onSaved={() => state.step === 'failed' && checkCode(state.code)}
+      />
     </PublicLayout>
   );
 }

@@ -1,6 +1,7 @@
-import { CircleCheckBig, CircleX, UserRound } from 'lucide-react';
+import { UserRound } from 'lucide-react';
 import type { ReactElement } from 'react';
 import type { Schemas } from '../../api/client';
+import { Verdict } from '../Verdict';
 
 const EXPLANATIONS: Record<Schemas['CardCheckResult'], string> = {
   valid: 'Sócio ativo. Confira a foto e o nome.',
@@ -23,14 +24,12 @@ interface CardCheckResultProps {
 export function CardCheckResult({ check }: CardCheckResultProps): ReactElement {
   const { result, holder, checkedAt } = check;
   const isValid = result === 'valid';
-  const Icon = isValid ? CircleCheckBig : CircleX;
   return (
-    <section className="card result">
-      <div className={`verdict ${isValid ? 'success' : 'danger'}`}>
-        <Icon size={64} />
-        <h2>{isValid ? 'Carteirinha válida' : 'Carteirinha inválida'}</h2>
-        <p>{EXPLANATIONS[result]}</p>
-      </div>
+    <Verdict
+      isPositive={isValid}
+      title={isValid ? 'Carteirinha válida' : 'Carteirinha inválida'}
+      explanation={EXPLANATIONS[result]}
+    >
       {holder && (
         <div className="holder">
           {holder.photoUrl ? (
@@ -55,6 +54,6 @@ export function CardCheckResult({ check }: CardCheckResultProps): ReactElement {
       <p className="caption checked-at">
         Consultada em {formatIsoDate(checkedAt)} às {checkedAt.slice(11, 19)}
       </p>
-    </section>
+    </Verdict>
   );
 }

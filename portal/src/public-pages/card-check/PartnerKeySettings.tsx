@@ -7,7 +7,11 @@ import {
   type SavedPartnerKey,
 } from './partner-key-storage';
 
-export function PartnerKeySettings(): ReactElement {
+export function PartnerKeySettings({
+  onSaved,
+}: {
+  onSaved: () => void;
+}): ReactElement {
   const [savedKey, setSavedKey] = useState(readPartnerKey);
   const [typedKey, setTypedKey] = useState('');
   const [errorMessage, setErrorMessage] = useState<string>();
@@ -25,7 +29,10 @@ export function PartnerKeySettings(): ReactElement {
     unwrapData(
       api.GET('/web/partner', { headers: { 'X-Partner-Key': key } }),
     ).then(
-      ({ partnerName }) => saveKey({ key, partnerName }),
+      ({ partnerName }) => {
+        saveKey({ key, partnerName });
+        onSaved();
+      },
       (error: Error) => setErrorMessage(error.message),
     );
   }
@@ -44,7 +51,7 @@ export function PartnerKeySettings(): ReactElement {
         </p>
         {savedKey ? (
           <button className="button secondary" onClick={() => saveKey(null)}>
-            Remover chave deste aparelho
+            Remover a chave
           </button>
         ) : (
           <form className="inline-form" onSubmit={verifyTypedKey}>

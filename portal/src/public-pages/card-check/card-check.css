@@ -1,26 +1,3 @@
-.viewfinder-placeholder {
-  display: grid;
-  place-content: center;
-  justify-items: center;
-  gap: 24px;
-  min-height: 280px;
-  padding: 32px;
-  border-radius: 24px;
-  background: var(--brand);
-  color: var(--onBrand);
-  text-align: center;
-}
-.scan-disc {
-  display: grid;
-  place-items: center;
-  width: 96px;
-  height: 96px;
-  border-radius: 50%;
-  outline: 2px solid var(--accent);
-  outline-offset: 5px;
-  background: var(--accent);
-  color: var(--onAccent);
-}
 .viewfinder {
   width: 100%;
   aspect-ratio: 1;
@@ -48,4 +25,37 @@
 }
 .partner-key[open] {
   padding-bottom: 16px;
+}
+
+.holder {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  justify-content: center;
+  gap: 12px 16px;
+  padding: 16px 16px 0;
+}
+.holder > div {
+  flex: 1 1 160px;
+}
+@media (width < 360px) {
+  .holder {
+    text-align: center;
+  }
+}
+.holder-photo {
+  display: grid;
+  flex: none;
+  place-content: center;
+  justify-items: center;
+  width: 128px;
+  height: 128px;
+  border-radius: 16px;
+  background: var(--input);
+  object-fit: cover;
+  text-align: center;
+}
+.checked-at {
+  padding: 12px;
+  text-align: center;
 }

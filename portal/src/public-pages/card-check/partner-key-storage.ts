@@ -5,8 +5,13 @@ export interface SavedPartnerKey {
   partnerName: string;
 }
 
+/** Treats corrupt stored text as no key. */
 export function readPartnerKey(): SavedPartnerKey | null {
-  return JSON.parse(localStorage.getItem(STORAGE_KEY) ?? 'null');
+  try {
+    return JSON.parse(localStorage.getItem(STORAGE_KEY) ?? 'null');
+  } catch {
+    return null;
+  }
 }
 
 export function writePartnerKey(partnerKey: SavedPartnerKey | null): void {

@@ -1,5 +1,7 @@
+import { FileSearch } from 'lucide-react';
 import { useEffect, useState, type FormEvent, type ReactElement } from 'react';
 
+import { Prompt } from '../Prompt';
 import { PublicLayout } from '../PublicLayout';
 import { DeclarationVerdict } from './DeclarationVerdict';
 
@@ -27,7 +29,10 @@ export function DeclarationCheckPage(): ReactElement {
         {code ? (
           <DeclarationVerdict key={`${attemptCount} ${code}`} code={code} />
         ) : (
-          <p>Digite o código que está no rodapé da declaração.</p>
+          <Prompt
+            icon={FileSearch}
+            text="Digite o código que está no rodapé da declaração."
+          />
         )}
       </div>
       <form className="stack" onSubmit={submitCode}>

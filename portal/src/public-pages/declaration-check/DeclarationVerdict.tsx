@@ -1,10 +1,11 @@
-import { CircleCheckBig, CircleX } from 'lucide-react';
 import { useCallback, type ReactElement } from 'react';
 
 import { formatDate, formatTime } from '../../../../src/utils/dates';
 import { ApiError } from '../../api/api-error';
 import { api, unwrapData } from '../../api/client';
+import { Prompt } from '../Prompt';
 import { useAsyncResult } from '../use-async-result';
+import { Verdict } from '../Verdict';
 
 export function DeclarationVerdict({ code }: { code: string }): ReactElement {
   const { data: declaration, error } = useAsyncResult(
@@ -17,15 +18,11 @@ export function DeclarationVerdict({ code }: { code: string }): ReactElement {
   if (declaration) {
     const { unionName, type, text, issuedAt } = declaration;
     return (
-      <section className="card result">
-        <div className="verdict success">
-          <CircleCheckBig size={64} />
-          <h2>Declaração autêntica</h2>
-          <p>
-            Emitida por {unionName} em {formatDate(issuedAt)}, às{' '}
-            {formatTime(issuedAt)}.
-          </p>
-        </div>
+      <Verdict
+        isPositive
+        title="Declaração autêntica"
+        explanation={`Emitida por ${unionName} em ${formatDate(issuedAt)}, às ${formatTime(issuedAt)}.`}
+      >
         <div className="stack" style={{ padding: 20 }}>
           <h2>{type}</h2>
           <p style={{ whiteSpace: 'pre-line' }}>{text}</p>
@@ -33,23 +30,21 @@ export function DeclarationVerdict({ code }: { code: string }): ReactElement {
             Compare com o documento: o texto deve ser igual a este.
           </p>
         </div>
-      </section>
+      </Verdict>
     );
   }
   if (error instanceof ApiError && error.code === 'not_found') {
     return (
-      <section className="card result">
-        <div className="verdict danger">
-          <CircleX size={64} />
-          <h2>Código não encontrado</h2>
-          <p>Confira o código. Se estiver certo, fale com o sindicato.</p>
-        </div>
-      </section>
+      <Verdict
+        isPositive={false}
+        title="Código não encontrado"
+        explanation="Confira o código. Se estiver certo, fale com o sindicato."
+      />
     );
   }
-  return (
-    <p className={`notice ${error ? 'warning' : 'info'}`}>
-      {error?.message ?? 'Conferindo…'}
-    </p>
+  return error ? (
+    <p className="notice warning">{error.message}</p>
+  ) : (
+    <Prompt text="Conferindo…" />
   );
 }

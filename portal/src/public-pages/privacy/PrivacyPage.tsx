@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { api, unwrapData, type Schemas } from '../../api/client';
 import { RichTextBlocks } from '../../rich-text/RichTextBlocks';
+import { Failure } from '../Failure';
+import { Prompt } from '../Prompt';
 import { PublicLayout } from '../PublicLayout';
 import { useAsyncResult } from '../use-async-result';
 
@@ -14,15 +16,11 @@ export function PrivacyPage(): ReactElement {
   const { data: policy, error } = useAsyncResult(fetchPolicy);
   return (
     <PublicLayout title="Política de privacidade">
-      {error && (
-        <p role="alert" className="notice danger">
-          {error.message}
-        </p>
-      )}
+      {error && <Failure message={error.message} />}
       {!policy && !error && (
-        <p role="status" className="caption">
-          Carregando…
-        </p>
+        <div role="status">
+          <Prompt text="Carregando…" />
+        </div>
       )}
       {policy && (
         <>

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 import { api, unwrapData } from '../../api/client';
+import { Failure } from '../Failure';
+import { Prompt } from '../Prompt';
 import { PublicLayout } from '../PublicLayout';
 import { useAsyncResult } from '../use-async-result';
 import { PanoramaViewer } from './PanoramaViewer';
@@ -15,29 +17,22 @@ async function fetchPanorama(): Promise<{ name: string; url: string }> {
   return { name: space.name, url: space.panoramaUrl };
 }
 
-export function TourPage(): ReactElement | undefined {
+export function TourPage(): ReactElement {
   const { data: panorama, error } = useAsyncResult(fetchPanorama);
   if (error) {
     return (
       <PublicLayout title="Tour virtual">
-        <p role="alert" className="notice warning">
-          {error.message}
-        </p>
-        <button
-          type="button"
-          className="button secondary"
-          onClick={() => location.reload()}
-        >
-          Tentar de novo
-        </button>
+        <Failure message={error.message} />
       </PublicLayout>
     );
   }
   return (
-    panorama && (
-      <div style={{ position: 'fixed', inset: 0 }}>
+    <div className="panorama-frame">
+      {panorama ? (
         <PanoramaViewer {...panorama} />
-      </div>
-    )
+      ) : (
+        <Prompt text="Carregando…" />
+      )}
+    </div>
   );
 }

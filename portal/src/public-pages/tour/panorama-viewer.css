@@ -9,3 +9,11 @@ div.pnlm-container {
 .pnlm-container .pnlm-load-box p {
   margin: 20px 0;
 }
+.panorama-frame {
+  position: fixed;
+  inset: 0;
+}
+.panorama-frame > .prompt {
+  height: 100%;
+  border-radius: 0;
+}

@@ -23,6 +23,7 @@ export function DayCalendar({ day, onSelect }: DayCalendarProps): ReactElement {
     >
       <DateCalendar
         autoFocus
+        dayOfWeekFormatter={date => date.format('ddd')}
         defaultValue={day ? dayjs(day) : null}
         referenceDate={dayjs(day ?? getUnionToday())}
         // Choosing a year is a partial selection, which continues with the day.
