@@ -1,71 +1,100 @@
-import { expect, test, type Page } from '@playwright/test';
+import { expect } from '@playwright/test';
 
-import { PANEL_VIEWPORT, PORTAL_URL, StaffPanel } from '../support';
-import { Camera, simulateDataState } from './capture';
+import { PANEL_VIEWPORT, StaffPanel } from '../support';
+import { simulateDataState } from './capture';
+import { PortalCamera, test } from './portal-camera';
+import {
+  createMissingRecords,
+  PANEL_ROUTES,
+  resolveRoute,
+} from './portal-screens';
 
 const STAFF_READ_PATTERN = /\/staff\/(?!auth)/;
-const PUBLIC_PAGES = ['validar', 'declaracao', 'privacidade', 'excluir-conta'];
-const STATES = ['loaded', 'loading', 'empty', 'error'] as const;
+const NARROW_MONITOR_WIDTH = 1024;
 
-/** Replaces record ids, so that one record stands for all of its kind. */
-function getScreenName(route: string): string {
-  const path = route
-    .replace(/\/?(\?.*)?$/, '')
-    .replace(/[0-9a-f-]{36}/g, 'record');
-  return path.slice(1).replaceAll('/', '-') || 'dashboard';
+/** Pages that read no list look the same when every list is empty. */
+const LISTLESS_SCREEN_PATTERN = /-(create|edit|show)$|^fees-show/;
+
+async function openPanel(panel: StaffPanel): Promise<void> {
+  await panel.signIn('administrator');
+  await createMissingRecords(panel);
+  // This page reads nothing, so no later page finds its data in the cache.
+  await panel.open(PANEL_ROUTES['not-found']!);
+  await panel.getLink('Início').waitFor();
 }
 
-async function findLinkedRoutes(page: Page): Promise<string[]> {
-  const links = await page
-    .locator('a[href*="#/"]')
-    .evaluateAll(anchors => anchors.map(anchor => anchor.getAttribute('href')));
-  return links.map(link => link!.replace(/^.*#/, ''));
-}
-
-test.use({ viewport: PANEL_VIEWPORT, locale: 'pt-BR' });
-
-for (const colorScheme of ['light', 'dark'] as const) {
-  for (const state of STATES) {
-    test(`panel ${state}-${colorScheme}`, async ({ page }) => {
-      const panel = new StaffPanel(page);
-      const camera = new Camera(page, `panel/${state}-${colorScheme}`, state);
-      await page.emulateMedia({ colorScheme });
-      await panel.signIn('administrator');
-      await simulateDataState(page, STAFF_READ_PATTERN, state);
-
-      // Follows every link; a Map's iterator also visits the entries added meanwhile.
-      const routesByName = new Map([['dashboard', '/']]);
-      for (const [name, route] of routesByName) {
-        await panel.open(route);
-        await page.getByRole('link', { name: 'Início' }).first().waitFor();
-        await camera.waitUntilSettled();
-        if (state !== 'loading') {
-          // A lazy page keeps its skeleton while its script is evaluated.
-          await expect(page.locator('.MuiSkeleton-root')).toHaveCount(0);
-        }
-        await camera.saveScreenshot(name);
-        if (state === 'loaded') {
-          await camera.checkAccessibility(name);
-        }
-        for (const linkedRoute of await findLinkedRoutes(page)) {
-          if (!routesByName.has(getScreenName(linkedRoute))) {
-            routesByName.set(getScreenName(linkedRoute), linkedRoute);
-          }
-        }
-      }
-      await page.unrouteAll({ behavior: 'ignoreErrors' });
-    });
+/** Captures the dialog of each button of the page whose label is not in `capturedLabels`. */
+async function captureDialogs(
+  panel: StaffPanel,
+  camera: PortalCamera,
+  screenName: string,
+  capturedLabels: Set<string>,
+): Promise<void> {
+  const buttons = panel.page.locator(
+    'main [aria-haspopup=dialog]:enabled:visible',
+  );
+  for (const [index, label] of (await buttons.allInnerTexts()).entries()) {
+    if (label && !capturedLabels.has(label)) {
+      capturedLabels.add(label);
+      await buttons.nth(index).click();
+      const slug = label.toLowerCase().replaceAll(' ', '-');
+      await camera.captureColorSchemes(`${screenName}-${slug}`, ['light']);
+      await panel.page.keyboard.press('Escape');
+      await expect(panel.page.getByRole('dialog')).toBeHidden();
+    }
   }
+}
 
-  test(`public pages ${colorScheme}`, async ({ page }) => {
-    const camera = new Camera(page, `public/${colorScheme}`, 'loaded');
-    await page.emulateMedia({ colorScheme });
-    await page.setViewportSize({ width: 390, height: 844 });
-    for (const slug of ['', ...PUBLIC_PAGES]) {
-      await page.goto(slug ? `${PORTAL_URL}${slug}/` : PORTAL_URL);
-      await camera.waitUntilSettled();
-      await camera.saveScreenshot(slug || 'sign-in');
-      await camera.checkAccessibility(slug || 'sign-in');
+test.use({ viewport: PANEL_VIEWPORT });
+
+test('panel loaded', async ({ page }) => {
+  const panel = new StaffPanel(page);
+  const camera = new PortalCamera(page, 'panel', 'loaded');
+  await openPanel(panel);
+  for (const [name, route] of Object.entries(PANEL_ROUTES)) {
+    await panel.open(await resolveRoute(panel, route));
+    await camera.captureColorSchemes(name);
+    await camera.captureNarrow(name, NARROW_MONITOR_WIDTH);
+  }
+});
+
+test('panel dialogs', async ({ page }) => {
+  const panel = new StaffPanel(page);
+  const camera = new PortalCamera(page, 'panel', 'dialogs');
+  const capturedLabels = new Set<string>();
+  await openPanel(panel);
+  for (const [name, route] of Object.entries(PANEL_ROUTES)) {
+    await panel.open(await resolveRoute(panel, route));
+    await camera.waitUntilSettled();
+    await captureDialogs(panel, camera, name, capturedLabels);
+  }
+});
+
+for (const state of ['loading', 'empty', 'error', 'offline'] as const) {
+  test(`panel ${state}`, async ({ page, context }) => {
+    const panel = new StaffPanel(page);
+    const dataState = state === 'offline' ? 'error' : state;
+    const camera = new PortalCamera(page, 'panel', state, dataState);
+    await openPanel(panel);
+    const routes = await Promise.all(
+      Object.entries(PANEL_ROUTES)
+        .filter(
+          ([name]) => state !== 'empty' || !LISTLESS_SCREEN_PATTERN.test(name),
+        )
+        .map(async ([name, route]) => [name, await resolveRoute(panel, route)]),
+    );
+    if (state === 'offline') {
+      await context.setOffline(true);
+    } else {
+      await simulateDataState(page, STAFF_READ_PATTERN, state);
+    }
+    for (const [name, route] of routes) {
+      await panel.open(route!);
+      // These states share a few components, so axe samples them.
+      const isSampled = ['dashboard', 'members', 'members-edit'].includes(
+        name!,
+      );
+      await camera.captureColorSchemes(name!, isSampled ? undefined : []);
     }
   });
 }
