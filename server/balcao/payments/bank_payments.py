@@ -1,16 +1,19 @@
 """Applies a return file's payments and reversals. Callers hold `lock_ledger`."""
 
 from collections.abc import Sequence
+from enum import Enum, auto
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, exists, select
+from sqlalchemy.dialects.postgresql import insert
 
+from balcao.banking.amounts import ZERO
 from balcao.banking.cnab.return_file import ReturnEvent, ReturnFile, ReturnMovement
 from balcao.fees.ledger import BALANCE_COLUMNS, FeeBalance
 from balcao.fees.models import Fee
 from balcao.fees.notifications import publish_fee_changes
 from balcao.payments.intake import IncomingPayment, PaymentIntake
-from balcao.payments.models import Payment, PaymentStatus
+from balcao.payments.models import Payment, PaymentStatus, ReviewReason
 from balcao.payments.settlement import undo_settlement
 from balcao.slips.bank_events import match_slips
 from balcao.slips.lifecycle import set_slip_status
@@ -19,10 +22,20 @@ from balcao.slips.models import Slip, SlipStatus
 BANK_REVERSAL_REASON = "Pagamento estornado pelo banco"
 
 
+class ReversalOutcome(Enum):
+    REVERSED = auto()
+    IN_REVIEW = auto()
+    KNOWN = auto()
+
+
 def get_slip_identity(file: ReturnFile, event: ReturnEvent) -> str:
     """Without a nosso número, only the file distinguishes two payments of one amount and day."""
     slip = event.nosso_numero or f"file{file.sequence_number}"
     return f"{file.bank_code}:{file.beneficiary_code}:{slip}"
+
+
+def describe_slip(event: ReturnEvent) -> str:
+    return f"Nosso número {event.nosso_numero or 'em branco'}"
 
 
 def build_payment(file: ReturnFile, event: ReturnEvent, fee: FeeBalance | None) -> IncomingPayment:
@@ -31,7 +44,7 @@ def build_payment(file: ReturnFile, event: ReturnEvent, fee: FeeBalance | None) 
     suffix = ":17" if event.movement == ReturnMovement.PAID_AFTER_WRITE_OFF else ""
     return IncomingPayment(
         identity=f"{get_slip_identity(file, event)}:{paid_at}:{event.paid_amount}{suffix}",
-        reference=f"Nosso número {event.nosso_numero or 'em branco'}",
+        reference=describe_slip(event),
         fee=fee,
         paid_at=paid_at,
         amount=event.paid_amount,
@@ -67,8 +80,8 @@ def match_key_prefix(prefix: str) -> ColumnElement[bool]:
 
 async def reverse_bank_payment(
     intake: PaymentIntake, account_id: UUID, file: ReturnFile, event: ReturnEvent
-) -> bool:
-    """Reverse one payment of the event's slip, and return whether there was one."""
+) -> ReversalOutcome:
+    """Reverse one payment of the event's slip or, if it has none, queue the event for review."""
     session = intake.session
     slip_identity = get_slip_identity(file, event)
     reversed_at = event.occurrence_date or file.generation_date
@@ -79,7 +92,7 @@ async def reverse_bank_payment(
         match_key_prefix(reversal_prefix), ~match_key_prefix(movement_prefix)
     )
     if await session.scalar(select(is_repeat)):
-        return False
+        return ReversalOutcome.KNOWN
     payment = await session.scalar(
         select(Payment)
         .where(
@@ -92,7 +105,9 @@ async def reverse_bank_payment(
         .limit(1)
     )
     if payment is None:
-        return False
+        if await session.scalar(select(exists().where(match_key_prefix(movement_prefix)))):
+            return ReversalOutcome.KNOWN
+        return await store_unmatched_reversal(intake, file, event)
     if payment.status == PaymentStatus.APPLIED:
         await undo_settlement(session, payment, BANK_REVERSAL_REASON)
         await set_slip_status(
@@ -103,4 +118,29 @@ async def reverse_bank_payment(
     # Frees the payment's key, since the slip can be paid again on the same day.
     payment.import_key = f"{movement_prefix}{payment.id}"
     await publish_fee_changes(session, [payment.fee_id])
-    return True
+    return ReversalOutcome.REVERSED
+
+
+async def store_unmatched_reversal(
+    intake: PaymentIntake, file: ReturnFile, event: ReturnEvent
+) -> ReversalOutcome:
+    reversed_at = event.occurrence_date or file.generation_date
+    identity = f"{get_slip_identity(file, event)}:{reversed_at}:{event.paid_amount}"
+    new_id = await intake.session.scalar(
+        insert(Payment)
+        .values(
+            source=intake.source,
+            import_key=f"{intake.source}:unmatched_reversal:{identity}",
+            reference=describe_slip(event),
+            file_name=intake.file_name,
+            paid_at=reversed_at,
+            amount=event.paid_amount,
+            interest=ZERO,
+            discount=ZERO,
+            status=PaymentStatus.IN_REVIEW,
+            review_reason=ReviewReason.UNMATCHED_REVERSAL,
+        )
+        .on_conflict_do_nothing(index_elements=[Payment.import_key])
+        .returning(Payment.id)
+    )
+    return ReversalOutcome.IN_REVIEW if new_id else ReversalOutcome.KNOWN

@@ -33,6 +33,8 @@ class ReviewReason(StrEnum):
     SHORT = "short"
     EXCESS = "excess"
     REVERSED = "reversed"
+    UNMATCHED_REVERSAL = "unmatched_reversal"
+    """The bank took back a payment that is neither applied nor in review. It settles no fee."""
 
 
 class Payment(Record):

@@ -26,7 +26,11 @@ from balcao.fees.models import Fee
 from balcao.fees.notifications import notify_new_slips
 from balcao.jobs.kinds import JobContext, JobKind, JobRefusedError
 from balcao.media.cleanup import delete_file_after_commit
-from balcao.payments.bank_payments import receive_bank_payments, reverse_bank_payment
+from balcao.payments.bank_payments import (
+    ReversalOutcome,
+    receive_bank_payments,
+    reverse_bank_payment,
+)
 from balcao.payments.intake import PaymentIntake
 from balcao.payments.models import Payment, PaymentSource, ReturnImport
 from balcao.slips import bank_events
@@ -74,19 +78,19 @@ async def apply_payment_events(
     intake: PaymentIntake, account_id: UUID, file: ReturnFile
 ) -> dict[str, Any]:
     """Apply payments in bulk, but in the file's order relative to reversals."""
-    payments, reversed_count = [], 0
+    payments, reversals = [], []
     events = filter_events(file, *PAYMENTS, *REVERSALS)
     for is_reversal, group in groupby(events, key=lambda event: event.movement in REVERSALS):
         if is_reversal:
             for event in group:
-                reversed_count += await reverse_bank_payment(intake, account_id, file, event)
+                reversals.append(await reverse_bank_payment(intake, account_id, file, event))
         else:
             payments += await receive_bank_payments(intake, account_id, file, list(group))
     review_count = sum(payment.review_reason is not None for payment in payments)
     return {
         "paid_count": len(payments) - review_count,
-        "review_count": review_count,
-        "reversed_count": reversed_count,
+        "review_count": review_count + reversals.count(ReversalOutcome.IN_REVIEW),
+        "reversed_count": reversals.count(ReversalOutcome.REVERSED),
         "received_amount": sum((payment.amount for payment in payments), ZERO),
     }
 

@@ -69,6 +69,8 @@ async def assign_payment(
     session: AsyncSession, payment_id: UUID, assignment: PaymentAssignment
 ) -> None:
     payment = await lock_payment_in_review(session, payment_id)
+    if payment.review_reason == ReviewReason.UNMATCHED_REVERSAL:
+        raise PaymentNotInReviewError("The item is a bank reversal, which cannot settle a fee.")
     await publish_fee_changes(session, [payment.fee_id])
     await apply_payment(session, payment, assignment)
 

@@ -146,6 +146,33 @@ async def test_the_banks_reversal_replaces_the_slip(treasury, fee, remittance):
     assert await treasury.list_slip_statuses(fee.id) == ["write_off_pending", "pending"]
 
 
+async def test_a_reversal_without_a_payment_goes_to_review_once(treasury, remittance):
+    await treasury.answer(remittance, movement="47")
+    await treasury.answer(remittance, movement="44")
+
+    imports = await treasury.list_items("/return-imports")
+    assert await treasury.list_review_reasons() == ["unmatched_reversal"]
+    assert sorted(item["reviewCount"] for item in imports) == [0, 1]
+
+
+async def test_an_applied_reversal_repeated_in_another_file_needs_no_review(treasury, remittance):
+    await treasury.answer(remittance)
+    for number in (2, 3):
+        content = build_return(remittance, variations=[{"movement": "44"}], sequence_number=number)
+        await treasury.import_return(content)
+
+    assert await treasury.list_review_reasons() == []
+
+
+async def test_an_unmatched_reversal_cannot_settle_a_fee(treasury, fee, remittance):
+    await treasury.answer(remittance, movement="44")
+    (item,) = await treasury.list_items("/payments")
+
+    response = await treasury.post(f"/payments/{item['id']}/assign", feeId=str(fee.id))
+
+    assert (response.status_code, await treasury.get_fee_status(fee.id)) == (409, "open")
+
+
 async def test_a_reversal_reported_twice_reverses_one_of_two_payments(treasury, fee, remittance):
     for movement in ("46", "17", "47", "44"):
         await treasury.answer(remittance, movement=movement)

@@ -114,11 +114,36 @@ function ReviewActions({ payment }: PaymentActionsProps): ReactElement {
   );
 }
 
+function CloseReversalButton({ payment }: PaymentActionsProps): ReactElement {
+  return (
+    <ActionButton<Schemas['PaymentResolution'], unknown>
+      {...rowButtonProps}
+      label="Encerrar"
+      icon={Archive}
+      title={`Encerrar o estorno de ${formatMoney(payment.amount)}?`}
+      description="O banco retirou este valor, mas o boleto não tem pagamento lançado. Confira o extrato do banco. Se o valor quitou alguma mensalidade, estorne o pagamento dela."
+      onSubmit={({ note }) =>
+        api.POST('/staff/payments/{payment_id}/resolve', {
+          params: { path: { payment_id: payment.id } },
+          body: { status: 'dismissed', note },
+        })
+      }
+      successMessage="Estorno encerrado."
+    >
+      <ReasonInput source="note" label="Observação" multiline={false} />
+    </ActionButton>
+  );
+}
+
 export function PaymentActions({
   payment,
 }: PaymentActionsProps): ReactElement | null {
   if (payment.status === 'in_review') {
-    return <ReviewActions payment={payment} />;
+    return payment.reviewReason === 'unmatched_reversal' ? (
+      <CloseReversalButton payment={payment} />
+    ) : (
+      <ReviewActions payment={payment} />
+    );
   }
   if (payment.status !== 'applied') {
     return null;

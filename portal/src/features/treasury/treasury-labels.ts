@@ -44,6 +44,7 @@ export const REVIEW_REASON_LABELS: Record<Schemas['ReviewReason'], string> = {
   short: 'Valor a menos',
   excess: 'Valor a mais',
   reversed: 'Estornado',
+  unmatched_reversal: 'Estorno sem pagamento',
 };
 
 export const RETURN_COUNT_LABELS = {
