@@ -1,20 +1,11 @@
 import asyncio
-import importlib
-import pkgutil
 
 from alembic import context
 from sqlalchemy import Connection
 
-import balcao
 from balcao.core.database import create_engine
-from balcao.core.models import Base
+from balcao.core.models import Base, import_all_models
 from balcao.core.settings import DatabaseSettings
-
-
-def import_all_models() -> None:
-    for module in pkgutil.walk_packages(balcao.__path__, prefix="balcao."):
-        if module.name.endswith("models"):
-            importlib.import_module(module.name)
 
 
 def run_migrations(connection: Connection) -> None:

@@ -4,7 +4,7 @@ from sqlalchemy import delete, exists
 
 from balcao.content_files.models import ContentFile
 from balcao.core.clock import get_now
-from balcao.core.models import Base
+from balcao.core.models import Base, import_all_models
 from balcao.core.runtime import Runtime, open_transaction
 
 # An upload is unreferenced until staff save its form.
@@ -13,6 +13,7 @@ UNSAVED_UPLOAD_LIFETIME = timedelta(days=2)
 
 async def delete_unreferenced_files(runtime: Runtime) -> None:
     """Delete the uploads that no foreign key references."""
+    import_all_models()
     referencing_columns = [
         foreign_key.parent
         for table in Base.metadata.tables.values()

@@ -1,6 +1,8 @@
 """The declarative base and the column types that every feature shares."""
 
 import enum
+import importlib
+import pkgutil
 from collections.abc import Mapping
 from datetime import datetime
 from decimal import Decimal
@@ -10,6 +12,7 @@ from uuid import UUID, uuid4
 from sqlalchemy import Computed, DateTime, Enum, MetaData, Numeric, Text
 from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column
 
+import balcao
 from balcao.core.clock import get_now
 
 
@@ -56,3 +59,10 @@ def compute_search_text(sql_expression: str) -> Computed:
         f"lower(regexp_replace(normalize({sql_expression}, NFKD), '[\\u0300-\\u036f]', '', 'g'))",
         persisted=True,
     )
+
+
+def import_all_models() -> None:
+    """Complete `Base.metadata` in a process that does not import every router."""
+    for module in pkgutil.walk_packages(balcao.__path__, prefix="balcao."):
+        if module.name.endswith("models"):
+            importlib.import_module(module.name)

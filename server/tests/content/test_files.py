@@ -1,13 +1,18 @@
+import multiprocessing
+from concurrent.futures import ProcessPoolExecutor
 from datetime import timedelta
 from io import BytesIO
 
 import pytest
 import time_machine
 from PIL import Image
+from sqlalchemy import update
 
 from balcao.content_files.cleanup import delete_unreferenced_files
+from balcao.content_files.models import ContentFile
 from balcao.core.clock import get_now
 from tests.support.images import create_image_bytes
+from tests.support.jobs import run_task
 
 SVG_WITH_SCRIPT = b'<svg xmlns="http://www.w3.org/2000/svg"><script>alert(1)</script></svg>'
 
@@ -79,6 +84,21 @@ async def test_cleanup_deletes_only_old_unreferenced_uploads(
 
     urls = [cover["url"], gallery_image["url"], abandoned["url"], abandoned["thumbnailUrl"]]
     assert [(await client.get(url)).status_code for url in urls] == [200, 200, 404, 404]
+
+
+async def test_cleanup_works_in_a_process_that_imports_no_router(
+    client, settings, session, create_record, upload_file
+):
+    cover, abandoned = await upload_file(), await upload_file()
+    await create_record("news", cover=cover, status="draft")
+    await session.execute(update(ContentFile).values(created_at=get_now() - timedelta(days=3)))
+    await session.commit()
+
+    with ProcessPoolExecutor(1, multiprocessing.get_context("spawn")) as process:
+        process.submit(run_task, settings, delete_unreferenced_files).result()
+
+    urls = [cover["url"], abandoned["url"]]
+    assert [(await client.get(url)).status_code for url in urls] == [200, 404]
 
 
 async def test_cleanup_keeps_the_upload_of_an_open_form(client, runtime, upload_file):
