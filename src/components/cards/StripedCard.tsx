@@ -1,6 +1,6 @@
 import React from 'react';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useHasLargeFont } from '../../hooks/use-font-scale';
 import { spacing, tones, useTheme, type Tone } from '../../themes';
 import StatusBadge from '../feedback/StatusBadge';
@@ -8,6 +8,8 @@ import ThemedIcon from '../icons/ThemedIcon';
 import RowContent from '../list-items/RowContent';
 import ThemedText from '../texts/ThemedText';
 import SurfaceCard from './SurfaceCard';
+
+const NARROW_PHONE_WIDTH = 380;
 
 interface StripedCardProps {
   tone: Tone;
@@ -17,8 +19,8 @@ interface StripedCardProps {
   subtitle?: string;
   /** A badge in the card's tone; it replaces the chevron. */
   status?: string;
-  /** Below this width the badge moves under the texts. */
-  minimumTextWidth?: number;
+  /** Keeps the badge beside the texts on a narrow phone too. */
+  hasShortTexts?: boolean;
   onPress?: () => void;
   /** Drawn below the row. Omit `onPress` when it contains buttons. */
   children?: React.ReactNode;
@@ -30,12 +32,15 @@ function StripedCard({
   title,
   subtitle,
   status,
-  minimumTextWidth = 168,
+  hasShortTexts = false,
   onPress,
   children,
 }: StripedCardProps): React.JSX.Element {
   const { colors } = useTheme();
   const hasLargeFont = useHasLargeFont();
+  const { width } = useWindowDimensions();
+  // Decided by the phone and not by the badge, so that a list's cards all look alike.
+  const isBadgeBelow = !hasShortTexts && width < NARROW_PHONE_WIDTH;
 
   return (
     <SurfaceCard outlined onPress={onPress} style={styles.card}>
@@ -59,7 +64,7 @@ function StripedCard({
         <RowContent
           title={title}
           subtitle={subtitle}
-          minimumTextWidth={minimumTextWidth}
+          minimumTextWidth={isBadgeBelow ? width : undefined}
           accessory={status ? <StatusBadge label={status} tone={tone} /> : null}
         />
         {onPress && !status && (

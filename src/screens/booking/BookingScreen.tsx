@@ -1,5 +1,7 @@
 import React from 'react';
 
+import { useMemberCard } from '../../hooks';
+import InactiveMemberNotice from './InactiveMemberNotice';
 import PatientStep from './PatientStep';
 import ProcedureStep from './ProcedureStep';
 import ProfessionalStep from './ProfessionalStep';
@@ -11,8 +13,12 @@ import { useBookingFlow } from './use-booking-flow';
 /** Shows the current step, or an earlier one whose choice is missing. */
 function BookingScreen(): React.JSX.Element {
   const flow = useBookingFlow();
+  const status = useMemberCard()?.member.status ?? 'active';
   const { specialty, professional, procedure, slot, patient } = flow.draft;
 
+  if (status !== 'active' && flow.step === 'specialty') {
+    return <InactiveMemberNotice />;
+  }
   if (flow.step === 'specialty' || !specialty) {
     return <SpecialtyStep flow={flow} />;
   }

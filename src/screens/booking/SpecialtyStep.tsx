@@ -3,13 +3,7 @@ import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import React from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  IconDisc,
-  OptionRow,
-  StateView,
-  UnionContactButtons,
-} from '../../components';
-import { useMemberCard } from '../../hooks';
+import { IconDisc, OptionRow } from '../../components';
 import BookingStepLayout from './BookingStepLayout';
 import type { BookingFlow } from './use-booking-flow';
 
@@ -24,30 +18,19 @@ interface SpecialtyStepProps {
 
 function SpecialtyStep({ flow }: SpecialtyStepProps): React.JSX.Element {
   const { t } = useTranslation();
-  const status = useMemberCard()?.member.status ?? 'active';
 
   return (
     <BookingStepLayout step="specialty">
-      {status === 'active' ? (
-        SPECIALTIES.map(({ specialty, icon, tone }) => (
-          <OptionRow
-            key={specialty}
-            title={t(`booking.specialties.${specialty}.title`)}
-            subtitle={t(`booking.specialties.${specialty}.subtitle`)}
-            leading={<IconDisc icon={icon} tone={tone} size={52} />}
-            selected={specialty === flow.draft.specialty}
-            onPress={() => flow.completeStep({ specialty })}
-          />
-        ))
-      ) : (
-        <StateView
-          illustration="restrictedArea"
-          title={t('booking.inactiveTitle')}
-          message={t('errors.member_not_active')}
-        >
-          <UnionContactButtons />
-        </StateView>
-      )}
+      {SPECIALTIES.map(({ specialty, icon, tone }) => (
+        <OptionRow
+          key={specialty}
+          title={t(`booking.specialties.${specialty}.title`)}
+          subtitle={t(`booking.specialties.${specialty}.subtitle`)}
+          leading={<IconDisc icon={icon} tone={tone} size={52} />}
+          selected={specialty === flow.draft.specialty}
+          onPress={() => flow.completeStep({ specialty })}
+        />
+      ))}
     </BookingStepLayout>
   );
 }

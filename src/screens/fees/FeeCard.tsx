@@ -33,7 +33,7 @@ function FeeCard({ fee, today }: FeeCardProps): React.JSX.Element {
           ? t('fees.passedOn', { date })
           : t(`fees.states.${state}.note`, { date })
       }
-      minimumTextWidth={108}
+      hasShortTexts
       status={t(`fees.states.${state}.label`)}
       onPress={() => navigation.navigate('PaymentSlip', { feeId: fee.id })}
     />
