@@ -148,3 +148,30 @@ test('a balance that the employer owes asks for no payment', async () => {
 
   expect(await screen.findByText('You have no slip to pay.')).toBeVisible();
 });
+
+test("the newest year also lists an earlier year's unpaid fee", async () => {
+  const paidFee = {
+    ...fee,
+    id: 'fee-2',
+    referenceMonth: '2027-01',
+    status: 'paid',
+  };
+  const { api } = await renderApp({
+    signedIn: true,
+    replies: {
+      'GET /fees': ({ params: { year = 2027 } }) => ({
+        items: [year === 2026 ? fee : paidFee],
+        year,
+        years: [2027, 2026, 2025],
+        outstanding: { amount: '38.00', payrollAmount: '0.00', feeCount: 1 },
+      }),
+    },
+  });
+
+  await openScreen('Fees');
+
+  expect(await screen.findByText('Was due on 15/12')).toBeVisible();
+  expect(api.getRequests('GET /fees').map(({ params }) => params.year)).toEqual(
+    [undefined, 2026],
+  );
+});

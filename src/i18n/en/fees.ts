@@ -9,6 +9,7 @@ export const fees: typeof portuguese.fees = {
   overdueCount_other: '{{count}} overdue',
   unpaidInOtherYears_one: 'There is {{count}} unpaid fee in another year.',
   unpaidInOtherYears_other: 'There are {{count}} unpaid fees in other years.',
+  yearTitle: 'Fees of {{year}}',
   payrollShare: 'Your employer passes on {{amount}} from your pay.',
   payrollOnly: 'Payroll deduction',
   payrollOnlyNote: 'You have no slip to pay.',

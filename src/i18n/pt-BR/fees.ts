@@ -8,6 +8,7 @@ export const fees = {
   unpaidInOtherYears_one: 'Há {{count}} mensalidade em aberto em outro ano.',
   unpaidInOtherYears_other:
     'Há {{count}} mensalidades em aberto em outros anos.',
+  yearTitle: 'Mensalidades de {{year}}',
   payrollShare: 'A empresa repassa {{amount}} pelo desconto em folha.',
   payrollOnly: 'Desconto em folha',
   payrollOnlyNote: 'Você não precisa pagar boleto.',

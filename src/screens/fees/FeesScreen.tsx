@@ -3,7 +3,6 @@ import React, { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
-  Banner,
   ChipRow,
   IconButton,
   OfflineBanner,
@@ -13,17 +12,15 @@ import {
   StateView,
   TopBar,
 } from '../../components';
-import { usePullToRefresh, useStackNavigation, useUnionDay } from '../../hooks';
+import { usePullToRefresh, useStackNavigation } from '../../hooks';
 import { useListFeesQuery } from '../../services/api';
-import { isUnpaid } from '../../services/fees/fee-state';
-import FeeCard from './FeeCard';
 import OutstandingCard from './OutstandingCard';
 import SlipCheckMenuRow from './SlipCheckMenuRow';
+import YearFees from './YearFees';
 
 function FeesScreen(): React.JSX.Element {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const today = useUnionDay();
   const [year, setYear] = useState<number>();
   // The default query has the total and the years, and stays while another year loads.
   const overview = useListFeesQuery({}).currentData;
@@ -72,22 +69,7 @@ function FeesScreen(): React.JSX.Element {
           />
         }
       >
-        {({ items, outstanding }) => {
-          const count = outstanding.feeCount - items.filter(isUnpaid).length;
-          return (
-            <>
-              {count > 0 && (
-                <Banner
-                  tone="warning"
-                  message={t('fees.unpaidInOtherYears', { count })}
-                />
-              )}
-              {items.map(fee => (
-                <FeeCard key={fee.id} fee={fee} today={today} />
-              ))}
-            </>
-          );
-        }}
+        {fees => <YearFees {...fees} />}
       </QueryView>
       <SlipCheckMenuRow />
     </ScreenLayout>
