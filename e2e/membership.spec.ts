@@ -90,6 +90,9 @@ test('a deletion requested on the web is completed only after an identity check'
   await panel.pressButton('Excluir definitivamente');
 
   await expect(panel.getText('Conta excluída.')).toBeVisible();
+  await panel.open(`/members/${member.id}/show/dependents`);
+  await expect(panel.getText('Nenhum dependente')).toBeVisible();
+  await expect(panel.getButton('Novo dependente')).toBeHidden();
 });
 
 test("approving a cancelled member's application reuses the registration number", async ({

@@ -23,7 +23,7 @@ export function DecisionButtons({
         icon={UserRoundX}
         tone="danger"
         title="Recusar o pedido?"
-        description={`O motivo será enviado para ${email}. A pessoa poderá pedir de novo.`}
+        description={`O motivo será enviado para ${email}. A pessoa poderá pedir de novo, e este pedido é apagado em 180 dias.`}
         onSubmit={(body: Schemas['ApplicationRejection']) =>
           api.POST('/staff/applications/{application_id}/rejection', {
             params,

@@ -2,10 +2,12 @@ import { Divider, Stack } from '@mui/material';
 import { useQuery } from '@tanstack/react-query';
 import { UsersRound } from 'lucide-react';
 import type { ReactElement } from 'react';
+import { useRecordContext } from 'react-admin';
 
 import type { Schemas } from '../../api/client';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { QueryView } from '../../components/feedback/QueryView';
+import { FieldsSkeleton } from '../../components/feedback/skeletons';
 import { PersonAvatar } from '../../components/fields/PersonAvatar';
 import { TitleCell } from '../../components/fields/TitleCell';
 import { SectionCard } from '../../components/pages/SectionCard';
@@ -45,6 +47,9 @@ export function MemberDependents({
 }: {
   memberId: string;
 }): ReactElement {
+  const isErased = Boolean(
+    useRecordContext<Schemas['StaffMember']>()?.erasedAt,
+  );
   const query = useQuery({
     queryKey: ['members', memberId, 'dependents'],
     queryFn: () => fetchDependents(memberId),
@@ -54,19 +59,25 @@ export function MemberDependents({
     <SectionCard
       title="Dependentes"
       actions={
-        <>
-          <ImportButton kind="dependents" label="Importar planilha" />
-          <AddDependentButton memberId={memberId} />
-        </>
+        !isErased && (
+          <>
+            <ImportButton kind="dependents" label="Importar planilha" />
+            <AddDependentButton memberId={memberId} />
+          </>
+        )
       }
     >
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<FieldsSkeleton count={2} />}>
         {dependents =>
           dependents.length === 0 ? (
             <EmptyState
               icon={UsersRound}
               title="Nenhum dependente"
-              description="Cadastre aqui, ou o sócio cadastra pelo aplicativo."
+              description={
+                isErased
+                  ? 'Os dependentes são apagados junto com a conta.'
+                  : 'Cadastre aqui, ou o sócio cadastra pelo aplicativo.'
+              }
             />
           ) : (
             <Stack gap={1.5} divider={<Divider />}>

@@ -21,6 +21,16 @@ interface MemberDetailsProps {
   canEdit: boolean;
 }
 
+function describeAppAccess({
+  erasedAt,
+  hasPassword,
+}: Schemas['StaffMember']): string {
+  if (erasedAt) {
+    return 'Conta excluída';
+  }
+  return hasPassword ? 'Senha criada' : 'Ainda não acessou';
+}
+
 export function MemberDetails({
   member,
   canEdit,
@@ -30,7 +40,7 @@ export function MemberDetails({
       display="grid"
       gap={2}
       alignItems="start"
-      gridTemplateColumns={{ xs: '1fr', lg: '360px 1fr' }}
+      gridTemplateColumns={{ xs: '1fr', md: '300px 1fr', lg: '360px 1fr' }}
     >
       <Stack gap={1}>
         <MemberCardPreview member={member} />
@@ -45,23 +55,21 @@ export function MemberDetails({
             details={{
               CPF: formatCpf(member.cpf),
               Nascimento: member.birthDate && formatDate(member.birthDate),
-              Aplicativo: member.hasPassword
-                ? 'Senha criada'
-                : 'Ainda não acessou',
+              Aplicativo: describeAppAccess(member),
             }}
           />
           <Stack gap={2} mt={2}>
             <Box
               display="grid"
               gap={2}
-              gridTemplateColumns={{ xs: '1fr', sm: 'repeat(3, 1fr)' }}
+              gridTemplateColumns={{ xs: '1fr', lg: 'repeat(3, 1fr)' }}
             >
               <DetailList
                 details={{
                   Telefone: member.phone && formatPhone(member.phone),
                 }}
               />
-              <Box gridColumn={{ sm: 'span 2' }}>
+              <Box gridColumn={{ lg: 'span 2' }}>
                 <DetailList details={{ 'E-mail': member.email }} />
               </Box>
             </Box>
@@ -91,7 +99,7 @@ export function MemberDetails({
           <Typography color="textSecondary" sx={{ overflowWrap: 'anywhere' }}>
             {member.statusReason
               ? `Motivo: ${member.statusReason}`
-              : 'Nenhuma mudança de situação registrada.'}
+              : 'Nenhum motivo registrado.'}
           </Typography>
         </SectionCard>
       </Stack>

@@ -59,6 +59,7 @@ function RenewalButton({
       <DayInput
         source="cardExpiry"
         label="Nova validade"
+        helperText="Confira o ano: a validade não pode ser reduzida depois."
         validate={required()}
       />
     </ActionButton>
