@@ -64,7 +64,7 @@ export function LocationCreate(): ReactElement {
   return (
     <CreatePage
       title="Novo local"
-      defaultValues={{ kind: 'branch', isPublished: true }}
+      defaultValues={{ isPublished: true }}
       secondaryActions={previewButton}
     >
       <LocationInputs />
