@@ -34,7 +34,11 @@ const filters = (
   <>
     <SearchFilter placeholder="O que foi feito" />
     <ReferenceInput source="staffId" reference="accounts">
-      <AutocompleteInput label="Quem fez" optionText="name" />
+      <AutocompleteInput
+        label="Quem fez"
+        optionText="name"
+        TextFieldProps={{ placeholder: 'Toda a equipe' }}
+      />
     </ReferenceInput>
     <MemberPicker />
     <SelectInput

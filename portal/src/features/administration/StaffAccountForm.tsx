@@ -6,7 +6,7 @@ import {
   RadioButtonGroupInput,
   required,
   TextInput,
-  useParams,
+  useRecordContext,
 } from 'react-admin';
 import { api, type Schemas } from '../../api/client';
 import { NewPasswordInput } from '../../auth/NewPasswordInput';
@@ -77,16 +77,16 @@ function StaffAccountInputs({
 }
 
 function ResetPasswordButton(): ReactElement {
-  const { id } = useParams();
+  const { id, name } = useRecordContext<Schemas['ManagedAccount']>()!;
   return (
     <ActionButton
       label="Definir nova senha"
       icon={LockKeyhole}
-      title="Definir nova senha"
+      title={`Nova senha de ${name}`}
       description="A pessoa é desconectada e passa a entrar com a senha que você informar a ela."
       onSubmit={(body: Schemas['StaffPasswordReset']) =>
         api.PUT('/staff/accounts/{account_id}/password', {
-          params: { path: { account_id: id! } },
+          params: { path: { account_id: id } },
           body,
         })
       }

@@ -19,6 +19,7 @@ import {
 import { ActionButton } from '../../components/actions/ActionButton';
 import { ActionDialog } from '../../components/actions/ActionDialog';
 import { QueryView } from '../../components/feedback/QueryView';
+import { FieldsSkeleton } from '../../components/feedback/skeletons';
 import { ReasonInput } from '../../components/inputs/ReasonInput';
 import { UploadButton } from '../../components/inputs/UploadButton';
 import { requireText } from '../../components/inputs/validators';
@@ -65,7 +66,7 @@ function DraftInput({ request }: ActionProps): ReactElement {
   });
 
   return (
-    <QueryView query={draft}>
+    <QueryView query={draft} skeleton={<FieldsSkeleton count={2} />}>
       {({ text }) => (
         <TextInput
           source="text"

@@ -17,6 +17,7 @@ export function DeletionButtons({
     <Stack
       direction="row"
       justifyContent="flex-end"
+      flexWrap="wrap"
       gap={1}
       whiteSpace="nowrap"
     >

@@ -7,7 +7,6 @@ import {
   StatusChip,
   type StatusChipProps,
 } from '../../components/feedback/StatusChip';
-import { UnionDateField } from '../../components/fields/formatted-fields';
 import { TitleCell } from '../../components/fields/TitleCell';
 import { createChoices } from '../../components/inputs/choices';
 import { ListCountTile } from '../../components/pages/DashboardTile';
@@ -72,15 +71,14 @@ export function DeletionQueue(): ReactElement {
           )}
         />
         <Column
-          label="Origem"
-          render={({ source, contact }) => (
+          label="Pedido"
+          render={({ source, contact, createdAt }) => (
             <TitleCell
-              title={source === 'app' ? 'Aplicativo' : 'Site'}
+              title={`${source === 'app' ? 'Aplicativo' : 'Site'}, ${formatDate(createdAt)}`}
               caption={contact}
             />
           )}
         />
-        <Column label="Pedido em" source="createdAt" field={UnionDateField} />
         <Column
           label="Situação"
           render={request => <StatusChip {...describeStatus(request)} />}

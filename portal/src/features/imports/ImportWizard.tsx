@@ -7,6 +7,7 @@ import { LinkButton } from '../../components/actions/LinkButton';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { JobProgress } from '../../components/feedback/JobProgress';
 import { QueryView } from '../../components/feedback/QueryView';
+import { PageSkeleton } from '../../components/feedback/skeletons';
 import {
   cacheFileImport,
   getUploadPath,
@@ -143,7 +144,7 @@ export function ImportWizard(): ReactElement {
           {query.error.message}
         </Alert>
       )}
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<PageSkeleton />}>
         {fileImport => <WizardPage key={id} fileImport={fileImport} />}
       </QueryView>
     </>

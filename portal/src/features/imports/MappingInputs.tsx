@@ -1,11 +1,16 @@
 import { Box, Typography } from '@mui/material';
 import type { ReactElement } from 'react';
-import { required, SelectInput, TextInput } from 'react-admin';
+import { regex, required, SelectInput, TextInput } from 'react-admin';
 import { useWatch } from 'react-hook-form';
 import type { Schemas } from '../../api/client';
 import { DayInput } from '../../components/inputs/date-inputs';
 
 type FileColumn = Schemas['FileColumn'];
+
+const validateMonth = regex(
+  /^\s*(0?[1-9]|1[0-2])\/\d{4}\s*$/,
+  'Digite o mês e o ano, como 03/2026.',
+);
 
 const inputGrid = {
   display: 'grid',
@@ -108,12 +113,16 @@ function ParameterInput({
     source: `parameters.${parameter.name}`,
     label: parameter.label,
     helperText: parameter.hint,
-    validate: parameter.isRequired ? required() : undefined,
+    validate: parameter.isRequired ? [required()] : [],
   };
   return parameter.inputType === 'date' ? (
     <DayInput {...props} />
   ) : (
-    <TextInput {...props} placeholder="mm/aaaa" />
+    <TextInput
+      {...props}
+      placeholder="mm/aaaa"
+      validate={[...props.validate, validateMonth]}
+    />
   );
 }
 

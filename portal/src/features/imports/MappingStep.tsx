@@ -59,6 +59,7 @@ export function MappingStep({
   return (
     <Form
       noValidate
+      disableInvalidFormNotification
       defaultValues={{ mapping, parameters }}
       onSubmit={(values: FieldValues) =>
         confirm.mutateAsync(values).then(onConfirmed, getFormErrors)

@@ -1,6 +1,7 @@
 import { Stack, Step, StepLabel, Stepper } from '@mui/material';
 import type { ReactElement, ReactNode } from 'react';
 import { QueryView } from '../../components/feedback/QueryView';
+import { PageSkeleton } from '../../components/feedback/skeletons';
 import { PageHeader } from '../../components/pages/PageHeader';
 import { NotFoundPage } from '../../layout/NotFoundPage';
 import { useImportKinds, type ImportKind } from './import-queries';
@@ -66,5 +67,9 @@ export function WizardLayout({
     );
   }
 
-  return <QueryView query={kindsQuery}>{renderPage}</QueryView>;
+  return (
+    <QueryView query={kindsQuery} skeleton={<PageSkeleton />}>
+      {renderPage}
+    </QueryView>
+  );
 }

@@ -5,6 +5,7 @@ import { useWatch } from 'react-hook-form';
 
 import { api, unwrapData } from '../../api/client';
 import { QueryView } from '../../components/feedback/QueryView';
+import { FieldsSkeleton } from '../../components/feedback/skeletons';
 import { formatCount, formatQuantity } from '../../utils/formats';
 
 /** How many people the enclosing form's `audience` holds. */
@@ -16,7 +17,7 @@ export function AudienceSummary(): ReactElement {
   });
 
   return (
-    <QueryView query={query}>
+    <QueryView query={query} skeleton={<FieldsSkeleton count={1} />}>
       {({ memberCount, reachableMemberCount, visitorCount }) => (
         <Alert severity="info" sx={{ mb: 2 }}>
           <AlertTitle>

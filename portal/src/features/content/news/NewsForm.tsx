@@ -28,7 +28,7 @@ function NewsInputs(): ReactElement {
       display="grid"
       gap={2}
       alignItems="start"
-      gridTemplateColumns={{ xs: 'minmax(0, 1fr)', lg: 'minmax(0, 1fr) 280px' }}
+      gridTemplateColumns={{ xs: 'minmax(0, 1fr)', md: 'minmax(0, 1fr) 270px' }}
     >
       <Stack gap={2}>
         <SectionCard title="Conteúdo">

@@ -70,7 +70,12 @@ export function NewsList(): ReactElement {
           align="right"
           render={article =>
             article.status === 'published' && (
-              <Stack direction="row" justifyContent="flex-end" gap={1}>
+              <Stack
+                direction="row"
+                justifyContent="flex-end"
+                flexWrap={{ xs: 'wrap', lg: 'nowrap' }}
+                gap={1}
+              >
                 <SendNoticeButton article={article} />
                 <UnpublishButton articleId={article.id} />
               </Stack>

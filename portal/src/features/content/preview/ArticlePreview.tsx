@@ -3,6 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { api, unwrapData } from '../../../api/client';
 import { QueryView } from '../../../components/feedback/QueryView';
+import { FieldsSkeleton } from '../../../components/feedback/skeletons';
 import { RichTextBlocks } from '../../../rich-text/RichTextBlocks';
 import type { UploadedFile } from '../images/upload-file';
 
@@ -48,7 +49,7 @@ export function ArticlePreview({
       </Typography>
       <Typography variant="h2">{title}</Typography>
       {summary && <Typography color="textSecondary">{summary}</Typography>}
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<FieldsSkeleton count={2} />}>
         {({ blocks }) => <RichTextBlocks blocks={blocks} />}
       </QueryView>
       <Box display="grid" gridTemplateColumns="1fr 1fr" gap={1}>
