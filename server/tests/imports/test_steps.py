@@ -28,11 +28,13 @@ def read_workbook(response):
 
 
 async def test_upload_suggests_a_mapping_from_header_synonyms(driver):
-    content = "Relação de sócios\n\nOBS;Dt. Nasc.;cpf ;NOME COMPLETO;Nº\nx;01/02/1990;1;Ana;7\n"
+    content = (
+        "Relação de sócios\n\nOBS;Dt. Nasc.;cpf ;NOME COMPLETO;Nº;End.\nx;01/02/1990;1;Ana;7\n"
+    )
 
     uploaded = await driver.upload("members", content)
 
-    assert uploaded["mapping"] == {"birth_date": 1, "cpf": 2, "name": 3, "number": 4}
+    assert uploaded["mapping"] == {"birth_date": 1, "cpf": 2, "name": 3, "number": 4, "street": 5}
 
 
 async def test_repeated_header_is_left_for_the_clerk_to_map(driver):
