@@ -77,16 +77,18 @@ export class PortalCamera {
     }
   }
 
-  /** Captures the page at `width`, and fails the run if it scrolls sideways. */
+  /** Captures the page at `width`, and fails the run if it or a table scrolls sideways. */
   async captureNarrow(name: string, width: number): Promise<void> {
     const viewport = this.page.viewportSize()!;
     await this.page.setViewportSize({ ...viewport, width });
     await this.camera.waitUntilSettled();
     await this.saveScreenshot(`${this.directory}-${width}/${name}`);
-    const pageWidth = await this.page.evaluate(
-      () => document.documentElement.scrollWidth,
-    );
-    expect.soft(pageWidth, `width of ${name}`).toBeLessThanOrEqual(width);
+    const overflows = await this.page
+      .locator('html, .RaDataTable-tableWrapper')
+      .evaluateAll(boxes =>
+        boxes.map(box => box.scrollWidth - box.clientWidth),
+      );
+    expect.soft(Math.max(...overflows), `overflow of ${name}`).toBe(0);
     await this.page.setViewportSize(viewport);
   }
 }

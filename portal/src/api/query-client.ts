@@ -4,6 +4,8 @@ import {
   QueryClient,
   queryOptions,
   skipToken,
+  type Query,
+  type QueryFilters,
 } from '@tanstack/react-query';
 import { isUnauthenticated } from './api-error';
 
@@ -19,6 +21,10 @@ function recordSessionExpiry(error: Error): void {
   }
 }
 
+export function hasQueryFailed(query: { state: { status: string } }): boolean {
+  return query.state.status === 'error';
+}
+
 export const queryClient: QueryClient = new QueryClient({
   queryCache: new QueryCache({ onError: recordSessionExpiry }),
   mutationCache: new MutationCache({ onError: recordSessionExpiry }),
@@ -28,8 +34,21 @@ export const queryClient: QueryClient = new QueryClient({
       retry: false,
       networkMode: 'always',
       refetchOnWindowFocus: false,
-      refetchOnReconnect: query => query.state.status === 'error',
+      refetchOnReconnect: hasQueryFailed,
     },
     mutations: { networkMode: 'always' },
   },
 });
+
+const FAILED_QUERIES: QueryFilters = {
+  type: 'active',
+  predicate: hasQueryFailed,
+};
+
+export function findFailedQuery(): Query | undefined {
+  return queryClient.getQueryCache().findAll(FAILED_QUERIES)[0];
+}
+
+export function refetchFailedQueries(): void {
+  queryClient.refetchQueries(FAILED_QUERIES);
+}

@@ -4,17 +4,10 @@ import { LockKeyhole } from 'lucide-react';
 import type { ReactElement } from 'react';
 import { Form, PasswordInput, required, useLogout } from 'react-admin';
 import type { FieldValues } from 'react-hook-form';
-import { queryClient, sessionExpiryQuery } from '../api/query-client';
+import { refetchFailedQueries, sessionExpiryQuery } from '../api/query-client';
 import { DialogButtons, PanelDialog } from '../components/actions/PanelDialog';
 import { authProvider } from './auth-provider';
 import { useStaffAccount } from './session';
-
-function refetchFailedQueries(): void {
-  queryClient.refetchQueries({
-    type: 'active',
-    predicate: query => query.state.status === 'error',
-  });
-}
 
 /** Hides the page behind a password prompt while the session is expired, which keeps typed text. */
 export function SessionExpiryDialog(): ReactElement | null {

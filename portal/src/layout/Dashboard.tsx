@@ -2,6 +2,8 @@ import { Box, Typography } from '@mui/material';
 import dayjs from 'dayjs';
 import type { ReactElement } from 'react';
 import { useHasRole, useStaffAccount, useUnion } from '../auth/session';
+import { FailedQueriesAlert } from '../components/feedback/FailedQueriesAlert';
+import { SetupChecklist } from '../features/administration/SetupChecklist';
 import { useContributions } from '../features/feature';
 import { MemberQuickSearch } from '../features/members/MemberQuickSearch';
 import { Awning } from './Awning';
@@ -39,9 +41,11 @@ export function Dashboard(): ReactElement {
           {canSearchMembers && <MemberQuickSearch />}
         </Box>
       </Box>
+      <SetupChecklist />
       <Typography variant="h3" component="h2" mt={4} mb={2}>
         Para hoje
       </Typography>
+      <FailedQueriesAlert />
       <Box
         display="grid"
         gap={2}

@@ -16,7 +16,7 @@ import { PageErrorBoundary } from './PageErrorBoundary';
 import { Sidebar } from './Sidebar';
 import { Wordmark } from './Wordmark';
 
-const SIDEBAR_WIDTH = 264;
+const SIDEBAR_WIDTH = { xs: '264px', md: '216px', lg: '264px' };
 
 interface PanelLayoutProps {
   children: ReactNode;
@@ -56,11 +56,16 @@ export function PanelLayout({ children }: PanelLayoutProps): ReactElement {
       <Box
         component="main"
         id="main-content"
-        ml={isWide ? `${SIDEBAR_WIDTH}px` : 0}
+        ml={isWide ? SIDEBAR_WIDTH : 0}
         sx={{ outline: 0 }}
       >
         <OfflineBanner />
-        <Box maxWidth={1320} mx="auto" p={{ xs: 2, md: 4 }}>
+        <Box
+          maxWidth={1320}
+          mx="auto"
+          px={{ xs: 2, lg: 4 }}
+          py={{ xs: 2, md: 3, lg: 4 }}
+        >
           <PageErrorBoundary>
             <Suspense fallback={<PageSkeleton />}>{children}</Suspense>
           </PageErrorBoundary>

@@ -2,6 +2,7 @@ import { ListItemButton } from '@mui/material';
 import type { LucideIcon } from 'lucide-react';
 import type { ReactElement } from 'react';
 import { LinkBase } from 'react-admin';
+import { SCROLL_TO_TOP } from '../utils/paths';
 
 export interface SidebarLinkProps {
   path: string;
@@ -20,6 +21,7 @@ export function SidebarLink({
     <ListItemButton
       component={LinkBase}
       to={path}
+      state={SCROLL_TO_TOP}
       aria-current={isCurrent ? 'page' : undefined}
       sx={{
         gap: 1.5,

@@ -31,6 +31,9 @@ export function createInputStyles(
         noOptionsText: 'Nada encontrado',
         loadingText: 'Buscando…',
       },
+      styleOverrides: {
+        paper: { marginTop: 4, border: `1px solid ${colors.border}` },
+      },
     },
     MuiInputLabel: {
       defaultProps: { shrink: true },

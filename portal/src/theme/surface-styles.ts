@@ -1,4 +1,4 @@
-import type { AlertColor } from '@mui/material';
+import type { AlertColor, Theme } from '@mui/material';
 import type { RaThemeOptions } from 'react-admin';
 import type { ThemeColors } from '../../../src/themes/colors';
 
@@ -68,7 +68,16 @@ export function createSurfaceStyles(
           borderColor: colors.border,
           fontVariantNumeric: 'tabular-nums',
         },
-        sizeSmall: { padding: '9px 16px' },
+        sizeSmall: ({ theme }: { theme: Theme }) => ({
+          padding: '9px 16px',
+          [theme.breakpoints.down('lg')]: {
+            paddingInline: 8,
+            '&:first-of-type:not(.MuiTableCell-paddingCheckbox)': {
+              paddingLeft: 16,
+            },
+            '&:last-of-type': { paddingRight: 12 },
+          },
+        }),
         head: {
           fontSize: '0.8125rem',
           color: colors.textMuted,

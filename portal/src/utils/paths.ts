@@ -17,3 +17,6 @@ export function storeListSearch(pathname: string, search: string): void {
 export function getReturnPath(pathname: string): string {
   return pathname + (lastSearches.get(pathname) ?? '');
 }
+
+/** The `state` of a link whose page opens at its top, as react-admin's own links do. */
+export const SCROLL_TO_TOP = { _scrollToTop: true };

@@ -21,6 +21,12 @@ export interface ActionDialogProps<Values, Result> extends PanelDialogProps {
   refetchesPage?: boolean;
 }
 
+/** Whether an input among `values` already shows the message of `error`. */
+function isShownByInput(error: Error, values: object = {}): boolean {
+  const errors = getFormErrors(error);
+  return Object.keys(values).some(name => errors?.[name] === error.message);
+}
+
 /**
  * Confirms an action, with `children` as its inputs. A failure stays in the dialog;
  * a success closes it and refetches the page's data.
@@ -67,7 +73,7 @@ export function ActionDialog<Values, Result>({
         }
       >
         {children}
-        {action.error && (
+        {action.error && !isShownByInput(action.error, action.variables) && (
           <Alert severity="error" sx={{ mb: 2 }}>
             {action.error.message}
           </Alert>

@@ -2,6 +2,7 @@ import { Button, type ButtonProps } from '@mui/material';
 import type { LucideIcon } from 'lucide-react';
 import type { ReactElement } from 'react';
 import { LinkBase } from 'react-admin';
+import { SCROLL_TO_TOP } from '../../utils/paths';
 
 interface LinkButtonProps extends Pick<ButtonProps, 'variant' | 'size'> {
   to: string;
@@ -20,6 +21,7 @@ export function LinkButton({
     <Button
       component={LinkBase}
       to={to}
+      state={SCROLL_TO_TOP}
       variant={variant}
       size={size}
       startIcon={Icon && <Icon />}

@@ -4,15 +4,16 @@ import type { ReactElement } from 'react';
 
 /** Prints the mounted `PrintSheet`. */
 export function PrintButton({
+  label = 'Imprimir',
   variant = 'outlined',
-}: Pick<ButtonProps, 'variant'>): ReactElement {
+}: Pick<ButtonProps, 'variant'> & { label?: string }): ReactElement {
   return (
     <Button
       variant={variant}
       startIcon={<Printer />}
       onClick={() => window.print()}
     >
-      Imprimir
+      {label}
     </Button>
   );
 }

@@ -6,7 +6,6 @@ interface QueryViewProps<Data> {
   query: {
     data: Data | undefined;
     error: Error | null | undefined;
-    refetch: () => void;
   };
   /** The loading state, in the shape of the content. */
   skeleton?: ReactNode;
@@ -22,9 +21,5 @@ export function QueryView<Data>({
   if (query.data !== undefined) {
     return children(query.data);
   }
-  return query.error ? (
-    <ErrorState error={query.error} onRetry={query.refetch} />
-  ) : (
-    skeleton
-  );
+  return query.error ? <ErrorState error={query.error} /> : skeleton;
 }

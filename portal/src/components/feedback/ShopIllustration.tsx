@@ -1,26 +1,37 @@
 import { useTheme } from '@mui/material';
 import type { LucideIcon } from 'lucide-react';
 import type { ReactElement } from 'react';
+import { tones, type Tone } from '../../../../src/themes/colors';
 
 const STRIPE_INDEXES = [0, 1, 2, 3, 4];
 
 interface ShopIllustrationProps {
   icon: LucideIcon;
+  tone?: Tone;
   width?: number;
 }
 
 /** A shop front with `icon` on its counter. */
 export function ShopIllustration({
   icon: Icon,
+  tone = 'success',
   width = 200,
 }: ShopIllustrationProps): ReactElement {
   const { tokens } = useTheme().palette;
+  const { foreground, tint } = tones[tone];
   return (
     <svg aria-hidden viewBox="0 0 240 170" width={width}>
-      <circle cx={120} cy={85} r={84} fill={tokens.successTint} />
+      <circle cx={120} cy={85} r={84} fill={tokens[tint]} />
       <circle cx={203} cy={30} r={13} fill={tokens.yellow} />
       <circle cx={24} cy={62} r={5} fill={tokens.sky} />
-      <rect x={58} y={44} width={124} height={110} fill={tokens.card} />
+      <rect
+        x={58}
+        y={44}
+        width={124}
+        height={110}
+        fill={tokens.background}
+        stroke={tokens.border}
+      />
       {STRIPE_INDEXES.map(index => (
         <path
           key={index}
@@ -37,7 +48,13 @@ export function ShopIllustration({
         rx={6}
         fill={tokens.success}
       />
-      <Icon x={99} y={76} size={42} strokeWidth={1.6} color={tokens.success} />
+      <Icon
+        x={99}
+        y={76}
+        size={42}
+        strokeWidth={1.6}
+        color={tokens[foreground]}
+      />
       <rect x={58} y={128} width={124} height={26} fill={tokens.input} />
       <rect
         x={50}

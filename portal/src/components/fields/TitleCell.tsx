@@ -1,6 +1,7 @@
 import { Box, Stack, Typography } from '@mui/material';
 import type { MouseEvent, ReactElement, ReactNode } from 'react';
 import { Link } from 'react-admin';
+import { SCROLL_TO_TOP } from '../../utils/paths';
 
 interface TitleCellProps {
   title: string;
@@ -21,11 +22,12 @@ export function TitleCell({
   return (
     <Stack direction="row" alignItems="center" gap={1.5}>
       {leading}
-      <Box minWidth={160}>
+      <Box minWidth={{ xs: 120, lg: 160 }}>
         <Typography variant="body2" fontWeight={600}>
           {to ? (
             <Link
               to={to}
+              state={SCROLL_TO_TOP}
               color="inherit"
               underline="hover"
               onClick={(event: MouseEvent) => event.stopPropagation()}

@@ -3,6 +3,7 @@ import {
   AutocompleteInput,
   ReferenceInput,
   required,
+  useChoicesContext,
   type RaRecord,
 } from 'react-admin';
 
@@ -16,6 +17,18 @@ function getOptionText(member: RaRecord): string {
   return `${member.name} · ${member.registrationNumber}`;
 }
 
+function isSearchable(text = ''): boolean {
+  return text.trim().length >= 2;
+}
+
+function SearchStatus(): string {
+  const { filterValues, isFetching } = useChoicesContext();
+  if (!isSearchable(filterValues.q)) {
+    return 'Digite o nome, o CPF ou a matrícula';
+  }
+  return isFetching ? 'Buscando…' : 'Nenhum sócio encontrado';
+}
+
 /** Finds a member by name, CPF or registration number, and holds the member's id. */
 export function MemberPicker({
   source = 'memberId',
@@ -27,14 +40,14 @@ export function MemberPicker({
       source={source}
       reference="member-options"
       perPage={10}
-      enableGetChoices={({ q }) => q?.trim().length >= 2}
+      enableGetChoices={({ q }) => isSearchable(q)}
     >
       <AutocompleteInput
         label={label}
         className="search-filter"
         TextFieldProps={{ placeholder: 'Nome, CPF ou matrícula' }}
         optionText={getOptionText}
-        noOptionsText="Digite o nome, o CPF ou a matrícula"
+        noOptionsText={<SearchStatus />}
         validate={isRequired ? required() : undefined}
       />
     </ReferenceInput>

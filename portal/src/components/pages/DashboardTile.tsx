@@ -10,7 +10,7 @@ import type { ReactElement } from 'react';
 import { LinkBase, useGetList } from 'react-admin';
 import { LIST_META } from '../../api/data-provider';
 import { formatCount } from '../../utils/formats';
-import { getFilteredListPath } from '../../utils/paths';
+import { getFilteredListPath, SCROLL_TO_TOP } from '../../utils/paths';
 import { IconDisc } from '../feedback/IconDisc';
 import type { Tone } from '../feedback/tones';
 
@@ -38,6 +38,7 @@ export function DashboardTile({
       <CardActionArea
         component={LinkBase}
         to={to}
+        state={SCROLL_TO_TOP}
         sx={{
           height: '100%',
           p: 2,

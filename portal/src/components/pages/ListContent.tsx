@@ -17,10 +17,10 @@ export interface ListContentProps {
 }
 
 function ListRows({ empty, children }: ListContentProps): ReactNode {
-  const { error, isPending, total, filterValues, setFilters, refetch } =
+  const { error, isPending, total, filterValues, setFilters } =
     useListContext();
   if (error) {
-    return <ErrorState error={error} onRetry={refetch} />;
+    return <ErrorState error={error} />;
   }
   if (isPending) {
     return <TableSkeleton />;

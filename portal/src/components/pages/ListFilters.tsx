@@ -34,8 +34,8 @@ export function ListFilters({
           gap={1.5}
           mb={2}
           sx={{
-            '& > *': { flex: { xs: '1 1 160px', sm: '0 1 200px' } },
-            '& > .search-filter': { flex: '1 1 280px' },
+            '& > *': { flex: '1 1 150px', maxWidth: { sm: 200 } },
+            '& > .search-filter': { flex: '4 1 240px', maxWidth: 'none' },
             '& .MuiFormHelperText-root': { display: 'none' },
           }}
         >

@@ -7,6 +7,7 @@ import {
 } from 'react-admin';
 import { dataProvider } from '../../api/data-provider';
 import { getReturnPath } from '../../utils/paths';
+import { hasQueryFailed } from '../../api/query-client';
 import { QueryView } from '../feedback/QueryView';
 import { EditForm } from './EditForm';
 import { PageForm, type PageFormProps } from './PageForm';
@@ -55,15 +56,15 @@ export function EditPage({
       redirect={redirect ?? getReturnPath(`/${resource}`)}
       redirectOnError={false}
       // `QueryView` shows a failure, so react-admin's notification would repeat it.
-      queryOptions={{ onError: () => {} }}
-      render={({ record, error, refetch, save }) => (
+      queryOptions={{ onError: () => {}, refetchOnReconnect: hasQueryFailed }}
+      render={({ record, error, save }) => (
         <>
           <PageHeader
             backTo={`/${resource}`}
             actions={record && actions}
             {...header}
           />
-          <QueryView query={{ data: record, error, refetch }}>
+          <QueryView query={{ data: record, error }}>
             {loadedRecord => (
               <EditForm
                 key={loadedRecord.id}

@@ -1,3 +1,4 @@
+import { ArrowLeft } from 'lucide-react';
 import type { ReactElement, ReactNode } from 'react';
 import {
   RecordContextProvider,
@@ -6,6 +7,8 @@ import {
   useResourceContext,
   type RaRecord,
 } from 'react-admin';
+import { getReturnPath } from '../../utils/paths';
+import { LinkButton } from '../actions/LinkButton';
 import { QueryView } from '../feedback/QueryView';
 import { PageSkeleton } from '../feedback/skeletons';
 
@@ -18,9 +21,17 @@ export function RecordView<Item extends RaRecord<string>>({
   children,
 }: RecordViewProps<Item>): ReactElement {
   const { id } = useParams();
-  const query = useGetOne<Item>(useResourceContext()!, { id: id! });
+  const resource = useResourceContext()!;
+  const query = useGetOne<Item>(resource, { id: id! });
   return (
     <RecordContextProvider value={query.data}>
+      {query.isLoadingError && (
+        <LinkButton
+          to={getReturnPath(`/${resource}`)}
+          label="Voltar para a lista"
+          icon={ArrowLeft}
+        />
+      )}
       <QueryView query={query} skeleton={<PageSkeleton />}>
         {children}
       </QueryView>

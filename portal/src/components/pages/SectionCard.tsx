@@ -15,7 +15,7 @@ export function SectionCard({
   children,
 }: SectionCardProps): ReactElement {
   return (
-    <Card component="section" sx={{ p: 3 }}>
+    <Card component="section" sx={{ p: 3, overflow: 'clip' }}>
       <Stack direction="row" alignItems="center" flexWrap="wrap" gap={1} mb={2}>
         <Box flex="1 1 160px">
           <Typography variant="h3" component="h2">

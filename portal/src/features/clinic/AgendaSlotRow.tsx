@@ -75,10 +75,8 @@ export function AgendaSlotRow(props: AgendaSlotRowProps): ReactElement {
             <Box flex={1}>
               <PatientCell appointment={appointment} />
             </Box>
+            <StatusChip {...APPOINTMENT_CHIPS[appointment.status]} />
             <AppointmentActions appointment={appointment} />
-            <Box width={104} textAlign="right">
-              <StatusChip {...APPOINTMENT_CHIPS[appointment.status]} />
-            </Box>
           </Stack>
         ))}
         {blockReason && (

@@ -4,13 +4,7 @@ import type { ReactElement } from 'react';
 import { getUnionToday, toUnionTime } from '../../utils/dates';
 import { AgendaDayField } from './AgendaDayField';
 import { useProfessionals } from './catalog';
-
-export const ALL_PROFESSIONALS = 'all';
-
-export interface AgendaFilter {
-  day: string;
-  professionalId: string;
-}
+import { ALL_PROFESSIONALS, type AgendaFilter } from './use-agenda-filter';
 
 interface AgendaToolbarProps {
   filter: AgendaFilter;

@@ -9,8 +9,8 @@ import { ReasonInput } from '../../components/inputs/ReasonInput';
 import { getUnionToday, toUnionTime } from '../../utils/dates';
 
 const ATTENDANCE_OPTIONS = [
-  { status: 'attended', label: 'Marcar presença', Icon: Check },
-  { status: 'missed', label: 'Marcar falta', Icon: UserX },
+  { status: 'attended', label: 'Presença', Icon: Check },
+  { status: 'missed', label: 'Falta', Icon: UserX },
 ] as const;
 
 interface AppointmentActionsProps {
@@ -37,13 +37,14 @@ export function AppointmentActions({
     toUnionTime(appointment.startsAt).format('YYYY-MM-DD') <= getUnionToday();
 
   return (
-    <Stack direction="row" flexWrap="wrap" justifyContent="flex-end" gap={0.5}>
+    <Stack direction="row" justifyContent="flex-end">
       {canRecordAttendance &&
         ATTENDANCE_OPTIONS.filter(
           option => option.status !== appointment.status,
         ).map(({ status, label, Icon }) => (
           <Button
             key={status}
+            aria-label={`Marcar ${label.toLowerCase()}`}
             size="small"
             startIcon={<Icon />}
             disabled={attendance.isPending}

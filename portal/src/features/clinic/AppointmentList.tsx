@@ -8,7 +8,7 @@ import { createChoices } from '../../components/inputs/choices';
 import { DayInput } from '../../components/inputs/date-inputs';
 import { MemberPicker } from '../../components/inputs/MemberPicker';
 import { ListPage } from '../../components/pages/ListPage';
-import { formatDateTime } from '../../utils/dates';
+import { formatDateTime, toUnionTime } from '../../utils/dates';
 import { AppointmentActions } from './AppointmentActions';
 import { APPOINTMENT_CHIPS } from './clinic-labels';
 import { PatientCell } from './PatientCell';
@@ -45,6 +45,7 @@ export function AppointmentList(): ReactElement {
             <TitleCell
               title={formatDateTime(startsAt)}
               caption={professionalName}
+              to={`/agenda?day=${toUnionTime(startsAt).format('YYYY-MM-DD')}`}
             />
           )}
         />

@@ -4,6 +4,7 @@ import { required, useRedirect } from 'react-admin';
 import { api, unwrapData, type Schemas } from '../../api/client';
 import { ActionButton } from '../../components/actions/ActionButton';
 import { TimestampInput } from '../../components/inputs/date-inputs';
+import { isCompleteDate } from '../../components/inputs/dates/date-notations';
 import { ReasonInput } from '../../components/inputs/ReasonInput';
 import { toTimestamp } from '../../utils/dates';
 import { ProfessionalSelect } from './ProfessionalSelect';
@@ -11,13 +12,21 @@ import { ProfessionalSelect } from './ProfessionalSelect';
 type BlockValues = Schemas['ScheduleBlockInput'];
 
 function validateEnd(endsAt: string, { startsAt }: BlockValues): string | null {
-  return Date.parse(endsAt) > Date.parse(startsAt)
+  return !isCompleteDate(startsAt) || Date.parse(endsAt) > Date.parse(startsAt)
     ? null
     : 'O fim precisa ser depois do início.';
 }
 
-/** Starts with the whole of `day` as the range. */
-export function BlockScheduleButton({ day }: { day: string }): ReactElement {
+interface BlockScheduleButtonProps {
+  /** The whole of it is the initial range. */
+  day: string;
+  professionalId?: string;
+}
+
+export function BlockScheduleButton({
+  day,
+  professionalId,
+}: BlockScheduleButtonProps): ReactElement {
   const redirect = useRedirect();
   return (
     <ActionButton<BlockValues, Schemas['ScheduleBlockDetail']>
@@ -28,6 +37,7 @@ export function BlockScheduleButton({ day }: { day: string }): ReactElement {
       title="Bloquear a agenda?"
       description="As consultas do período são canceladas, e os sócios recebem um aviso com o motivo."
       defaultValues={{
+        professionalId,
         startsAt: toTimestamp(`${day}T00:00`),
         endsAt: toTimestamp(`${day}T23:59`),
       }}

@@ -9,15 +9,20 @@ interface PatientCellProps {
 
 export function PatientCell({ appointment }: PatientCellProps): ReactElement {
   const { patientDependentId, memberName, memberPhone } = appointment;
+  const phone = memberPhone ? formatPhone(memberPhone) : 'sem telefone';
   const details = [
     appointment.procedureName,
     patientDependentId && `dependente de ${memberName}`,
-    memberPhone ? formatPhone(memberPhone) : 'sem telefone',
   ];
   return (
     <TitleCell
       title={appointment.patientName}
-      caption={details.filter(Boolean).join(' · ')}
+      caption={
+        <>
+          {details.filter(Boolean).join(' · ')} ·{' '}
+          <span style={{ whiteSpace: 'nowrap' }}>{phone}</span>
+        </>
+      }
     />
   );
 }

@@ -30,7 +30,11 @@ function BlockContent({ block }: { block: BlockDetail }): ReactElement {
       />
       <SectionCard
         title="Consultas canceladas"
-        description="Os sócios foram avisados no aplicativo. Ligue para quem tem consulta próxima."
+        description={
+          appointments.length > 0
+            ? 'Os sócios foram avisados no aplicativo. Ligue para quem tem consulta próxima.'
+            : undefined
+        }
         actions={appointments.length > 0 && <PrintButton />}
       >
         {appointments.length > 0 ? (

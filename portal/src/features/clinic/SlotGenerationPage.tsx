@@ -1,11 +1,18 @@
-import { Alert, Button, Stack } from '@mui/material';
+import { Card, Stack } from '@mui/material';
 import { useMutation } from '@tanstack/react-query';
-import { Eye } from 'lucide-react';
+import { Eye, Stethoscope } from 'lucide-react';
 import { useState, type ReactElement } from 'react';
 import { Form } from 'react-admin';
+import { getFormErrors } from '../../api/api-error';
 import { api, unwrapData, type Schemas } from '../../api/client';
+import { LinkButton } from '../../components/actions/LinkButton';
+import { SubmitButton } from '../../components/actions/SubmitButton';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { QueryView } from '../../components/feedback/QueryView';
 import { PageHeader } from '../../components/pages/PageHeader';
+import { StickyActionBar } from '../../components/pages/StickyActionBar';
 import { getUnionToday, toUnionTime } from '../../utils/dates';
+import { useProfessionalsQuery } from './catalog';
 import { SlotPatternInputs } from './SlotPatternInputs';
 import { SlotPlanDialog } from './SlotPlanDialog';
 
@@ -24,7 +31,7 @@ function createDefaultPattern(): Partial<SlotPattern> {
   };
 }
 
-export function SlotGenerationPage(): ReactElement {
+function SlotPatternForm(): ReactElement {
   const [defaultPattern] = useState(createDefaultPattern);
   const preview = useMutation({
     mutationFn: (body: SlotPattern) =>
@@ -33,30 +40,20 @@ export function SlotGenerationPage(): ReactElement {
 
   return (
     <>
-      <PageHeader
-        title="Abrir horários"
-        description="Descreva a semana do profissional. Você confere tudo antes de abrir."
-        backTo="/agenda"
-      />
       <Form
         noValidate
         defaultValues={defaultPattern}
-        onSubmit={(values: object) => preview.mutate(values as SlotPattern)}
+        onSubmit={(values: object) =>
+          preview
+            .mutateAsync(values as SlotPattern)
+            .then(() => undefined, getFormErrors)
+        }
       >
         <Stack gap={2}>
           <SlotPatternInputs />
-          {preview.error && (
-            <Alert severity="error">{preview.error.message}</Alert>
-          )}
-          <Button
-            type="submit"
-            variant="contained"
-            startIcon={<Eye />}
-            loading={preview.isPending}
-            sx={{ alignSelf: 'start' }}
-          >
-            Ver prévia
-          </Button>
+          <StickyActionBar>
+            <SubmitButton startIcon={<Eye />}>Ver prévia</SubmitButton>
+          </StickyActionBar>
         </Stack>
       </Form>
       {preview.isSuccess && (
@@ -66,6 +63,41 @@ export function SlotGenerationPage(): ReactElement {
           onClose={preview.reset}
         />
       )}
+    </>
+  );
+}
+
+export function SlotGenerationPage(): ReactElement {
+  const query = useProfessionalsQuery();
+  return (
+    <>
+      <PageHeader
+        title="Abrir horários"
+        description="Descreva a semana do profissional. Você confere tudo antes de abrir."
+        backTo="/agenda"
+      />
+      <QueryView query={query}>
+        {professionals =>
+          professionals.some(({ active }) => active) ? (
+            <SlotPatternForm />
+          ) : (
+            <Card>
+              <EmptyState
+                icon={Stethoscope}
+                title="Nenhum profissional ativo"
+                description="Cadastre quem atende antes de abrir os horários."
+                action={
+                  <LinkButton
+                    to="/professionals/create"
+                    label="Novo profissional"
+                    variant="contained"
+                  />
+                }
+              />
+            </Card>
+          )
+        }
+      </QueryView>
     </>
   );
 }

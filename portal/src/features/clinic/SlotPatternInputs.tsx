@@ -14,6 +14,7 @@ import {
 import { useFormContext, useWatch } from 'react-hook-form';
 import type { Schemas } from '../../api/client';
 import { DayInput, TimeOfDayInput } from '../../components/inputs/date-inputs';
+import { isCompleteDate } from '../../components/inputs/dates/date-notations';
 import { FieldRow } from '../../components/inputs/FieldRow';
 import { SectionCard } from '../../components/pages/SectionCard';
 import { useActiveProcedures, useProfessionals } from './catalog';
@@ -26,7 +27,9 @@ const WEEKDAY_CHOICES = ['Seg', 'Ter', 'Qua', 'Qui', 'Sex', 'Sáb', 'Dom'].map(
 );
 
 function validateLastDay(day: string, values: SlotPattern): string | null {
-  return day < values.firstDay ? 'Escolha um dia depois do primeiro.' : null;
+  return isCompleteDate(values.firstDay) && day < values.firstDay
+    ? 'Escolha um dia depois do primeiro.'
+    : null;
 }
 
 function ProcedureCheckboxes(): ReactElement | null {

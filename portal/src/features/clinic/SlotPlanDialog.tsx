@@ -45,7 +45,11 @@ export function SlotPlanDialog({
   return (
     <ActionDialog
       icon={CalendarPlus}
-      title={`Abrir ${formatSlotCount(slotCount)}?`}
+      title={
+        slotCount > 0
+          ? `Abrir ${formatSlotCount(slotCount)}?`
+          : 'Nenhum horário novo neste período'
+      }
       description="Desmarque os dias sem atendimento, como feriados municipais e Carnaval."
       confirmLabel="Abrir horários"
       onClose={onClose}

@@ -1,13 +1,16 @@
-import { useGetList } from 'react-admin';
+import { useGetList, type UseGetListHookValue } from 'react-admin';
 import type { Schemas } from '../../api/client';
 
 const WHOLE_LIST = { pagination: { page: 1, perPage: 200 } };
 
-export function useProfessionals(): Schemas['ProfessionalProfile'][] {
-  return (
-    useGetList<Schemas['ProfessionalProfile']>('professionals', WHOLE_LIST)
-      .data ?? []
-  );
+type Professional = Schemas['ProfessionalProfile'];
+
+export function useProfessionalsQuery(): UseGetListHookValue<Professional> {
+  return useGetList<Professional>('professionals', WHOLE_LIST);
+}
+
+export function useProfessionals(): Professional[] {
+  return useProfessionalsQuery().data ?? [];
 }
 
 export function useActiveProcedures(): Schemas['ProcedureDetail'][] {

@@ -1,6 +1,6 @@
 import type { Schemas } from '../../api/client';
 import type { StatusChipProps } from '../../components/feedback/StatusChip';
-import { formatDateTime } from '../../utils/dates';
+import { formatDate, formatTime } from '../../utils/dates';
 
 export const SPECIALTY_LABELS: Record<Schemas['Specialty'], string> = {
   medical: 'Médica',
@@ -23,8 +23,17 @@ export function getActivityChip(isActive: boolean): StatusChipProps {
     : { label: 'Inativo', tone: 'neutral' };
 }
 
-export function formatBlockPeriod(
-  block: Schemas['ScheduleBlockSummary'],
-): string {
-  return `${formatDateTime(block.startsAt)} a ${formatDateTime(block.endsAt)}`;
+export function formatBlockPeriod({
+  startsAt,
+  endsAt,
+}: Schemas['ScheduleBlockSummary']): string {
+  const [firstDay, lastDay] = [formatDate(startsAt), formatDate(endsAt)];
+  const [startTime, endTime] = [formatTime(startsAt), formatTime(endsAt)];
+  const isWholeDays = startTime === '00:00' && endTime === '23:59';
+  if (firstDay === lastDay) {
+    return `${firstDay}, ${isWholeDays ? 'o dia todo' : `das ${startTime} às ${endTime}`}`;
+  }
+  return isWholeDays
+    ? `${firstDay} a ${lastDay}`
+    : `${firstDay} ${startTime} a ${lastDay} ${endTime}`;
 }

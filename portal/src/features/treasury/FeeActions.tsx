@@ -1,6 +1,11 @@
 import { Ban, Barcode, HandCoins, Percent, RotateCcw } from 'lucide-react';
 import type { ReactElement } from 'react';
-import { RadioButtonGroupInput, required, TextInput } from 'react-admin';
+import {
+  FormDataConsumer,
+  RadioButtonGroupInput,
+  required,
+  TextInput,
+} from 'react-admin';
 import { api, type Schemas } from '../../api/client';
 import { ActionButton } from '../../components/actions/ActionButton';
 import { createChoices } from '../../components/inputs/choices';
@@ -10,6 +15,7 @@ import { MoneyInput } from '../../components/inputs/masked-inputs';
 import { getUnionToday } from '../../utils/dates';
 import { formatMoney } from '../../utils/formats';
 import { DifferenceReasonInput, StatementReasonInput } from './reason-inputs';
+import { ReceiptButton } from './ReceiptButton';
 
 interface FeeActionsProps {
   fee: Schemas['StaffFeeDetail'];
@@ -34,17 +40,25 @@ function CounterPaymentButton({ fee }: FeeActionsProps): ReactElement {
         <MoneyInput source="amount" label="Valor pago" validate={required()} />
         <DayInput source="paidAt" label="Pago em" validate={required()} />
       </FieldRow>
-      <TextInput source="note" label="Forma de pagamento" />
-      <DifferenceReasonInput />
+      <TextInput
+        source="note"
+        label="Forma de pagamento"
+        placeholder="Dinheiro, cartão, Pix…"
+      />
+      <FormDataConsumer>
+        {({ formData }) =>
+          formData.amount !== fee.outstandingAmount && <DifferenceReasonInput />
+        }
+      </FormDataConsumer>
     </ActionButton>
   );
 }
 
-export function FeeActions({ fee }: FeeActionsProps): ReactElement | null {
+export function FeeActions({ fee }: FeeActionsProps): ReactElement {
   const params = { path: { fee_id: fee.id } };
 
   if (fee.status === 'paid') {
-    return null;
+    return <ReceiptButton fee={fee} />;
   }
   if (fee.status === 'cancelled') {
     return (
@@ -64,28 +78,7 @@ export function FeeActions({ fee }: FeeActionsProps): ReactElement | null {
   }
   return (
     <>
-      <ActionButton<Schemas['FeeCancellation'], unknown>
-        label="Cancelar ou isentar"
-        confirmLabel="Confirmar"
-        tone="danger"
-        icon={Ban}
-        title="Deixar de cobrar esta mensalidade?"
-        defaultValues={{ kind: 'cancellation' }}
-        onSubmit={body =>
-          api.POST('/staff/fees/{fee_id}/cancel', { params, body })
-        }
-        successMessage="A mensalidade não será mais cobrada."
-      >
-        <RadioButtonGroupInput
-          source="kind"
-          label="Tipo"
-          choices={createChoices({
-            cancellation: 'Cancelar: foi emitida por engano',
-            waiver: 'Isentar: o sindicato abre mão',
-          })}
-        />
-        <StatementReasonInput />
-      </ActionButton>
+      <CounterPaymentButton fee={fee} />
       <ActionButton<Schemas['FeeAdjustment'], unknown>
         label="Desconto ou acréscimo"
         confirmLabel="Lançar"
@@ -117,7 +110,28 @@ export function FeeActions({ fee }: FeeActionsProps): ReactElement | null {
         onSubmit={() => api.POST('/staff/fees/{fee_id}/slip', { params })}
         successMessage="O boleto entra na próxima remessa."
       />
-      <CounterPaymentButton fee={fee} />
+      <ActionButton<Schemas['FeeCancellation'], unknown>
+        label="Cancelar ou isentar"
+        confirmLabel="Confirmar"
+        tone="danger"
+        icon={Ban}
+        title="Deixar de cobrar esta mensalidade?"
+        defaultValues={{ kind: 'cancellation' }}
+        onSubmit={body =>
+          api.POST('/staff/fees/{fee_id}/cancel', { params, body })
+        }
+        successMessage="A mensalidade não será mais cobrada."
+      >
+        <RadioButtonGroupInput
+          source="kind"
+          label="Tipo"
+          choices={createChoices({
+            cancellation: 'Cancelar: foi emitida por engano',
+            waiver: 'Isentar: o sindicato abre mão',
+          })}
+        />
+        <StatementReasonInput />
+      </ActionButton>
     </>
   );
 }

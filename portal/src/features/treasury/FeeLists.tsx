@@ -13,6 +13,7 @@ import { EmployerPicker } from '../../components/inputs/EmployerPicker';
 import { MemberPicker } from '../../components/inputs/MemberPicker';
 import { EmbeddedList, ListPage } from '../../components/pages/ListPage';
 import { formatMonth } from '../../utils/dates';
+import { ImportButton } from '../imports/ImportButton';
 import { getFeePath } from './fee-path';
 import { IssueFeeButton } from './IssueFeeButton';
 import { IssueMonthButton } from './IssueMonthButton';
@@ -72,11 +73,7 @@ function FeeTable({
   );
 }
 
-const emptyState = {
-  icon: ReceiptText,
-  title: 'Nenhuma mensalidade ainda',
-  description: 'Use "Emitir o mês" ou importe o histórico do sistema anterior.',
-};
+const emptyState = { icon: ReceiptText, title: 'Nenhuma mensalidade ainda' };
 
 export function FeeList(): ReactElement {
   return (
@@ -102,7 +99,12 @@ export function FeeList(): ReactElement {
           />
         </>
       }
-      empty={emptyState}
+      empty={{
+        ...emptyState,
+        description:
+          'Use "Emitir o mês" ou importe o histórico do sistema anterior.',
+        action: <ImportButton kind="fee-history" label="Importar histórico" />,
+      }}
     >
       <FeeTable showMember />
     </ListPage>
@@ -111,7 +113,15 @@ export function FeeList(): ReactElement {
 
 export function MemberFees({ memberId }: { memberId: string }): ReactElement {
   return (
-    <EmbeddedList resource="fees" filter={{ memberId }} empty={emptyState}>
+    <EmbeddedList
+      resource="fees"
+      filter={{ memberId }}
+      empty={{
+        ...emptyState,
+        description: 'Quem está ativo entra na próxima emissão do mês.',
+        action: <IssueFeeButton memberId={memberId} />,
+      }}
+    >
       <FeeTable />
     </EmbeddedList>
   );

@@ -50,10 +50,12 @@ function RemittanceResult({
 interface GenerateRemittanceButtonProps {
   /** What the remittance will contain. */
   description: string | undefined;
+  disabled?: boolean;
 }
 
 export function GenerateRemittanceButton({
   description,
+  disabled,
 }: GenerateRemittanceButtonProps): ReactElement {
   return (
     <JobLauncher
@@ -70,6 +72,7 @@ export function GenerateRemittanceButton({
           icon={FileUp}
           title="Gerar a remessa?"
           description={description}
+          disabled={disabled}
           onSubmit={() => unwrapData(api.POST('/staff/remittances'))}
           onSuccess={followJob}
         />

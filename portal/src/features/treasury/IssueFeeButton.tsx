@@ -9,7 +9,11 @@ import { MoneyInput } from '../../components/inputs/masked-inputs';
 import { MemberPicker } from '../../components/inputs/MemberPicker';
 import { getCurrentMonth, MonthInput } from './MonthInput';
 
-export function IssueFeeButton(): ReactElement {
+export function IssueFeeButton({
+  memberId,
+}: {
+  memberId?: string;
+}): ReactElement {
   const redirect = useRedirect();
   return (
     <ActionButton<Schemas['FeeCreation'], Schemas['StaffFeeDetail']>
@@ -18,7 +22,7 @@ export function IssueFeeButton(): ReactElement {
       icon={Plus}
       title="Emitir uma mensalidade"
       description="Deixe o valor e o vencimento em branco para usar o padrão."
-      defaultValues={{ referenceMonth: getCurrentMonth() }}
+      defaultValues={{ memberId, referenceMonth: getCurrentMonth() }}
       onSubmit={body => unwrapData(api.POST('/staff/fees', { body }))}
       onSuccess={fee => redirect('show', 'fees', fee.id)}
       successMessage="Mensalidade emitida."

@@ -66,8 +66,9 @@ function BillingResult(result: {
   return (
     <>
       <Alert severity="success">
-        Mensalidades emitidas: {formatCount(result.feeCount)}, somando{' '}
-        {formatMoney(result.totalAmount)}.
+        {result.feeCount === 0
+          ? 'Nenhuma mensalidade nova: não havia mais quem cobrar neste mês.'
+          : `Mensalidades emitidas: ${formatCount(result.feeCount)}, somando ${formatMoney(result.totalAmount)}.`}
       </Alert>
       <LinkButton
         to="/remittances"

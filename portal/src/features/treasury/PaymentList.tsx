@@ -2,7 +2,6 @@ import { CircleCheck } from 'lucide-react';
 import type { ReactElement } from 'react';
 import { DataTable, SelectInput } from 'react-admin';
 import type { Schemas } from '../../api/client';
-import { StatusChip } from '../../components/feedback/StatusChip';
 import { TitleCell } from '../../components/fields/TitleCell';
 import { createChoices } from '../../components/inputs/choices';
 import { DayInput } from '../../components/inputs/date-inputs';
@@ -11,12 +10,9 @@ import { formatDate, formatMonth } from '../../utils/dates';
 import { formatMoney } from '../../utils/formats';
 import { ImportButton } from '../imports/ImportButton';
 import { getFeePath } from './fee-path';
-import {
-  PAYMENT_CHIPS,
-  PAYMENT_SOURCE_LABELS,
-  REVIEW_REASON_LABELS,
-} from './treasury-labels';
+import { PAYMENT_CHIPS, PAYMENT_SOURCE_LABELS } from './treasury-labels';
 import { PaymentActions } from './PaymentActions';
+import { PaymentStatusChip } from './PaymentStatusChip';
 
 type Payment = Schemas['PaymentItem'];
 
@@ -38,14 +34,6 @@ function renderPayer(payment: Payment): ReactElement {
       caption={details.filter(Boolean).join(' · ')}
       to={feeId ? getFeePath(feeId) : undefined}
     />
-  );
-}
-
-function renderStatus({ status, reviewReason }: Payment): ReactElement {
-  return status === 'in_review' && reviewReason ? (
-    <StatusChip label={REVIEW_REASON_LABELS[reviewReason]} tone="warning" />
-  ) : (
-    <StatusChip {...PAYMENT_CHIPS[status]} />
   );
 }
 
@@ -95,7 +83,10 @@ export function PaymentList(): ReactElement {
             />
           )}
         />
-        <Column label="Situação" render={renderStatus} />
+        <Column
+          label="Situação"
+          render={payment => <PaymentStatusChip payment={payment} />}
+        />
         <Column
           label="Ações"
           align="right"

@@ -11,7 +11,7 @@ import { ListPage } from '../../components/pages/ListPage';
 import { formatQuantity } from '../../utils/formats';
 import { renderBankFile, renderCountColumns } from './bank-file-columns';
 import { GenerateRemittanceButton } from './GenerateRemittanceButton';
-import { useWorkload } from './use-workload';
+import { countUnsentSlips, useWorkload } from './use-workload';
 
 type Remittance = Schemas['RemittanceItem'];
 
@@ -48,26 +48,33 @@ function renderActions({ id, fileName, voidedAt }: Remittance): ReactElement {
   );
 }
 
-function describePendingSlips({
-  pendingSlipCount,
-  pendingWriteOffCount,
-}: Schemas['TreasuryWorkload']): string {
-  return pendingSlipCount + pendingWriteOffCount === 0
+function describeUnsentSlips(workload: Schemas['TreasuryWorkload']): string {
+  const { pendingSlipCount, pendingWriteOffCount } = workload;
+  const quantities = [
+    pendingSlipCount && formatQuantity(pendingSlipCount, 'boleto'),
+    pendingWriteOffCount && formatQuantity(pendingWriteOffCount, 'baixa'),
+  ].filter(Boolean);
+  return quantities.length === 0
     ? 'Nenhum boleto ou baixa espera remessa.'
-    : `${formatQuantity(pendingSlipCount, 'boleto')} e ${formatQuantity(pendingWriteOffCount, 'baixa')} esperam a próxima remessa.`;
+    : `Para enviar ao banco: ${quantities.join(' e ')}.`;
 }
 
 export function RemittanceList(): ReactElement {
   const { data: workload } = useWorkload();
-  const pendingSummary = workload && describePendingSlips(workload);
+  const unsentSummary = workload && describeUnsentSlips(workload);
 
   return (
     <ListPage
       title="Remessas"
       description={
-        pendingSummary ?? 'Os arquivos que levam os boletos ao banco.'
+        unsentSummary ?? 'Os arquivos que levam os boletos ao banco.'
       }
-      actions={<GenerateRemittanceButton description={pendingSummary} />}
+      actions={
+        <GenerateRemittanceButton
+          disabled={workload && countUnsentSlips(workload) === 0}
+          description={unsentSummary}
+        />
+      }
       empty={{
         icon: FileUp,
         title: 'Nenhuma remessa ainda',

@@ -33,7 +33,7 @@ function renderOverview(dashboard: Schemas['TreasuryDashboard']): ReactElement {
       <Box
         display="grid"
         gap={2}
-        gridTemplateColumns="repeat(auto-fit, minmax(220px, 1fr))"
+        gridTemplateColumns="repeat(auto-fit, minmax(170px, 1fr))"
       >
         <DashboardTile
           label={formatQuantity(

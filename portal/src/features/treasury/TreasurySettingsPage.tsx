@@ -1,6 +1,14 @@
 import { Stack } from '@mui/material';
 import type { ReactElement } from 'react';
-import { BooleanInput, NumberInput, required, TextInput } from 'react-admin';
+import {
+  BooleanInput,
+  maxValue,
+  minValue,
+  NumberInput,
+  required,
+  TextInput,
+  type Validator,
+} from 'react-admin';
 import { api, unwrapData, type Schemas } from '../../api/client';
 import { DownloadButton } from '../../components/actions/DownloadButton';
 import { FieldRow } from '../../components/inputs/FieldRow';
@@ -19,6 +27,10 @@ const BLANK_WALLET_FIELDS = {
   wallet: '',
   walletVariation: '',
 };
+
+function requireDayCount(maximum: number): Validator[] {
+  return [required(), minValue(1), maxValue(maximum)];
+}
 
 /** Drops the values of inputs that the chosen bank hides. */
 function normalizeBankAccount(
@@ -51,18 +63,18 @@ export function TreasurySettingsPage(): ReactElement {
         save={saveSettings}
       >
         <SectionCard title="Mensalidade">
-          <FieldRow>
+          <FieldRow columns="2fr 2fr 3fr">
             <MoneyInput source="standardFeeAmount" label="Valor padrão" />
             <NumberInput
               source="dueDay"
               label="Dia do vencimento"
-              validate={required()}
+              validate={requireDayCount(31)}
             />
             <NumberInput
               source="confirmationBusinessDays"
               label="Dias úteis para confirmar um pagamento"
               helperText="O prazo que o aplicativo informa ao sócio."
-              validate={required()}
+              validate={requireDayCount(30)}
             />
           </FieldRow>
           <BooleanInput
@@ -82,7 +94,7 @@ export function TreasurySettingsPage(): ReactElement {
               source="writeOffDays"
               label="Dias até a baixa"
               helperText="Contados do vencimento."
-              validate={required()}
+              validate={requireDayCount(999)}
             />
             <TextInput
               source="paymentPlace"

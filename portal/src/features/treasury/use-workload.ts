@@ -7,3 +7,10 @@ export function useWorkload(): UseQueryResult<Schemas['TreasuryWorkload']> {
     queryFn: () => unwrapData(api.GET('/staff/treasury/workload')),
   });
 }
+
+/** The slips and write-offs that the next remittance will carry. */
+export function countUnsentSlips(
+  workload: Schemas['TreasuryWorkload'],
+): number {
+  return workload.pendingSlipCount + workload.pendingWriteOffCount;
+}
