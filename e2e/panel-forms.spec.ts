@@ -118,3 +118,61 @@ test('dates are typed and picked day first in an English browser', async ({
 
   await expect(dueDate).toHaveValue('12/03/2031');
 });
+
+test('a save that the server refused on a path without an input can be repeated', async ({
+  createPanel,
+  member,
+}) => {
+  const panel = await createPanel('front_desk');
+  await openMemberForm(panel, member);
+  let isRefusing = true;
+  await panel.page.route('**/staff/members/*', route =>
+    isRefusing && route.request().method() === 'PUT'
+      ? route.fulfill({
+          status: 422,
+          json: {
+            code: 'validation_failed',
+            fieldErrors: { period: 'end_before_start' },
+          },
+        })
+      : route.continue(),
+  );
+  await panel.pressButton('Salvar');
+  await expect(
+    panel.getText('O fim precisa ser depois do início.'),
+  ).toBeVisible();
+  isRefusing = false;
+
+  await saveForm(panel);
+});
+
+test('a form cannot be saved while its picture is uploading', async ({
+  createPanel,
+}) => {
+  const panel = await createPanel('communications');
+  await panel.page.route('**/staff/content-files*', () => {});
+  await panel.open('/leaders/create');
+  await expect(panel.getButton('Salvar')).toBeEnabled();
+
+  await panel.page
+    .locator('input[type=file]')
+    .setInputFiles('server/dev/assets/portraits/helena.jpg');
+
+  await expect(panel.getButton('Salvar')).toBeDisabled();
+});
+
+test('Escape asks before discarding the text of a dialog', async ({
+  createPanel,
+}) => {
+  const panel = await createPanel('clinic');
+  await panel.open('/schedule-blocks');
+  await panel.pressButton('Bloquear agenda');
+  await panel.fillField('Motivo', 'Congresso');
+  const dialog = panel.page.waitForEvent('dialog');
+  panel.page.on('dialog', question => question.dismiss());
+
+  await panel.page.keyboard.press('Escape');
+
+  expect((await dialog).message()).toContain('descartar');
+  await expect(panel.getField('Motivo')).toHaveValue('Congresso');
+});

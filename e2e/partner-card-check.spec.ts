@@ -84,8 +84,9 @@ test('a partner looks up a number only while holding a live key', async ({
   await panel.pressButton('Fechar');
 
   await cardCheck.open();
-  await cardCheck.saveKey(key);
   await cardCheck.scan(member.registrationNumber);
+  await expect(cardCheck.result).toContainText('informe abaixo a chave');
+  await cardCheck.saveKey(key);
   await expect(cardCheck.result).toContainText('Carteirinha válida');
 
   await panel.page

@@ -1,6 +1,12 @@
 import { generateCpf } from '@brazilian-utils/brazilian-utils';
 
-import { expect, getStaffCredentials, test } from './support';
+import {
+  expect,
+  getStaffCredentials,
+  PANEL_VIEWPORT,
+  StaffPanel,
+  test,
+} from './support';
 
 test('signing in shows only the departments of the role', async ({
   createPanel,
@@ -57,4 +63,37 @@ test('a clerk corrects a refused CPF without losing the form', async ({
     panel.page.getByRole('heading', { name: 'Rute Prado' }),
   ).toBeVisible();
   await expect(panel.getText('R$ 25,50')).toBeVisible();
+});
+
+test("the back arrow returns to the list's search", async ({
+  createPanel,
+  member,
+}) => {
+  const panel = await createPanel('front_desk');
+  await panel.open(`/members?filter=${JSON.stringify({ q: member.cpf })}`);
+  await panel.getLink(member.name).click();
+
+  await panel.getLink('Voltar').click();
+
+  await expect(panel.getField('Buscar')).toHaveValue(member.cpf);
+});
+
+test('a list that failed offline loads when the connection returns', async ({
+  browser,
+}) => {
+  // Unwatched, because Chromium logs each request that fails offline.
+  const context = await browser.newContext({ viewport: PANEL_VIEWPORT });
+  const panel = new StaffPanel(await context.newPage());
+  await panel.signIn('clinic');
+  await panel.open('/');
+  await panel.getLink('Procedimentos').waitFor();
+
+  await context.setOffline(true);
+  await panel.getLink('Procedimentos').click();
+  await expect(panel.getText('Sem internet.')).toBeVisible();
+  await expect(panel.getText('Não foi possível carregar')).toBeVisible();
+  await context.setOffline(false);
+
+  await expect(panel.getLink('Restauração')).toBeVisible();
+  await context.close();
 });

@@ -56,7 +56,7 @@ test('a month is issued, remitted and paid, and the statement balances in the ap
   await expect(app.getText('Balance · up to date')).toBeVisible();
 });
 
-test('a counter payment settles the fee', async ({
+test('a counter payment settles the fee and prints a receipt', async ({
   member,
   createPanel,
   request,
@@ -74,4 +74,7 @@ test('a counter payment settles the fee', async ({
 
   await expect(panel.getText('Paga')).toBeVisible();
   await expect(panel.getText('Baixa aguarda remessa')).toBeVisible();
+  await panel.page.emulateMedia({ media: 'print' });
+  await expect(panel.getText('Recibo de mensalidade')).toBeVisible();
+  await expect(panel.getText(member.registrationNumber)).toBeVisible();
 });

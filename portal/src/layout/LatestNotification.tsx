@@ -27,12 +27,12 @@ export function LatestNotification(): ReactElement | null {
     <Snackbar
       key={notifications.length}
       open
-      anchorOrigin={{ vertical: 'bottom', horizontal: 'center' }}
+      anchorOrigin={{ vertical: 'bottom', horizontal: 'right' }}
       autoHideDuration={isError ? ERROR_DURATION_MS : SUCCESS_DURATION_MS}
       onClose={(_event, reason) =>
         reason !== 'clickaway' && resetNotifications()
       }
-      sx={{ pointerEvents: 'none' }}
+      sx={{ pointerEvents: 'none', maxWidth: { sm: 440 } }}
     >
       <Alert
         severity={isError ? 'error' : 'success'}

@@ -37,9 +37,7 @@ export function createInputStyles(
     },
     MuiInputLabel: {
       defaultProps: { shrink: true },
-      styleOverrides: {
-        root: labelStyle,
-      },
+      styleOverrides: { root: labelStyle },
     },
     MuiOutlinedInput: {
       styleOverrides: {

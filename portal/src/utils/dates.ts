@@ -23,6 +23,15 @@ export function getUnionToday(): string {
   return dayjs().tz().format('YYYY-MM-DD');
 }
 
+/** Returns the union's day of `timestamp` as `YYYY-MM-DD`. */
+export function getUnionDay(timestamp: string): string {
+  return toUnionTime(timestamp).format('YYYY-MM-DD');
+}
+
+export function addDays(day: string, dayCount: number): string {
+  return dayjs(day).add(dayCount, 'day').format('YYYY-MM-DD');
+}
+
 /** Converts a wall-clock `YYYY-MM-DDTHH:mm` of the union to a timestamp with offset. */
 export function toTimestamp(localDateTime: string): string {
   return dayjs.tz(localDateTime).format();

@@ -41,6 +41,7 @@ export function PanelDialog({
       onClose &&
       reason === 'escapeKeyDown' &&
       (!hasTypedText.current ||
+        // eslint-disable-next-line no-alert -- the same prompt as when leaving a page's form
         window.confirm('Fechar e descartar o que você digitou?'))
     ) {
       onClose();

@@ -11,6 +11,7 @@ interface MemberPickerProps {
   source?: string;
   label?: string;
   isRequired?: boolean;
+  autoFocus?: boolean;
 }
 
 function getOptionText(member: RaRecord): string {
@@ -34,6 +35,7 @@ export function MemberPicker({
   source = 'memberId',
   label = 'Sócio',
   isRequired = false,
+  autoFocus,
 }: MemberPickerProps): ReactElement {
   return (
     <ReferenceInput
@@ -45,7 +47,8 @@ export function MemberPicker({
       <AutocompleteInput
         label={label}
         className="search-filter"
-        TextFieldProps={{ placeholder: 'Nome, CPF ou matrícula' }}
+        openOnFocus={false}
+        TextFieldProps={{ placeholder: 'Nome, CPF ou matrícula', autoFocus }}
         optionText={getOptionText}
         noOptionsText={<SearchStatus />}
         validate={isRequired ? required() : undefined}

@@ -1,7 +1,7 @@
 import { Button, IconButton, MenuItem, Stack, TextField } from '@mui/material';
 import { ChevronLeft, ChevronRight } from 'lucide-react';
 import type { ReactElement } from 'react';
-import { getUnionToday, toUnionTime } from '../../utils/dates';
+import { addDays, getUnionToday } from '../../utils/dates';
 import { AgendaDayField } from './AgendaDayField';
 import { useProfessionals } from './catalog';
 import { ALL_PROFESSIONALS, type AgendaFilter } from './use-agenda-filter';
@@ -18,7 +18,7 @@ export function AgendaToolbar({
   const professionals = useProfessionals();
   const setDay = (day: string): void => onChange({ ...filter, day });
   const moveDay = (dayCount: number): void =>
-    setDay(toUnionTime(filter.day).add(dayCount, 'day').format('YYYY-MM-DD'));
+    setDay(addDays(filter.day, dayCount));
 
   return (
     <Stack direction="row" alignItems="center" flexWrap="wrap" gap={1} mb={2}>

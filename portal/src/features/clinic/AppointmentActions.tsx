@@ -6,7 +6,7 @@ import { useNotify, useRefresh } from 'react-admin';
 import { api, type Schemas } from '../../api/client';
 import { ActionButton } from '../../components/actions/ActionButton';
 import { ReasonInput } from '../../components/inputs/ReasonInput';
-import { getUnionToday, toUnionTime } from '../../utils/dates';
+import { getUnionDay, getUnionToday } from '../../utils/dates';
 
 const ATTENDANCE_OPTIONS = [
   { status: 'attended', label: 'Presença', Icon: Check },
@@ -34,7 +34,7 @@ export function AppointmentActions({
   });
   const canRecordAttendance =
     appointment.status !== 'cancelled' &&
-    toUnionTime(appointment.startsAt).format('YYYY-MM-DD') <= getUnionToday();
+    getUnionDay(appointment.startsAt) <= getUnionToday();
 
   return (
     <Stack direction="row" justifyContent="flex-end">

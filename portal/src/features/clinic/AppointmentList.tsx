@@ -8,10 +8,11 @@ import { createChoices } from '../../components/inputs/choices';
 import { DayInput } from '../../components/inputs/date-inputs';
 import { MemberPicker } from '../../components/inputs/MemberPicker';
 import { ListPage } from '../../components/pages/ListPage';
-import { formatDateTime, toUnionTime } from '../../utils/dates';
+import { formatDateTime, getUnionDay } from '../../utils/dates';
 import { AppointmentActions } from './AppointmentActions';
 import { APPOINTMENT_CHIPS } from './clinic-labels';
 import { PatientCell } from './PatientCell';
+import { getAgendaPath } from './use-agenda-filter';
 
 const Column = DataTable.Col<Schemas['StaffAppointment']>;
 
@@ -45,7 +46,7 @@ export function AppointmentList(): ReactElement {
             <TitleCell
               title={formatDateTime(startsAt)}
               caption={professionalName}
-              to={`/agenda?day=${toUnionTime(startsAt).format('YYYY-MM-DD')}`}
+              to={getAgendaPath({ day: getUnionDay(startsAt) })}
             />
           )}
         />

@@ -77,7 +77,7 @@ export function BookSlotButton({
         })
       }
     >
-      <MemberPicker isRequired />
+      <MemberPicker isRequired autoFocus />
       <PatientSelect />
       <ProcedureSelect ids={slot.procedureIds} />
     </ActionButton>

@@ -75,7 +75,6 @@ function PhotoCard(): ReactElement {
         <UploadButton
           label={photoUrl ? 'Trocar foto' : 'Enviar foto'}
           accept={IMAGE_TYPES}
-
           onUpload={uploadPhoto}
         />
       }

@@ -1,7 +1,7 @@
 import { Stethoscope } from 'lucide-react';
 import type { ReactElement } from 'react';
 import { DataTable } from 'react-admin';
-import { type Schemas } from '../../api/client';
+import type { Schemas } from '../../api/client';
 import { NewRecordButton } from '../../components/actions/NewRecordButton';
 import { StatusChip } from '../../components/feedback/StatusChip';
 import { PersonAvatar } from '../../components/fields/PersonAvatar';

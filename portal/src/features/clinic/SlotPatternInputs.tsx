@@ -1,30 +1,22 @@
-import { Button } from '@mui/material';
-import { Plus } from 'lucide-react';
 import { useEffect, type ReactElement } from 'react';
 import {
-  ArrayInput,
   CheckboxGroupInput,
   maxValue,
   minValue,
   NumberInput,
   required,
-  SimpleFormIterator,
-  useSimpleFormIterator,
 } from 'react-admin';
 import { useFormContext, useWatch } from 'react-hook-form';
 import type { Schemas } from '../../api/client';
-import { DayInput, TimeOfDayInput } from '../../components/inputs/date-inputs';
+import { DayInput } from '../../components/inputs/date-inputs';
 import { isCompleteDate } from '../../components/inputs/dates/date-notations';
 import { FieldRow } from '../../components/inputs/FieldRow';
 import { SectionCard } from '../../components/pages/SectionCard';
 import { useActiveProcedures, useProfessionals } from './catalog';
 import { ProfessionalSelect } from './ProfessionalSelect';
+import { ShiftsInput } from './ShiftsInput';
 
 type SlotPattern = Schemas['SlotPattern'];
-
-const WEEKDAY_CHOICES = ['Seg', 'Ter', 'Qua', 'Qui', 'Sex', 'Sáb', 'Dom'].map(
-  (name, id) => ({ id, name }),
-);
 
 function validateLastDay(day: string, values: SlotPattern): string | null {
   return isCompleteDate(values.firstDay) && day < values.firstDay
@@ -63,22 +55,32 @@ function ProcedureCheckboxes(): ReactElement | null {
   ) : null;
 }
 
-function AddPeriodButton(): ReactElement {
-  const { add } = useSimpleFormIterator();
+function SlotMinutesInput(): ReactElement {
+  const procedures = useActiveProcedures();
+
+  function validateFit(
+    minutes: number,
+    { procedureIds }: SlotPattern,
+  ): string | undefined {
+    const procedure = procedures.find(
+      ({ id, durationMin }) =>
+        procedureIds?.includes(id) && durationMin > minutes,
+    );
+    return (
+      procedure && `${procedure.name} leva ${procedure.durationMin} minutos.`
+    );
+  }
+
   return (
-    <Button
-      startIcon={<Plus />}
-      size="small"
-      variant="outlined"
-      onClick={() => add()}
-    >
-      Adicionar turno
-    </Button>
+    <NumberInput
+      source="slotMinutes"
+      label="Minutos por horário"
+      validate={[required(), minValue(10), maxValue(480), validateFit]}
+    />
   );
 }
 
 export function SlotPatternInputs(): ReactElement {
-  const periods = useWatch<SlotPattern, 'periods'>({ name: 'periods' });
   return (
     <>
       <SectionCard title="Quem atende">
@@ -89,39 +91,9 @@ export function SlotPatternInputs(): ReactElement {
         title="Semana"
         description="Use uma linha para cada turno, como manhã e tarde."
       >
-        <ArrayInput source="periods" label={false} validate={required()}>
-          <SimpleFormIterator
-            disableReordering
-            disableClear
-            disableRemove={periods.length === 1}
-            addButton={<AddPeriodButton />}
-          >
-            <CheckboxGroupInput
-              source="weekdays"
-              label="Dias da semana"
-              choices={WEEKDAY_CHOICES}
-              validate={required()}
-            />
-            <FieldRow>
-              <TimeOfDayInput
-                source="startTime"
-                label="Das"
-                validate={required()}
-              />
-              <TimeOfDayInput
-                source="endTime"
-                label="Até"
-                validate={required()}
-              />
-            </FieldRow>
-          </SimpleFormIterator>
-        </ArrayInput>
+        <ShiftsInput />
         <FieldRow>
-          <NumberInput
-            source="slotMinutes"
-            label="Minutos por horário"
-            validate={[required(), minValue(10), maxValue(480)]}
-          />
+          <SlotMinutesInput />
           <NumberInput
             source="capacity"
             label="Pacientes por horário"

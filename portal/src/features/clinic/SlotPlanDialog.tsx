@@ -6,6 +6,7 @@ import { api, unwrapData, type Schemas } from '../../api/client';
 import { ActionDialog } from '../../components/actions/ActionDialog';
 import { toUnionTime } from '../../utils/dates';
 import { formatQuantity } from '../../utils/formats';
+import { getAgendaPath } from './use-agenda-filter';
 
 function formatSlotCount(count: number): string {
   return formatQuantity(count, 'horário');
@@ -62,7 +63,12 @@ export function SlotPlanDialog({
         `Agenda aberta com ${formatSlotCount(created.newSlotCount)}.`
       }
       onSuccess={() =>
-        redirect(`/agenda?day=${openDays[0]?.day ?? pattern.firstDay}`)
+        redirect(
+          getAgendaPath({
+            day: openDays[0]?.day ?? pattern.firstDay,
+            professionalId: pattern.professionalId,
+          }),
+        )
       }
     >
       <Box maxHeight={300} overflow="auto" mb={2}>

@@ -8,6 +8,7 @@ import {
 import type { Feature } from '../feature';
 import { AgendaPage } from './AgendaPage';
 import { AppointmentList } from './AppointmentList';
+import { AppointmentTiles } from './AppointmentTiles';
 import { ProcedureCreate, ProcedureEdit } from './ProcedureForm';
 import { ProcedureList } from './ProcedureList';
 import { ProfessionalCreate, ProfessionalEdit } from './ProfessionalForm';
@@ -15,7 +16,6 @@ import { ProfessionalList } from './ProfessionalList';
 import { ScheduleBlockList } from './ScheduleBlockList';
 import { ScheduleBlockRecord } from './ScheduleBlockRecord';
 import { SlotGenerationPage } from './SlotGenerationPage';
-import { TodayAppointmentsTile } from './TodayAppointmentsTile';
 
 const department = 'clinic';
 
@@ -65,9 +65,9 @@ export const clinicFeature: Feature = {
   ],
   dashboardTiles: [
     {
-      name: 'today-appointments',
+      name: 'upcoming-appointments',
       roles: ['clinic'],
-      component: TodayAppointmentsTile,
+      component: AppointmentTiles,
     },
   ],
 };

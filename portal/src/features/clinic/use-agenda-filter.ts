@@ -8,6 +8,10 @@ export interface AgendaFilter {
   professionalId: string;
 }
 
+export function getAgendaPath(filter: Partial<AgendaFilter>): string {
+  return `/agenda?${new URLSearchParams(filter)}`;
+}
+
 /** Keeps the filter in the address, so that it survives a reload and the browser's back button. */
 export function useAgendaFilter(): [
   AgendaFilter,
@@ -21,7 +25,7 @@ export function useAgendaFilter(): [
       professionalId: parameters.get('professionalId') ?? ALL_PROFESSIONALS,
     },
     filter =>
-      navigate(`/agenda?${new URLSearchParams({ ...filter })}`, {
+      navigate(getAgendaPath(filter), {
         replace: true,
       }),
   ];

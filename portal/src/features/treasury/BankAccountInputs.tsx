@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 import {
+  maxValue,
+  minValue,
   NumberInput,
   regex,
   required,
@@ -9,8 +11,7 @@ import {
 import { useWatch } from 'react-hook-form';
 import { createChoices } from '../../components/inputs/choices';
 import { FieldRow } from '../../components/inputs/FieldRow';
-
-export const BANCO_DO_BRASIL = '001';
+import { BANCO_DO_BRASIL } from './treasury-settings';
 
 const CHECK_DIGIT_FORMAT = regex(/^[\dX]$/i, 'Digite um número ou X.');
 
@@ -76,17 +77,15 @@ export function BankAccountInputs(): ReactElement {
           )}
           <FieldRow>
             <NumberInput
-              source="bankAccount.nextSlipNumber"
+              source="nextSlipNumber"
               label="Próximo nosso número"
               helperText="Maior que o último usado pelo sistema anterior."
-              defaultValue={1}
-              validate={required()}
+              validate={[required(), minValue(1), maxValue(2_000_000_000)]}
             />
             <NumberInput
-              source="bankAccount.nextRemittanceNumber"
+              source="nextRemittanceNumber"
               label="Número da próxima remessa"
-              defaultValue={1}
-              validate={required()}
+              validate={[required(), minValue(1), maxValue(900_000)]}
             />
           </FieldRow>
         </>

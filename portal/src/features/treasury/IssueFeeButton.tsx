@@ -27,7 +27,7 @@ export function IssueFeeButton({
       onSuccess={fee => redirect('show', 'fees', fee.id)}
       successMessage="Mensalidade emitida."
     >
-      <MemberPicker isRequired />
+      <MemberPicker isRequired autoFocus={!memberId} />
       <MonthInput validate={required()} />
       <FieldRow>
         <MoneyInput source="amount" label="Valor" />

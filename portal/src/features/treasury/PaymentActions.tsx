@@ -80,11 +80,12 @@ function ReviewActions({ payment }: PaymentActionsProps): ReactElement {
         label="Atribuir"
         icon={Link2}
         title={`Atribuir ${formatMoney(payment.amount)} a uma mensalidade`}
+        description={payment.reference}
         defaultValues={{ memberId: payment.memberId }}
         onSubmit={assign}
         successMessage="Mensalidade quitada."
       >
-        <MemberPicker isRequired />
+        <MemberPicker isRequired autoFocus={!payment.memberId} />
         <UnpaidFeeSelect />
         <DifferenceReasonInput />
       </ActionButton>

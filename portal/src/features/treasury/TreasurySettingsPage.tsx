@@ -9,7 +9,6 @@ import {
   TextInput,
   type Validator,
 } from 'react-admin';
-import { api, unwrapData, type Schemas } from '../../api/client';
 import { DownloadButton } from '../../components/actions/DownloadButton';
 import { FieldRow } from '../../components/inputs/FieldRow';
 import { MoneyInput } from '../../components/inputs/masked-inputs';
@@ -17,37 +16,11 @@ import { PageHeader } from '../../components/pages/PageHeader';
 import { SectionCard } from '../../components/pages/SectionCard';
 import { SettingsForm } from '../../components/pages/SettingsForm';
 import { ImportButton } from '../imports/ImportButton';
-import { BANCO_DO_BRASIL, BankAccountInputs } from './BankAccountInputs';
-
-type TreasurySettings = Schemas['TreasurySettingsFields-Output'];
-
-const BLANK_WALLET_FIELDS = {
-  accountNumber: '',
-  accountDigit: '',
-  wallet: '',
-  walletVariation: '',
-};
+import { BankAccountInputs } from './BankAccountInputs';
+import { loadSettings, saveSettings } from './treasury-settings';
 
 function requireDayCount(maximum: number): Validator[] {
   return [required(), minValue(1), maxValue(maximum)];
-}
-
-/** Drops the values of inputs that the chosen bank hides. */
-function normalizeBankAccount(
-  account: TreasurySettings['bankAccount'],
-): TreasurySettings['bankAccount'] {
-  if (!account?.bankCode) {
-    return null;
-  }
-  return account.bankCode === BANCO_DO_BRASIL
-    ? account
-    : { ...account, ...BLANK_WALLET_FIELDS };
-}
-
-function saveSettings(values: TreasurySettings): Promise<unknown> {
-  return api.PUT('/staff/treasury/settings', {
-    body: { ...values, bankAccount: normalizeBankAccount(values.bankAccount) },
-  });
 }
 
 export function TreasurySettingsPage(): ReactElement {
@@ -57,11 +30,7 @@ export function TreasurySettingsPage(): ReactElement {
         title="Dados de cobrança"
         description="Valem para as próximas mensalidades e boletos."
       />
-      <SettingsForm
-        name="treasury"
-        load={() => unwrapData(api.GET('/staff/treasury/settings'))}
-        save={saveSettings}
-      >
+      <SettingsForm name="treasury" load={loadSettings} save={saveSettings}>
         <SectionCard title="Mensalidade">
           <FieldRow columns="2fr 2fr 3fr">
             <MoneyInput source="standardFeeAmount" label="Valor padrão" />
