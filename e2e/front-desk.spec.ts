@@ -79,3 +79,20 @@ test('editing a dependent keeps a change made meanwhile', async ({
   await expect(panel.getText(/^Enteado\(a\) · /)).toBeVisible();
   await expect(panel.getText('Lia Prates Souza')).toBeVisible();
 });
+
+test('the setup checklist links to the step that is missing', async ({
+  createPanel,
+}) => {
+  const panel = await createPanel('administrator');
+  await panel.page.route('**/staff/locations?*', route =>
+    route.fulfill({ json: { items: [], total: 0 } }),
+  );
+  await panel.open('/');
+  await expect(panel.getText(/^5 de 6 concluídos/)).toBeVisible();
+
+  await panel.page
+    .getByRole('link', { name: /^5 Ponha a sede no mapa/ })
+    .click();
+
+  await expect(panel.getText('Nenhum local ainda')).toBeVisible();
+});
