@@ -3,12 +3,12 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import and_, any_, bindparam, exists, extract, select
+from sqlalchemy import Text, and_, any_, bindparam, cast, exists, extract, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from balcao.clinic.models import Procedure, Professional, ScheduleBlock, Slot, Specialty
 from balcao.clinic.schemas import BookableProfessional, FreeSlotList, ProcedureDetail
-from balcao.core.clock import get_now
+from balcao.core.clock import format_timestamp, get_now, union_zone
 from balcao.core.database import Database
 
 BOOKING_NOTICE = timedelta(hours=2)
@@ -31,7 +31,7 @@ SLOT_IS_FREE_FOR_PROCEDURE = and_(
     SLOT_FITS_PROCEDURE,
 )
 
-SELECT_FREE_SLOTS = (
+FREE_SLOTS = (
     select(Slot.id, Slot.starts_at)
     .join(Professional)
     .join(Procedure, SLOT_IS_FREE_FOR_PROCEDURE)
@@ -40,7 +40,15 @@ SELECT_FREE_SLOTS = (
         Professional.active,
         Procedure.id == bindparam("procedure_id"),
     )
-    .order_by(Slot.starts_at)
+    .subquery()
+)
+SLOT_ORDER = (FREE_SLOTS.c.starts_at, FREE_SLOTS.c.id)
+# Hundreds of slots decode several times faster as two arrays of plain values than as rows.
+SELECT_FREE_SLOTS = select(
+    func.array_agg(cast(FREE_SLOTS.c.id, Text)).aggregate_order_by(*SLOT_ORDER).label("ids"),
+    func.array_agg(func.date_part("epoch", FREE_SLOTS.c.starts_at))
+    .aggregate_order_by(*SLOT_ORDER)
+    .label("start_timestamps"),
 )
 
 NEXT_FREE_AT = (
@@ -63,8 +71,15 @@ async def find_free_slots(
     database: Database, professional_id: UUID, procedure_id: UUID
 ) -> FreeSlotList:
     parameters = {"professional_id": professional_id, "procedure_id": procedure_id}
-    rows = await database.read_rows(SELECT_FREE_SLOTS, {**parameters, **get_listing_window()})
-    return FreeSlotList.model_validate({"items": rows})
+    [row] = await database.read_rows(SELECT_FREE_SLOTS, {**parameters, **get_listing_window()})
+    slots = zip(row["ids"] or (), row["start_timestamps"] or (), strict=True)
+    zone = union_zone.get()
+    return FreeSlotList(
+        items=[
+            {"id": slot_id, "starts_at": format_timestamp(timestamp, zone)}
+            for slot_id, timestamp in slots
+        ]
+    )
 
 
 async def find_bookable_professionals(

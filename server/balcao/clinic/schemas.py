@@ -1,6 +1,7 @@
+from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field, computed_field, with_config
+from pydantic import Field, WithJsonSchema, computed_field, with_config
 from typing_extensions import TypedDict
 
 from balcao.clinic.models import Specialty
@@ -48,11 +49,11 @@ class ProcedureDetail(ApiModel):
     active: bool
 
 
-# A response holds hundreds of these, and a dictionary is cheaper to build than a model.
+# A response holds hundreds of these, and a dictionary of strings is far cheaper than a model.
 @with_config(ApiModel.model_config)
 class FreeSlot(TypedDict):
-    id: UUID
-    starts_at: UnionDateTime
+    id: Annotated[str, WithJsonSchema({"type": "string", "format": "uuid"})]
+    starts_at: Annotated[str, WithJsonSchema({"type": "string", "format": "date-time"})]
 
 
 FreeSlotList = ItemList[FreeSlot]

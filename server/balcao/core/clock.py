@@ -5,6 +5,7 @@ Every request and job sets `union_zone` before it runs; see `balcao.union.servic
 
 from contextvars import ContextVar
 from datetime import UTC, date, datetime, time
+from functools import lru_cache
 from zoneinfo import ZoneInfo
 
 union_zone: ContextVar[ZoneInfo] = ContextVar("union_zone")
@@ -16,6 +17,12 @@ def get_now() -> datetime:
 
 def convert_to_union_zone(instant: datetime) -> datetime:
     return instant.astimezone(union_zone.get())
+
+
+# For long lists whose times repeat between requests, such as the clinic's slots.
+@lru_cache(maxsize=4096)
+def format_timestamp(timestamp: float, zone: ZoneInfo) -> str:
+    return datetime.fromtimestamp(timestamp, zone).isoformat()
 
 
 def get_union_today() -> date:

@@ -5,7 +5,7 @@ from fastapi import APIRouter
 
 from balcao.clinic.models import Specialty
 from balcao.clinic.schemas import FreeSlot
-from balcao.core.clock import get_now
+from balcao.core.clock import convert_to_union_zone, get_now
 from balcao.core.database import get_record
 from balcao.core.dependencies import TransactionSession
 from balcao.core.schemas import ApiModel, ItemList
@@ -39,4 +39,9 @@ async def create_test_practice(
         member = await get_record(session, Member, options.booked_by_member_id)
         for slot in slots:
             await clinic_factories.create_appointment(session, member, slot)
-    return ItemList(items=[FreeSlot(id=slot.id, starts_at=slot.starts_at) for slot in slots])
+    return ItemList(
+        items=[
+            FreeSlot(id=str(slot.id), starts_at=convert_to_union_zone(slot.starts_at).isoformat())
+            for slot in slots
+        ]
+    )

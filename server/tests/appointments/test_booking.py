@@ -1,6 +1,7 @@
-from datetime import datetime, timedelta
+from datetime import UTC, datetime, timedelta
 
 import pytest
+import time_machine
 
 from balcao.clinic.models import Specialty
 from balcao.members.models import MemberStatus
@@ -28,6 +29,25 @@ async def test_booking_for_a_dependent_is_listed_as_upcoming(session, member, me
 
 async def test_times_carry_the_unions_offset(member_client, slot):
     assert (await book(member_client, slot)).json()["startsAt"].endswith("-03:00")
+
+
+async def test_free_slots_are_listed_in_order_at_the_unions_time(
+    session, create_member_client, member, practice
+):
+    with time_machine.travel(datetime(2027, 1, 20, tzinfo=UTC)):
+        later, earlier = [
+            await create_slot(session, practice, datetime(2027, 1, 22, hour, tzinfo=UTC))
+            for hour in (13, 1)
+        ]
+        client = await create_member_client(member)
+        query = {"professionalId": practice.professional.id, "procedureId": practice.procedure.id}
+
+        response = await client.get("/slots", params=query)
+
+    assert response.json()["items"] == [
+        {"id": str(earlier.id), "startsAt": "2027-01-21T22:00:00-03:00"},
+        {"id": str(later.id), "startsAt": "2027-01-22T10:00:00-03:00"},
+    ]
 
 
 async def test_full_slot_is_no_longer_listed(member_client, practice, slot):
