@@ -5,13 +5,14 @@ from datetime import date
 from string import digits
 from xml.etree.ElementTree import Element
 
-from openpyxl.utils.cell import column_index_from_string
+from openpyxl.utils.cell import get_column_letter
 from openpyxl.utils.datetime import from_excel, from_ISO8601
 
 from balcao.spreadsheets.limits import MAX_COLUMN_COUNT
-from balcao.spreadsheets.xlsx_parts import NAMESPACE, Workbook, get_string_text, stream_elements
+from balcao.spreadsheets.xlsx_parts import NAMESPACE, Workbook, get_string_text, stream_children
 
 EXCEL_MAX_ROW_COUNT = 1_048_576
+COLUMN_INDEXES = {get_column_letter(index + 1): index for index in range(MAX_COLUMN_COUNT)}
 CELL_TAG = f"{NAMESPACE}c"
 VALUE_TAG = f"{NAMESPACE}v"
 INLINE_STRING_TAG = f"{NAMESPACE}is"
@@ -20,7 +21,7 @@ INLINE_STRING_TAG = f"{NAMESPACE}is"
 def read_rows(workbook: Workbook, part_name: str) -> Iterator[list[str]]:
     """Yield every row from the first, including the empty ones that the file omits."""
     row_count = 0
-    for row in stream_elements(workbook.archive, part_name, f"{NAMESPACE}row"):
+    for row in stream_children(workbook.archive, part_name, f"*/{NAMESPACE}sheetData"):
         row_number = int(float(row.get("r", row_count + 1)))
         if not row_count < row_number <= EXCEL_MAX_ROW_COUNT:
             raise ValueError(f"Row number {row_number} is out of order or out of range.")
@@ -32,15 +33,16 @@ def read_rows(workbook: Workbook, part_name: str) -> Iterator[list[str]]:
 
 def read_cells(workbook: Workbook, row: Element) -> list[str]:
     texts: list[str] = []
-    column_number = 0
     for cell in row.findall(CELL_TAG):
-        column_letters = cell.get("r", "").rstrip(digits)
-        column_number = (
-            column_index_from_string(column_letters) if column_letters else column_number + 1
-        )
-        if column_number <= MAX_COLUMN_COUNT:
-            texts += [""] * (column_number - len(texts))
-            texts[column_number - 1] = format_cell(workbook, cell)
+        column_letters = cell.get("r", "").rstrip(digits).upper()
+        index = COLUMN_INDEXES.get(column_letters) if column_letters else len(texts)
+        if index is None or index >= MAX_COLUMN_COUNT:
+            break
+        if index == len(texts):
+            texts.append(format_cell(workbook, cell))
+        else:
+            texts += [""] * (index + 1 - len(texts))
+            texts[index] = format_cell(workbook, cell)
     return texts
 
 

@@ -9,7 +9,7 @@ from collections.abc import Iterator
 from dataclasses import dataclass
 from datetime import datetime
 from typing import NamedTuple
-from xml.etree.ElementTree import Element, iterparse
+from xml.etree.ElementTree import Element, TreeBuilder, XMLParser
 from zipfile import ZipFile
 
 from defusedxml import ElementTree as SafeElementTree
@@ -19,6 +19,7 @@ from openpyxl.utils.escape import unescape
 
 NAMESPACE = "{http://schemas.openxmlformats.org/spreadsheetml/2006/main}"
 RELATIONSHIP_ID = "{http://schemas.openxmlformats.org/officeDocument/2006/relationships}id"
+CHUNK_BYTES = 32 * 1024
 TEXT_TAG = f"{NAMESPACE}t"
 TEXT_RUN_TAG = f"{NAMESPACE}r"
 
@@ -50,7 +51,7 @@ def read_workbook(archive: ZipFile) -> Workbook:
         shared_strings=[
             get_string_text(item)
             for name in find_parts(relationships, "sharedStrings")[:1]
-            for item in stream_elements(archive, name, f"{NAMESPACE}si")
+            for item in stream_children(archive, name, "*")
         ],
         date_style_ids={
             style_id
@@ -115,13 +116,24 @@ def parse_part(archive: ZipFile, part_name: str) -> Element:
     return root
 
 
-def stream_elements(archive: ZipFile, part_name: str, tag: str) -> Iterator[Element]:
-    """Yield each `tag` element of a large part, and discard its content afterwards."""
+def stream_children(archive: ZipFile, part_name: str, parent_path: str) -> Iterator[Element]:
+    """Yield the children of a large part's element at `parent_path`, keeping none of them.
+
+    Unlike `iterparse`, this runs no Python for the elements inside those children.
+    """
+    builder = TreeBuilder()
+    # The part's root becomes a child of this element, which exposes the tree as it grows.
+    document = builder.start("document", {})
+    parser = XMLParser(target=builder)
     with archive.open(part_name) as part:
         # defusedxml parses in Python, so it only checks that no DTD precedes the root element.
         next(SafeElementTree.iterparse(part, events=("start",), forbid_dtd=True))
         part.seek(0)
-        for _, element in iterparse(part):
-            if element.tag == tag:
-                yield element
-                element.clear()
+        while chunk := part.read(CHUNK_BYTES):
+            parser.feed(chunk)
+            if (parent := document.find(parent_path)) is not None:
+                # The last child can continue in the next chunk.
+                yield from parent[:-1]
+                del parent[:-1]
+    parser.close()
+    yield from document.iterfind(f"{parent_path}/*")
