@@ -1,6 +1,6 @@
 import type { Locator } from '@playwright/test';
 
-import { expect, test, type StaffPanel } from './support';
+import { expect, PORTAL_URL, test, type StaffPanel } from './support';
 
 async function openEditor(panel: StaffPanel): Promise<Locator> {
   await panel.open('/news/create');
@@ -63,4 +63,31 @@ test('an undone deletion can be redone and undone again', async ({
   await expect(editor).toHaveText('');
   await editor.press('ControlOrMeta+z');
   await expect(editor).toContainText('Seus direitos');
+});
+
+test("the editor shows a colleague's version after a conflict", async ({
+  createPanel,
+}) => {
+  const panel = await createPanel('communications');
+  const { page } = panel;
+  const url = new URL('/staff/news', PORTAL_URL).href;
+  const [{ categoryId }] = (await (await page.request.get(url)).json()).items;
+  const data = { categoryId, title: 'Pauta', bodyHtml: '', status: 'draft' };
+  const { id } = await (
+    await page.request.post(url, { data, failOnStatusCode: true })
+  ).json();
+  await panel.open(`/news/${id}`);
+  const editor = page.getByRole('textbox', { name: 'Texto' });
+  await editor.fill('Minha versão');
+  await page.request.put(`${url}/${id}`, {
+    data: { ...data, bodyHtml: '<p>Versão da colega</p>' },
+    failOnStatusCode: true,
+  });
+
+  await panel.pressButton('Salvar');
+  await page
+    .getByRole('radio', { name: 'O que a outra pessoa salvou' })
+    .check();
+
+  await expect(editor).toHaveText('Versão da colega');
 });
