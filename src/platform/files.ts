@@ -17,13 +17,8 @@ export type FileDescription = Omit<LocalFile, 'uri'>;
 /** URLs are absolute. Transfers reject with `FileTransferError`. */
 export interface Files {
   downloadFile(url: string, description: FileDescription): Promise<LocalFile>;
-  /** For a `url` whose content never changes: a repeated call needs no network. */
-  downloadImmutableFile(
-    url: string,
-    description: FileDescription,
-  ): Promise<LocalFile>;
-  /** Returns a JPEG as a data: URI, which outlives a signed URL. */
-  downloadDataUri(url: string): Promise<string>;
+  /** Returns an earlier download of that name, unless the system has evicted it. */
+  findFile(description: FileDescription): Promise<LocalFile | null>;
   /** Sends a JPEG by PUT, as the multipart field `file`. */
   uploadPhoto(url: string, uri: string): Promise<void>;
   saveTextFile(text: string, description: FileDescription): Promise<LocalFile>;

@@ -131,3 +131,15 @@ test('retries a failed download', async () => {
 
   await waitFor(() => expect(screen.getByTestId('pdf-view')).toBeVisible());
 });
+
+test('a downloaded declaration opens again offline', async () => {
+  const device = await openDeclarations([READY]);
+  await pressButton('Download');
+  await screen.findByTestId('pdf-view');
+  await pressButton('Back');
+  await setAirplaneMode(device, true);
+
+  await pressButton('Download');
+
+  expect(await screen.findByTestId('pdf-view')).toBeVisible();
+});

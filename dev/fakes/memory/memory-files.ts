@@ -7,6 +7,10 @@ export interface MemoryFiles extends Files {
   sharedFiles: LocalFile[];
 }
 
+function describeFile(description: FileDescription): LocalFile {
+  return { ...description, uri: `file:///cache/${description.name}` };
+}
+
 export function createMemoryFiles(): MemoryFiles {
   const contents: MemoryFiles['contents'] = new Map();
   const uploads: MemoryFiles['uploads'] = [];
@@ -16,9 +20,9 @@ export function createMemoryFiles(): MemoryFiles {
     content: string,
     description: FileDescription,
   ): Promise<LocalFile> {
-    const uri = `file:///cache/${description.name}`;
-    contents.set(uri, content);
-    return { ...description, uri };
+    const file = describeFile(description);
+    contents.set(file.uri, content);
+    return file;
   }
 
   return {
@@ -26,9 +30,11 @@ export function createMemoryFiles(): MemoryFiles {
     uploads,
     sharedFiles,
     downloadFile: storeFile,
-    downloadImmutableFile: storeFile,
+    async findFile(description) {
+      const file = describeFile(description);
+      return contents.has(file.uri) ? file : null;
+    },
     saveTextFile: storeFile,
-    downloadDataUri: async url => `data:image/jpeg,${encodeURIComponent(url)}`,
     async uploadPhoto(url, uri) {
       uploads.push({ url, uri });
     },

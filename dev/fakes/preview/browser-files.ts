@@ -15,33 +15,20 @@ async function transferBlob(url: string, init?: RequestInit): Promise<Blob> {
   return response.blob();
 }
 
-function readDataUri(blob: Blob): Promise<string> {
-  return new Promise((resolve, reject) => {
-    const reader = new FileReader();
-    reader.onload = () => resolve(String(reader.result));
-    reader.onerror = () => reject(reader.error);
-    reader.readAsDataURL(blob);
-  });
-}
-
 /** Files are object URLs, and sharing one is a browser download. */
 export function createBrowserFiles(): Files {
-  const objectUrls: string[] = [];
+  const filesByName = new Map<string, LocalFile>();
 
   function storeFile(blob: Blob, description: FileDescription): LocalFile {
-    const uri = URL.createObjectURL(blob);
-    objectUrls.push(uri);
-    return { ...description, uri };
+    const file = { ...description, uri: URL.createObjectURL(blob) };
+    filesByName.set(file.name, file);
+    return file;
   }
 
-  const downloadFile: Files['downloadFile'] = async (url, description) =>
-    storeFile(await transferBlob(url), description);
-
   return {
-    downloadFile,
-    // The browser's HTTP cache keeps the response.
-    downloadImmutableFile: downloadFile,
-    downloadDataUri: async url => readDataUri(await transferBlob(url)),
+    downloadFile: async (url, description) =>
+      storeFile(await transferBlob(url), description),
+    findFile: async ({ name }) => filesByName.get(name) ?? null,
     saveTextFile: async (text, description) =>
       storeFile(new Blob([text], { type: description.mimeType }), description),
     async uploadPhoto(url, uri) {
@@ -56,7 +43,8 @@ export function createBrowserFiles(): Files {
       anchor.click();
     },
     async eraseAllFiles() {
-      objectUrls.splice(0).forEach(uri => URL.revokeObjectURL(uri));
+      filesByName.forEach(({ uri }) => URL.revokeObjectURL(uri));
+      filesByName.clear();
     },
   };
 }

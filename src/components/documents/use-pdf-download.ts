@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { useApiUrl } from '../../hooks/use-api-url';
 import { usePlatform, type LocalFile } from '../../platform';
@@ -8,11 +8,11 @@ export interface PdfSource {
   fileName: string;
   /** Called for each attempt, so that a signed URL is always fresh. */
   loadUrl: () => Promise<string | null | undefined>;
-  /** Keeps the file for offline use. The URL's content must never change. */
+  /** Opens an earlier download, offline too. `fileName` must then identify the content. */
   isImmutable?: boolean;
 }
 
-export type PdfDownload =
+type PdfDownload =
   | { status: 'loading' | 'failed'; file?: undefined }
   | { status: 'loaded' | 'unreadable'; file: LocalFile };
 
@@ -30,17 +30,21 @@ export function usePdfDownload({
   const { files } = usePlatform();
   const toAbsoluteUrl = useApiUrl();
   const [download, setDownload] = useState<PdfDownload>({ status: 'loading' });
+  const canReuseFile = useRef(isImmutable);
   const isLoading = download.status === 'loading';
 
   const downloadFile = useEffectEvent(async () => {
+    const description = { name: fileName, mimeType: 'application/pdf' };
+    const storedFile =
+      canReuseFile.current && (await files.findFile(description));
+    if (storedFile) {
+      return storedFile;
+    }
     const url = await loadUrl();
     if (!url) {
       throw new Error(`The record has no URL for ${fileName}`);
     }
-    const description = { name: fileName, mimeType: 'application/pdf' };
-    return isImmutable
-      ? files.downloadImmutableFile(toAbsoluteUrl(url), description)
-      : files.downloadFile(toAbsoluteUrl(url), description);
+    return files.downloadFile(toAbsoluteUrl(url), description);
   });
 
   useEffect(() => {
@@ -55,9 +59,11 @@ export function usePdfDownload({
   return {
     download,
     retryDownload: () => setDownload({ status: 'loading' }),
-    markUnreadable: () =>
+    markUnreadable: () => {
+      canReuseFile.current = false;
       setDownload(current =>
         current.file ? { status: 'unreadable', file: current.file } : current,
-      ),
+      );
+    },
   };
 }

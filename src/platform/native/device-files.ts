@@ -14,9 +14,6 @@ import {
 
 const TRANSFER_TIMEOUT_MS = 60_000;
 
-/** An immutable URL ends in a unique file name, whose first characters identify the version. */
-const VERSION_PREFIX_LENGTH = 8;
-
 /** react-native-share can expose files only from the cache directory. */
 function buildCachePath({ name }: FileDescription): string {
   const asciiName = name
@@ -36,16 +33,15 @@ function describeFile(description: FileDescription): LocalFile {
  */
 async function awaitTransfer(
   transfer: StatefulPromise<FetchBlobResponse>,
-): Promise<FetchBlobResponse> {
+): Promise<void> {
   const timer = setTimeout(() => transfer.cancel(), TRANSFER_TIMEOUT_MS);
   const response = await transfer.catch(() => null);
   clearTimeout(timer);
 
   const status = response?.info().status ?? null;
-  if (response === null || status === null || status >= 300) {
+  if (status === null || status >= 300) {
     throw new FileTransferError(status);
   }
-  return response;
 }
 
 /** The camera, the picker and the cropper each choose their own directory. */
@@ -68,31 +64,21 @@ async function emptyDirectory(directory: string): Promise<void> {
 export const deviceFiles: Files = {
   async downloadFile(url, description) {
     const path = buildCachePath(description);
-    await awaitTransfer(BlobUtil.config({ path }).fetch('GET', url));
+    // Renamed when complete, so that an interrupted download is never found.
+    const partialPath = `${path}.partial`;
+    await awaitTransfer(
+      BlobUtil.config({ path: partialPath }).fetch('GET', url),
+    );
+    if (await BlobUtil.fs.exists(path)) {
+      await BlobUtil.fs.unlink(path);
+    }
+    await BlobUtil.fs.mv(partialPath, path);
     return describeFile(description);
   },
 
-  async downloadImmutableFile(url, description) {
-    const urlFileName = url.slice(url.lastIndexOf('/') + 1);
-    const versionedFile = {
-      ...description,
-      name: `${urlFileName.slice(0, VERSION_PREFIX_LENGTH)}-${description.name}`,
-    };
-    const path = buildCachePath(versionedFile);
-    if (!(await BlobUtil.fs.exists(path))) {
-      // Renamed when complete, so that an interrupted download is never reused.
-      const partialPath = `${path}.partial`;
-      await awaitTransfer(
-        BlobUtil.config({ path: partialPath }).fetch('GET', url),
-      );
-      await BlobUtil.fs.mv(partialPath, path);
-    }
-    return describeFile(versionedFile);
-  },
-
-  async downloadDataUri(url) {
-    const response = await awaitTransfer(BlobUtil.fetch('GET', url));
-    return `data:image/jpeg;base64,${await response.base64()}`;
+  async findFile(description) {
+    const isStored = await BlobUtil.fs.exists(buildCachePath(description));
+    return isStored ? describeFile(description) : null;
   },
 
   async uploadPhoto(url, uri) {

@@ -16,6 +16,7 @@ function DeclarationPdfScreen({
 
   return (
     <PdfViewer
+      isImmutable
       title={t('declarations.pdfTitle')}
       fileName={`declaracao-${fileId}.pdf`}
       loadUrl={async () =>
