@@ -1,6 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { fillField, openScreen, pressButton, renderApp } from '../../support';
+import {
+  fillField,
+  openScreen,
+  pressButton,
+  renderApp,
+  setAirplaneMode,
+} from '../../support';
 
 const LINE = '10491234566000010004400000000646116610000003800';
 
@@ -174,4 +180,22 @@ test("the newest year also lists an earlier year's unpaid fee", async () => {
   expect(api.getRequests('GET /fees').map(({ params }) => params.year)).toEqual(
     [undefined, 2026],
   );
+});
+
+test('a listed slip that was never opened is readable offline', async () => {
+  const outstanding = { amount: '38.00', payrollAmount: '0.00', feeCount: 1 };
+  const device = await renderApp({
+    signedIn: true,
+    replies: {
+      'GET /fees': { items: [fee], year: 2026, years: [2026], outstanding },
+      'GET /fees/fee-1': fee,
+    },
+  });
+  await openScreen('Fees');
+  await screen.findByText('Overdue');
+  await setAirplaneMode(device, true);
+
+  await pressButton(/Overdue/);
+
+  expect(await screen.findByText(fee.slipFormattedLine)).toBeVisible();
 });

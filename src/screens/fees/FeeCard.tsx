@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { StripedCard } from '../../components';
 import { useStackNavigation } from '../../hooks';
-import type { MemberFee } from '../../services/api';
+import { useGetFeeQuery, type MemberFee } from '../../services/api';
 import { getFeeAmount, getFeeState } from '../../services/fees/fee-state';
 import { capitalizeText, formatDate, formatMoney } from '../../utils';
 import { FEE_TONES } from './fee-tones';
@@ -19,6 +19,8 @@ function FeeCard({ fee, today }: FeeCardProps): React.JSX.Element {
   const state = getFeeState(fee, today);
   const isPassedOn = state === 'paid' && fee.paymentMethod === 'payroll';
   const date = formatDate(fee.paidAt ?? fee.dueDate, 'DD/MM');
+  // Saves the slip, so that its digital line opens at once and offline.
+  useGetFeeQuery({ feeId: fee.id }, { skip: fee.slipDigitalLine === null });
 
   return (
     <StripedCard

@@ -5,8 +5,8 @@ import React from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { OutstandingFees } from '../../services/api';
-import { formatMoney, isZeroAmount } from '../../utils';
 import AmountCard from './AmountCard';
+import { usePayrollNote } from './use-payroll-note';
 
 interface OutstandingCardProps {
   outstanding: OutstandingFees;
@@ -16,6 +16,7 @@ function OutstandingCard({
   outstanding: { amount, feeCount, payrollAmount },
 }: OutstandingCardProps): React.JSX.Element {
   const { t } = useTranslation();
+  const payrollNote = usePayrollNote(payrollAmount);
 
   if (feeCount === 0) {
     return (
@@ -42,11 +43,7 @@ function OutstandingCard({
     <AmountCard
       label={t('fees.outstanding', { count: feeCount })}
       amount={amount}
-      note={
-        isZeroAmount(payrollAmount)
-          ? undefined
-          : t('fees.payrollShare', { amount: formatMoney(payrollAmount) })
-      }
+      note={payrollNote}
       icon={ReceiptText}
       tone="warning"
     />

@@ -10,11 +10,13 @@ import {
   StateView,
   TopBar,
 } from '../../components';
+import { useGetFeeSummaryQuery } from '../../services/api';
 import { feesApi } from '../../services/fees/fees-api';
 import { spacing } from '../../themes';
 import { isNegativeAmount } from '../../utils';
 import AmountCard from './AmountCard';
 import StatementRow from './StatementRow';
+import { usePayrollNote } from './use-payroll-note';
 
 function StatementScreen(): React.JSX.Element {
   const { t } = useTranslation();
@@ -22,6 +24,9 @@ function StatementScreen(): React.JSX.Element {
   const pages = query.currentData?.pages ?? [];
   const balance = pages[0]?.balance ?? '0.00';
   const isInDebt = isNegativeAmount(balance);
+  const payrollNote = usePayrollNote(
+    useGetFeeSummaryQuery().currentData?.payrollAmount,
+  );
 
   return (
     <ScreenLayout
@@ -37,6 +42,7 @@ function StatementScreen(): React.JSX.Element {
             <AmountCard
               label={t(isInDebt ? 'statement.debt' : 'statement.balance')}
               amount={balance}
+              note={payrollNote}
               icon={ScrollText}
               tone={isInDebt ? 'warning' : 'success'}
             />
