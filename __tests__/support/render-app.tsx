@@ -29,7 +29,7 @@ function FixedInsetsProvider({ children }: React.PropsWithChildren) {
   );
 }
 
-export async function launchApp({ platform, api }: TestDevice) {
+export function mountApp({ platform, api }: TestDevice) {
   render(
     <App
       platform={platform}
@@ -37,6 +37,10 @@ export async function launchApp({ platform, api }: TestDevice) {
       InsetsProvider={FixedInsetsProvider}
     />,
   );
+}
+
+export async function launchApp(device: TestDevice) {
+  mountApp(device);
   await waitFor(() => expect(rootNavigation.isReady()).toBe(true));
 }
 

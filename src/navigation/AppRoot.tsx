@@ -10,7 +10,9 @@ import {
   useThemeSetting,
 } from '../hooks/use-setting-effects';
 import { usePlatform } from '../platform';
+import { useStoreDispatch } from '../redux';
 import NotificationHost from '../screens/notifications/NotificationHost';
+import { discardResponses } from '../services/offline/discard-responses';
 import { navigationThemes, ThemeProvider } from '../themes';
 import { MainStack } from './MainStack';
 import { rootNavigation } from './root-navigation';
@@ -20,6 +22,7 @@ const Navigation = createStaticNavigation(MainStack);
 /** The navigator, and the effects that last as long as the app. */
 function AppRoot(): React.JSX.Element {
   const { splash } = usePlatform();
+  const dispatch = useStoreDispatch();
   const scheme = useThemeSetting();
   const [isNavigatorReady, setIsNavigatorReady] = useState(false);
   useLanguageSetting();
@@ -34,7 +37,7 @@ function AppRoot(): React.JSX.Element {
       <StatusBar
         barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'}
       />
-      <RenderErrorGuard>
+      <RenderErrorGuard onRecover={() => dispatch(discardResponses())}>
         <Navigation
           ref={rootNavigation}
           theme={navigationThemes[scheme]}

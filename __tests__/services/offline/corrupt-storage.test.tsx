@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import {
+  mountApp,
   pressButton,
   relaunchApp,
   renderApp,
@@ -42,4 +43,22 @@ test('a corrupt saved card is discarded', async () => {
   expect(
     await screen.findByText('Sign in online once to save your card'),
   ).toBeVisible();
+});
+
+test('recovery discards a saved response of the wrong shape and keeps the card', async () => {
+  const consoleError = jest.spyOn(console, 'error').mockImplementation();
+  const device = await renderApp({ signedIn: true });
+  await screen.findByText('Mariana Alves Rocha');
+  await setAirplaneMode(device, true);
+  device.platform.publicStorage.setItem(
+    'response:listNews({"limit":5})',
+    JSON.stringify({ version: 1, savedAt: 0, data: {} }),
+  );
+  screen.unmount();
+  mountApp(device);
+
+  await pressButton('Back to Home');
+
+  expect(await screen.findByText('Mariana Alves Rocha')).toBeVisible();
+  consoleError.mockRestore();
 });

@@ -4,13 +4,18 @@ import { i18n } from '../../i18n';
 import StateView from '../feedback/StateView';
 import ScreenLayout from '../layout/ScreenLayout';
 
+interface RenderErrorGuardProps extends React.PropsWithChildren {
+  /** Called before the children mount again. */
+  onRecover?: () => void;
+}
+
 interface RenderErrorGuardState {
   hasFailed: boolean;
 }
 
 /** Replaces its children with a recovery screen after a render error. Recovery mounts them anew. */
 class RenderErrorGuard extends React.Component<
-  React.PropsWithChildren,
+  RenderErrorGuardProps,
   RenderErrorGuardState
 > {
   state = { hasFailed: false };
@@ -31,7 +36,10 @@ class RenderErrorGuard extends React.Component<
           message={i18n.t('states.recoveryMessage')}
           action={{
             label: i18n.t('states.recoveryAction'),
-            onPress: () => this.setState({ hasFailed: false }),
+            onPress: () => {
+              this.props.onRecover?.();
+              this.setState({ hasFailed: false });
+            },
           }}
         />
       </ScreenLayout>

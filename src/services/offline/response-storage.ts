@@ -58,6 +58,12 @@ export class ResponseStorage {
     this.evictableEntries?.delete(cacheKey);
   }
 
+  removeUnpinnedResponses(): void {
+    for (const cacheKey of this.scanEvictableEntries().keys()) {
+      this.removeResponse(cacheKey);
+    }
+  }
+
   /** Erases the whole underlying storage, including keys that are not responses. */
   clearStorage(): void {
     this.storage.clear();

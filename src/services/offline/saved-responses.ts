@@ -34,6 +34,11 @@ export class SavedResponses {
     this.publicResponses.removeResponse(cacheKey);
   }
 
+  removeUnpinnedResponses(): void {
+    this.memberResponses.removeUnpinnedResponses();
+    this.publicResponses.removeUnpinnedResponses();
+  }
+
   eraseMemberData(): void {
     this.memberResponses.clearStorage();
   }
