@@ -53,7 +53,7 @@ test('a dental slot booked for a dependent is upcoming and no longer offered', a
   await expect(app.getText('Scheduled')).toBeVisible();
   await app.pressButton('Book an appointment');
   await getOption(app, 'Dental').click();
-  await expect(getOption(app, dentistName)).toContainText('No free times');
+  await expect(getOption(app, dentistName)).toContainText('No times available');
 });
 
 test('cancelling ten hours ahead asks to contact the union', async ({

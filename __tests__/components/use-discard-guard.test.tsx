@@ -4,16 +4,12 @@ import { PillButton, TopBar, useDiscardGuard } from '../../src/components';
 import { renderScreen } from './render-screen';
 
 function renderGuardedScreen(hasChanges) {
-  return renderScreen(function GuardedScreen({ navigation }) {
-    const { discardDialog, allowLeaving } = useDiscardGuard(hasChanges);
-    function saveChanges() {
-      allowLeaving();
-      navigation.goBack();
-    }
+  return renderScreen(function GuardedScreen() {
+    const { discardDialog, leaveScreen } = useDiscardGuard(hasChanges);
     return (
       <>
         <TopBar />
-        <PillButton label="Save" onPress={saveChanges} />
+        <PillButton label="Save" onPress={() => leaveScreen()} />
         {discardDialog}
       </>
     );

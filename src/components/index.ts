@@ -27,10 +27,7 @@ export { default as TabTitle } from './headers/TabTitle';
 export { default as TopBar } from './headers/TopBar';
 export { default as IconDisc } from './icons/IconDisc';
 export { default as ThemedIcon, type IconComponent } from './icons/ThemedIcon';
-export {
-  default as Illustration,
-  type IllustrationName,
-} from './illustrations/Illustration';
+export { default as Illustration } from './illustrations/Illustration';
 export { default as Avatar } from './images/Avatar';
 export { default as RemoteImage } from './images/RemoteImage';
 export { default as CheckboxField } from './inputs/CheckboxField';
@@ -62,7 +59,6 @@ export { useDiscardGuard } from './modals/use-discard-guard';
 export { default as PhotoPicker } from './photos/PhotoPicker';
 export { default as ChipRow } from './selectors/ChipRow';
 export { default as SegmentedTabs } from './selectors/SegmentedTabs';
-export type { Option } from './selectors/option';
 export { default as ApiErrorBanner } from './states/ApiErrorBanner';
 export { default as FormErrorBanner } from './states/FormErrorBanner';
 export { default as OfflineBanner } from './states/OfflineBanner';

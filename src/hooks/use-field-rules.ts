@@ -7,11 +7,13 @@ import {
   isValidPostalCode,
 } from '../utils';
 
+const MAX_TEXT_LENGTH = 120;
 const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 128;
 
 interface FieldRule {
   required: string;
+  maxLength?: { value: number; message: string };
   validate: (text: string) => true | string;
 }
 
@@ -30,7 +32,13 @@ export function useFieldRules(): Record<RuleName, FieldRule> {
   }
 
   return {
-    text: createRule(text => text.trim() !== '', required),
+    text: {
+      ...createRule(text => text.trim() !== '', required),
+      maxLength: {
+        value: MAX_TEXT_LENGTH,
+        message: t('common.tooLong', { maxLength: MAX_TEXT_LENGTH }),
+      },
+    },
     cpf: createRule(isValidCpf, t('fieldErrors.invalid_cpf')),
     email: createRule(isValidEmail, t('fieldErrors.invalid_email')),
     phone: createRule(isValidPhone, t('fieldErrors.invalid_phone')),

@@ -3,7 +3,7 @@ import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 
 import type { MainStackParamList } from '../navigation/MainStack';
 
-export type StackNavigation = NativeStackNavigationProp<MainStackParamList>;
+type StackNavigation = NativeStackNavigationProp<MainStackParamList>;
 
 export function useStackNavigation(): StackNavigation {
   return useNavigation<StackNavigation>();

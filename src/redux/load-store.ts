@@ -1,6 +1,8 @@
 import type { AxiosAdapter } from 'axios';
 import { persistStore } from 'redux-persist';
 
+import { showToast } from '../components/feedback/ToastHost';
+import { i18n } from '../i18n';
 import type { DevicePlatform } from '../platform';
 import { HttpClient } from '../services/api/http-client';
 import { endSession, resumeSession } from '../services/auth/session';
@@ -18,7 +20,10 @@ export async function loadStore(
     apiUrl: platform.config.apiUrl,
     adapter: httpAdapter,
     tokenStore,
-    onRefreshRefused: () => store.dispatch(endSession()),
+    onRefreshRefused: () => {
+      void store.dispatch(endSession());
+      showToast(i18n.t('errors.unauthenticated'), 'warning');
+    },
   });
   const savedResponses = new SavedResponses(platform);
   const store = createAppStore({

@@ -3,7 +3,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Language } from '../i18n/languages';
 
 export type ThemeSetting = 'system' | 'light' | 'dark';
-export type LanguageSetting = 'system' | Language;
+type LanguageSetting = 'system' | Language;
 
 /** Device preferences. They are persisted, and survive a sign-out. */
 export interface Settings {

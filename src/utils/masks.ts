@@ -23,9 +23,14 @@ export function formatPostalCode(text: string): string {
   return applyMask(text, '00000-000');
 }
 
-/** Returns the area code and number. Autofill and pasted contacts often add the country code. */
+/** Returns the area code and number. Autofill and pasted contacts often add 0 or the country code. */
 export function extractPhoneDigits(text: string): string {
-  return extractDigits(text.replace(/^\s*(\+55|55(?=\d{10,11}\s*$))/, ''));
+  const digits = extractDigits(text).replace(/^0/, '');
+  // 55 is an area code too, and the mask puts that in parentheses.
+  const hasCountryCode =
+    text.includes('+55') ||
+    (!text.startsWith('(') && /^55\d{10,11}$/.test(digits));
+  return hasCountryCode ? digits.slice(2) : digits;
 }
 
 export function formatPhone(text: string): string {

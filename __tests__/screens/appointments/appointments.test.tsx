@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import {
+  TIMEOUT_REPLY,
   createErrorReply,
   openScreen,
   pressButton,
@@ -174,4 +175,17 @@ test('a booking started from the past appointments returns to the upcoming ones'
   await pressButton('Back');
 
   expect(await screen.findByRole('tab', { name: 'Upcoming' })).toBeSelected();
+});
+
+test('a booking without a response asks to confirm again', async () => {
+  await openCalendar({ 'POST /appointments': TIMEOUT_REPLY });
+  await chooseOptions('09:30');
+  await pressButton('Continue');
+  await chooseOptions(/For me/);
+
+  await pressButton('Confirm appointment');
+
+  expect(
+    await screen.findByText('We do not know whether it was booked'),
+  ).toBeVisible();
 });

@@ -1,8 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 
 import {
-  createErrorReply,
   FAKE_MEMBER,
+  TIMEOUT_REPLY,
+  createErrorReply,
   fillField,
   openScreen,
   pressButton,
@@ -91,6 +92,25 @@ describe('forgot password', () => {
 
     expect(await screen.findByText('Mariana')).toBeVisible();
     expect(api.getRequests('POST /auth/reset')).toEqual([]);
+  });
+
+  test('a pasted code may contain spaces', async () => {
+    const { accounts } = await renderApp();
+    const code = accounts.issueAccessCode();
+    await openScreen('NewPassword', { cpf: FAKE_MEMBER.cpf });
+
+    await submitCode(` ${code.slice(0, 3)} ${code.slice(3)}`);
+
+    expect(await screen.findByText('Mariana')).toBeVisible();
+  });
+
+  test('signs in with the new password when the response was lost', async () => {
+    await renderApp({ replies: { 'POST /auth/reset/confirm': TIMEOUT_REPLY } });
+    await openScreen('NewPassword', { cpf: FAKE_MEMBER.cpf });
+
+    await submitCode('123456', FAKE_MEMBER.password);
+
+    expect(await screen.findByText('Mariana')).toBeVisible();
   });
 
   test('reports an expired code', async () => {

@@ -35,6 +35,12 @@ const PAULISTA = {
   city: 'São Paulo',
   state: 'SP',
 };
+const SMALL_TOWN = {
+  street: null,
+  district: null,
+  city: 'Serra Mansa',
+  state: 'SP',
+};
 
 async function openMyData(replies: DeviceOptions['replies'] = {}) {
   const device = await renderApp({
@@ -113,6 +119,66 @@ test('the reply for a replaced postal code is ignored', async () => {
   expect(screen.getByLabelText('City')).toHaveDisplayValue('Vale Sereno');
 });
 
+test("a town's single postal code clears the previous street", async () => {
+  await openMyData({ 'GET /cep/13999000': SMALL_TOWN });
+
+  await fillField('Postal code', '13999000');
+
+  await screen.findByDisplayValue('Serra Mansa');
+  expect(screen.getByLabelText('Street')).toHaveDisplayValue('');
+});
+
+test("a town's single postal code keeps a typed street", async () => {
+  await openMyData({ 'GET /cep/13999000': SMALL_TOWN });
+  await fillField('Street', 'Rua Um');
+
+  await fillField('Postal code', '13999000');
+
+  await screen.findByDisplayValue('Serra Mansa');
+  expect(screen.getByLabelText('Street')).toHaveDisplayValue('Rua Um');
+});
+
+test("saving keeps the front desk's change to an unedited field", async () => {
+  const { api } = await openMyData();
+  api.setReply('GET /me', { ...PROFILE, phone: '1933334444' });
+
+  await fillField('Number', '77');
+  await pressButton('Save');
+
+  expect(api.getRequests('PUT /me')[0]?.body).toMatchObject({
+    phone: '1933334444',
+    address: { number: '77' },
+  });
+});
+
+test('a save that ends after leaving keeps the next screen open', async () => {
+  const { reply, sendReply } = createDeferredReply();
+  await openMyData({ 'PUT /me': reply });
+  await fillField('Number', '77');
+  await act(
+    async () =>
+      void fireEvent.press(screen.getByRole('button', { name: 'Save' })),
+  );
+  await pressButton('Back');
+  await pressButton('Leave anyway');
+  await pressButton('Card');
+
+  await sendReply(PROFILE);
+
+  expect(screen.getByLabelText('Card QR code')).toBeVisible();
+});
+
+test('a session that the server ended is explained', async () => {
+  const { accounts } = await openMyData();
+  accounts.revokeSessions();
+
+  await pressButton('Save');
+
+  expect(
+    await screen.findByText('Your session ended. Sign in again.'),
+  ).toBeOnTheScreen();
+});
+
 test('a refreshed profile keeps the edited fields', async () => {
   const device = await openMyData();
   await fillField('Number', '77');
@@ -167,10 +233,10 @@ test('changing the password stores the returned tokens', async () => {
 
 test('a request refused during a slow password change keeps the member signed in', async () => {
   const device = await openMyData();
-  let sendResponse = (_tokens: object) => {};
+  const { reply, sendReply } = createDeferredReply();
   device.api.setReply('PUT /me/password', () => {
     device.accounts.revokeSessions();
-    return new Promise(resolve => (sendResponse = resolve));
+    return reply();
   });
   await pressButton('Change password');
   await fillField('Current password', 'senha antiga');
@@ -185,7 +251,7 @@ test('a request refused during a slow password change keeps the member signed in
   await waitFor(() =>
     expect(device.api.getRequests('POST /auth/refresh')).not.toEqual([]),
   );
-  await act(async () => sendResponse(device.accounts.issueTokens()));
+  await sendReply(device.accounts.issueTokens());
 
   await screen.findByText('Password changed');
   expect(screen.getByLabelText('Postal code')).toBeVisible();

@@ -78,6 +78,7 @@ function AddressFields(): React.JSX.Element {
           label={t('address.complement')}
           placeholder={t('address.optional')}
           autoComplete="address-line2"
+          rules={{ maxLength: rules.text.maxLength }}
           nextField="address.district"
         />
       </WrappingRow>

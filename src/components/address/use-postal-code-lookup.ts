@@ -2,7 +2,11 @@ import { useRef, useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 
 import { addressApi } from '../../services/address/address-api';
-import type { AddressFormValues } from '../../services/address/address-values';
+import type {
+  AddressFormValues,
+  AddressValues,
+} from '../../services/address/address-values';
+import type { PostalCodeAddress } from '../../services/api';
 import { extractDigits, isValidPostalCode } from '../../utils';
 
 const LOOKED_UP_PARTS = ['street', 'district', 'city', 'state'] as const;
@@ -22,6 +26,28 @@ export function usePostalCodeLookup(
   const [fetchAddress] = addressApi.useLazyGetPostalCodeQuery();
   const [status, setStatus] = useState<LookupStatus>('idle');
   const latestPostalCode = useRef(form.getValues('address.postalCode'));
+  const lookedUpAddress = useRef<PostalCodeAddress>(null);
+
+  function fillAddress(
+    address: PostalCodeAddress,
+    initialAddress: AddressValues,
+  ): void {
+    for (const part of LOOKED_UP_PARTS) {
+      const name = `address.${part}` as const;
+      const text = form.getValues(name);
+      const isTyped =
+        form.getFieldState(name).isDirty &&
+        text !== lookedUpAddress.current?.[part];
+      // A town with one postal code has no street or district, so only typed ones stay.
+      if (text === initialAddress[part] && (address[part] || !isTyped)) {
+        form.setValue(name, address[part] ?? '', {
+          shouldDirty: true,
+          shouldValidate: address[part] !== null,
+        });
+      }
+    }
+    lookedUpAddress.current = address;
+  }
 
   async function lookUpAddress(postalCode: string): Promise<void> {
     // The mask drops a ninth digit, which repeats the previous text.
@@ -40,14 +66,8 @@ export function usePostalCodeLookup(
       return;
     }
     setStatus(data ? 'idle' : 'failed');
-    for (const part of LOOKED_UP_PARTS) {
-      const name = `address.${part}` as const;
-      if (data?.[part] && form.getValues(name) === initialAddress[part]) {
-        form.setValue(name, data[part], {
-          shouldDirty: true,
-          shouldValidate: true,
-        });
-      }
+    if (data) {
+      fillAddress(data, initialAddress);
     }
   }
 

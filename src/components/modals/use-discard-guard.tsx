@@ -10,12 +10,15 @@ import ConfirmDialog from './ConfirmDialog';
 interface DiscardGuard {
   /** Render it anywhere in the screen. */
   discardDialog: React.JSX.Element;
-  /** Call after a successful save, before navigating away. */
-  allowLeaving: () => void;
+  /** Call after a successful save. It does nothing if the user has left meanwhile. */
+  leaveScreen: (navigate?: () => void) => void;
 }
 
 /** Asks for confirmation before the screen is removed while `hasChanges` is true. */
-export function useDiscardGuard(hasChanges: boolean): DiscardGuard {
+export function useDiscardGuard(
+  hasChanges: boolean,
+  isSaving = false,
+): DiscardGuard {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isLeavingAllowed = useRef(false);
@@ -36,18 +39,23 @@ export function useDiscardGuard(hasChanges: boolean): DiscardGuard {
     }
   }
 
+  const textKey = isSaving ? 'common.leaveWhileSaving' : 'common.discard';
+
   return {
-    allowLeaving: () => {
-      isLeavingAllowed.current = true;
+    leaveScreen: (navigate = navigation.goBack) => {
+      if (navigation.isFocused()) {
+        isLeavingAllowed.current = true;
+        navigate();
+      }
     },
     discardDialog: (
       <ConfirmDialog
         visible={blockedAction !== undefined}
         tone="danger"
-        title={t('common.discard.title')}
-        message={t('common.discard.message')}
-        confirmLabel={t('common.discard.confirm')}
-        cancelLabel={t('common.discard.cancel')}
+        title={t(`${textKey}.title`)}
+        message={t(`${textKey}.message`)}
+        confirmLabel={t(`${textKey}.confirm`)}
+        cancelLabel={t(`${textKey}.cancel`)}
         onConfirm={discardChanges}
         onCancel={() => setBlockedAction(undefined)}
       />

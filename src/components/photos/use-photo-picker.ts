@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { usePlatform, type PhotoResult } from '../../platform';
 
-export type PhotoProblem =
+type PhotoProblem =
   'cameraDenied' | 'cameraUnavailable' | 'galleryDenied' | 'unreadable';
 
 interface PhotoPickerState {

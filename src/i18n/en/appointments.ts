@@ -62,8 +62,8 @@ export const booking: typeof portuguese.booking = {
     dental: { title: 'Dental', subtitle: 'Check-ups and treatment' },
   },
   inactiveTitle: 'You cannot book right now',
-  nextFree: 'Free: {{time}}',
-  noSlots: 'No free times',
+  nextFree: 'Next available: {{time}}',
+  noSlots: 'No times available',
   noSlotsMessage: 'New times open often. If it is urgent, talk to us.',
   duration: '{{minutes}} min',
   change: 'Change',
@@ -73,6 +73,9 @@ export const booking: typeof portuguese.booking = {
   self: 'For me',
   cancellationRule: 'You can cancel in the app until 24 hours before.',
   confirm: 'Confirm appointment',
+  unconfirmedTitle: 'We do not know whether it was booked',
+  unconfirmedMessage:
+    'No answer arrived. Confirm again: it will not be booked twice.',
   successTitle: 'Appointment booked!',
   viewAppointments: 'View my appointments',
 };

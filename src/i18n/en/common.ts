@@ -15,6 +15,7 @@ export const common: typeof portugueseCommon = {
   showPassword: 'Show password',
   hidePassword: 'Hide password',
   required: 'Fill in this field',
+  tooLong: 'Use up to {{maxLength}} characters',
   stepProgress: 'Step {{step}} of {{stepCount}}',
   date: {
     placeholder: 'dd/mm/yyyy',
@@ -24,6 +25,12 @@ export const common: typeof portugueseCommon = {
     invalid: 'Invalid date',
     tooEarly: 'Use a date from {{date}} on',
     tooLate: 'Use a date up to {{date}}',
+  },
+  leaveWhileSaving: {
+    title: 'Still saving',
+    message: 'If you leave now, check later that it worked.',
+    confirm: 'Leave anyway',
+    cancel: 'Wait',
   },
   discard: {
     title: 'Leave without saving?',

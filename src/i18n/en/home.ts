@@ -11,8 +11,8 @@ export const home: typeof portugueseHome = {
   invitationMessage: 'Card, appointments and payment slips, with no queue.',
   validity: {
     valid: 'Active until {{date}}',
-    expired: 'Ended on {{date}}',
-    suspended: 'Membership on hold',
+    expired: 'Expired on {{date}}',
+    suspended: 'Membership suspended',
   },
   contactUs: 'Talk to us',
   channels: {

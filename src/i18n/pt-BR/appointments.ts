@@ -42,7 +42,7 @@ export const appointments = {
     done: 'Consulta cancelada',
     deadline: 'Você pode cancelar por aqui até {{date}} às {{time}}.',
     tooLate:
-      'Faltam menos de 24 horas, então só o atendimento pode cancelar esta consulta.',
+      'Faltam menos de 24 horas, então só o sindicato pode cancelar esta consulta.',
   },
 };
 
@@ -61,7 +61,7 @@ export const booking = {
     dental: { title: 'Dentista', subtitle: 'Avaliação e tratamento' },
   },
   inactiveTitle: 'Não é possível marcar agora',
-  nextFree: 'Livre: {{time}}',
+  nextFree: 'Próximo horário: {{time}}',
   noSlots: 'Sem horários livres',
   noSlotsMessage:
     'Novos horários abrem com frequência. Se for urgente, fale com a gente.',
@@ -73,6 +73,9 @@ export const booking = {
   self: 'Para mim',
   cancellationRule: 'Dá para cancelar por aqui até 24 horas antes.',
   confirm: 'Confirmar consulta',
+  unconfirmedTitle: 'Não sabemos se a consulta foi marcada',
+  unconfirmedMessage:
+    'A resposta não chegou. Confirme de novo: ela não será marcada duas vezes.',
   successTitle: 'Consulta marcada!',
   viewAppointments: 'Ver minhas consultas',
 };

@@ -13,6 +13,7 @@ export const common = {
   showPassword: 'Mostrar senha',
   hidePassword: 'Ocultar senha',
   required: 'Preencha este campo',
+  tooLong: 'Use até {{maxLength}} caracteres',
   stepProgress: 'Etapa {{step}} de {{stepCount}}',
   date: {
     placeholder: 'dd/mm/aaaa',
@@ -22,6 +23,12 @@ export const common = {
     invalid: 'Data inválida',
     tooEarly: 'Use uma data a partir de {{date}}',
     tooLate: 'Use uma data até {{date}}',
+  },
+  leaveWhileSaving: {
+    title: 'Ainda estamos salvando',
+    message: 'Se sair agora, confira depois se deu certo.',
+    confirm: 'Sair mesmo assim',
+    cancel: 'Esperar',
   },
   discard: {
     title: 'Sair sem salvar?',

@@ -17,7 +17,7 @@ export const declarations = {
   status: {
     submitted: 'Enviado',
     in_progress: 'Em preparo',
-    ready: 'Pronta',
+    ready: 'Pronto',
     rejected: 'Recusado',
   },
   statusHint: {

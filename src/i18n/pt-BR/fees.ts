@@ -54,7 +54,7 @@ export const slip = {
   request: 'Pedir novo boleto',
   states: {
     preparing: {
-      title: 'Boleto em preparação',
+      title: 'Boleto em preparo',
       message: 'O banco está registrando seu boleto. Avisamos quando sair.',
     },
     unavailable: {
@@ -75,7 +75,7 @@ export const slipCheck = {
   introduction:
     'Recebeu um boleto em nome do sindicato por mensagem, e-mail ou correio? Cole os números dele aqui antes de pagar.',
   hint: 'São os números que ficam acima do código de barras.',
-  wrongLength: 'A linha digitável tem 47 ou 48 números.',
+  wrongLength: 'A linha digitável tem 47 ou 48 dígitos.',
   offline: 'Conecte-se para conferir um boleto.',
   paste: 'Colar e conferir',
   submit: 'Conferir boleto',

@@ -16,7 +16,7 @@ export const privacy = {
     effects: {
       membership: {
         title: 'Sua filiação termina',
-        text: 'A carteirinha deixa de valer, e as consultas marcadas são desfeitas.',
+        text: 'A carteirinha deixa de valer, e as consultas marcadas são canceladas.',
       },
       erased: {
         title: 'O que é apagado',

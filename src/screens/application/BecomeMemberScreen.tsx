@@ -28,7 +28,7 @@ function BecomeMemberScreen(): React.JSX.Element {
         footer={
           <PillButton
             label={t('auth.signIn')}
-            onPress={() => navigation.popTo('SignIn')}
+            onPress={() => navigation.popTo('SignIn', { cpf: outcome.cpf })}
           />
         }
       >

@@ -16,7 +16,7 @@ import {
 } from '../../services/application/application-values';
 
 export type ApplicationOutcome =
-  { kind: 'received'; email: string } | { kind: 'alreadyMember' };
+  { kind: 'received'; email: string } | { kind: 'alreadyMember'; cpf: string };
 
 interface ApplicationForm {
   form: UseFormReturn<ApplicationValues>;
@@ -53,7 +53,7 @@ export function useApplicationForm(
   function handleRefusal(error: unknown): void {
     const { code, fieldErrors } = readApiError(error);
     if (code === 'already_member') {
-      onFinish({ kind: 'alreadyMember' });
+      onFinish({ kind: 'alreadyMember', cpf: form.getValues('cpf') });
       return;
     }
     const invalidStepIndex = findStepIndex(Object.keys(fieldErrors ?? {}));

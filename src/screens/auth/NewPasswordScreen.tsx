@@ -23,6 +23,7 @@ import {
 import { startSession } from '../../services/auth/session';
 import AuthLayout from './AuthLayout';
 import CodeField, { type NewPasswordValues } from './CodeField';
+import { useTokenRecovery } from './use-token-recovery';
 
 /** This screen and AccessCodeScreen. */
 const FLOW_SCREEN_COUNT = 2;
@@ -42,6 +43,7 @@ function NewPasswordScreen({
   const dispatch = useStoreDispatch();
   const rules = useFieldRules();
   const [redeemCode] = useRedeemAccessCodeMutation();
+  const recoverTokens = useTokenRecovery();
   const [requestCode, codeRequest] = useRequestAccessCodeMutation();
   const form = useForm<NewPasswordValues>({
     defaultValues: { code: '', password: '' },
@@ -50,10 +52,16 @@ function NewPasswordScreen({
   const submitForm = form.handleSubmit(async values => {
     try {
       const accessCodeRedemption = { cpf, ...values };
-      const tokens = await redeemCode({ accessCodeRedemption }).unwrap();
+      const tokens = await redeemCode({ accessCodeRedemption })
+        .unwrap()
+        .catch(error =>
+          recoverTokens(error, { cpf, password: values.password }),
+        );
       await dispatch(startSession(tokens));
       showToast(t('auth.passwordSaved'));
-      navigation.pop(FLOW_SCREEN_COUNT);
+      if (navigation.isFocused()) {
+        navigation.pop(FLOW_SCREEN_COUNT);
+      }
     } catch (error) {
       setFormError(form, error);
     }
@@ -62,6 +70,7 @@ function NewPasswordScreen({
   async function resendCode(): Promise<void> {
     try {
       await requestCode({ accessCodeRequest: { cpf } }).unwrap();
+      form.reset({ ...form.getValues(), code: '' });
       showToast(t('auth.codeResent'));
     } catch (error) {
       showToast(translateError(error), 'danger');

@@ -34,13 +34,17 @@ interface SignInValues {
   password: string;
 }
 
-function SignInForm(): React.JSX.Element {
+function SignInForm({
+  initialCpf = '',
+}: {
+  initialCpf?: string;
+}): React.JSX.Element {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const dispatch = useStoreDispatch();
   const [signIn] = useSignInMutation();
   const form = useForm<SignInValues>({
-    defaultValues: { cpf: '', password: '' },
+    defaultValues: { cpf: initialCpf, password: '' },
   });
   const cpf = form.watch('cpf');
   const { remainingSeconds, startLockout } = useLockout(cpf);

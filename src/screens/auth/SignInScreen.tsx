@@ -1,11 +1,13 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, type StaticScreenProps } from '@react-navigation/native';
 import React, { useEffect } from 'react';
 
 import { useIsSignedIn, useStackNavigation } from '../../hooks';
 import SignInForm from './SignInForm';
 
 /** Sign in as a route of its own: it returns to the previous screen once a session exists. */
-function SignInScreen(): React.JSX.Element {
+function SignInScreen({
+  route,
+}: StaticScreenProps<{ cpf: string } | undefined>): React.JSX.Element {
   const navigation = useStackNavigation();
   const isSignedIn = useIsSignedIn();
   const isFocused = useIsFocused();
@@ -16,7 +18,8 @@ function SignInScreen(): React.JSX.Element {
     }
   }, [isFocused, isSignedIn, navigation]);
 
-  return <SignInForm />;
+  const cpf = route.params?.cpf;
+  return <SignInForm key={cpf} initialCpf={cpf} />;
 }
 
 export default SignInScreen;

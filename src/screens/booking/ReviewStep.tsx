@@ -1,12 +1,7 @@
 import React from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  ApiErrorBanner,
-  Banner,
-  showToast,
-  WriteButton,
-} from '../../components';
+import { Banner, showToast, WriteButton } from '../../components';
 import { useStackNavigation } from '../../hooks';
 import {
   readApiError,
@@ -16,6 +11,7 @@ import {
 import { isWithinCancellationNotice } from '../../services/appointments/appointment-state';
 import type { BookingChoices } from '../../services/appointments/booking-draft';
 import AppointmentSummary from '../appointments/AppointmentSummary';
+import BookingErrorBanner from './BookingErrorBanner';
 import BookingStepLayout from './BookingStepLayout';
 import type { BookingFlow } from './use-booking-flow';
 
@@ -54,7 +50,11 @@ function ReviewStep({
       },
     });
     if (result.data) {
-      navigation.replace('BookingSuccess', { appointment: result.data });
+      if (navigation.isFocused()) {
+        navigation.replace('BookingSuccess', { appointment: result.data });
+      } else {
+        showToast(t('booking.successTitle'));
+      }
     } else if (SLOT_ERROR_CODES.includes(readApiError(result.error).code)) {
       showToast(translateError(result.error), 'danger');
       flow.changeDraft({ slot: undefined });
@@ -73,7 +73,7 @@ function ReviewStep({
         />
       }
     >
-      <ApiErrorBanner error={error} />
+      {error !== undefined && <BookingErrorBanner error={error} />}
       <AppointmentSummary
         startsAt={slot.startsAt}
         procedureName={procedure.name}

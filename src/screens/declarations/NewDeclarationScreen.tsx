@@ -37,8 +37,8 @@ function NewDeclarationScreen(): React.JSX.Element {
   const form = useForm({
     defaultValues: { typeId: '', dependentId: NO_DEPENDENT, notes: '' },
   });
-  const { isDirty } = form.formState;
-  const { discardDialog, allowLeaving } = useDiscardGuard(isDirty);
+  const { isDirty, isSubmitting } = form.formState;
+  const { discardDialog, leaveScreen } = useDiscardGuard(isDirty, isSubmitting);
 
   const submitForm = form.handleSubmit(async values => {
     const declarationInput = {
@@ -49,8 +49,7 @@ function NewDeclarationScreen(): React.JSX.Element {
     try {
       await createDeclaration({ declarationInput }).unwrap();
       showToast(t('declarations.submitted'), 'success');
-      allowLeaving();
-      navigation.popTo('Declarations');
+      leaveScreen(() => navigation.popTo('Declarations'));
     } catch (error) {
       setFormError(form, error);
     }

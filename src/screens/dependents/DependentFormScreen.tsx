@@ -11,7 +11,6 @@ import {
   TopBar,
   useDiscardGuard,
 } from '../../components';
-import { useStackNavigation } from '../../hooks';
 import type { DependentDetail } from '../../services/api';
 import { spacing } from '../../themes';
 import DeleteDependentButton from './DeleteDependentButton';
@@ -24,17 +23,16 @@ function DependentFormScreen({
 }: StaticScreenProps<{ dependent?: DependentDetail }>): React.JSX.Element {
   const { dependent } = route.params;
   const { t } = useTranslation();
-  const navigation = useStackNavigation();
   const { form, saveDependent } = useDependentForm(dependent);
-  const { dirtyFields } = form.formState;
-  const { discardDialog, allowLeaving } = useDiscardGuard(
+  const { dirtyFields, isSubmitting } = form.formState;
+  const { discardDialog, leaveScreen } = useDiscardGuard(
     Object.keys(dirtyFields).length > 0,
+    isSubmitting,
   );
 
   function closeForm(message: string): void {
     showToast(message, 'success');
-    allowLeaving();
-    navigation.goBack();
+    leaveScreen();
   }
 
   const submitForm = form.handleSubmit(async values => {

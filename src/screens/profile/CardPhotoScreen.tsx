@@ -13,7 +13,7 @@ import {
   TopBar,
   useDiscardGuard,
 } from '../../components';
-import { useMemberCard, useStackNavigation } from '../../hooks';
+import { useMemberCard } from '../../hooks';
 import { FileTransferError } from '../../platform';
 import { useStoreDispatch } from '../../redux';
 import { translateError } from '../../services/api';
@@ -21,19 +21,20 @@ import { uploadCardPhoto } from '../../services/profile/profile-api';
 
 function CardPhotoScreen(): React.JSX.Element {
   const { t } = useTranslation();
-  const navigation = useStackNavigation();
   const dispatch = useStoreDispatch();
   const name = useMemberCard()?.member.name ?? '';
   const form = useForm({ defaultValues: { uri: '' } });
   const uri = form.watch('uri');
-  const { discardDialog, allowLeaving } = useDiscardGuard(uri !== '');
+  const { discardDialog, leaveScreen } = useDiscardGuard(
+    uri !== '',
+    form.formState.isSubmitting,
+  );
 
   const submitPhoto = form.handleSubmit(async () => {
     try {
       await dispatch(uploadCardPhoto(uri));
       showToast(t('profile.photoSaved'), 'success');
-      allowLeaving();
-      navigation.goBack();
+      leaveScreen();
     } catch (error) {
       const message =
         error instanceof FileTransferError

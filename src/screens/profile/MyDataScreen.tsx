@@ -12,9 +12,7 @@ import {
   TopBar,
   useDiscardGuard,
 } from '../../components';
-import { useStackNavigation } from '../../hooks';
 import {
-  readApiError,
   setFormError,
   useGetMyDataQuery,
   useSaveMyDataMutation,
@@ -27,28 +25,30 @@ import ProfileFields from './ProfileFields';
 
 function MyDataScreen(): React.JSX.Element {
   const { t } = useTranslation();
-  const navigation = useStackNavigation();
   const query = useGetMyDataQuery();
-  const [saveMyData, { error: saveError }] = useSaveMyDataMutation();
+  const [saveMyData] = useSaveMyDataMutation();
   // A fresh response replaces the saved copy only in the fields that were not edited.
   const form = useForm({
     values: toProfileValues(query.currentData),
     resetOptions: { keepDirtyValues: true },
   });
-  const { dirtyFields } = form.formState;
-  const { discardDialog, allowLeaving } = useDiscardGuard(
+  const { dirtyFields, isSubmitting } = form.formState;
+  const { discardDialog, leaveScreen } = useDiscardGuard(
     Object.keys(dirtyFields).length > 0,
-  );
-  const isPasswordDemanded = Boolean(
-    readApiError(saveError).fieldErrors?.currentPassword,
+    isSubmitting,
   );
 
   const submitForm = form.handleSubmit(async values => {
     try {
-      await saveMyData({ profileInput: toProfileInput(values) }).unwrap();
+      // The form may show a saved copy, older than what the front desk has recorded.
+      const latestValues = toProfileValues(await query.refetch().unwrap());
+      const editedValues = Object.fromEntries(
+        Object.entries(values).filter(([name]) => name in dirtyFields),
+      );
+      const profileInput = toProfileInput({ ...latestValues, ...editedValues });
+      await saveMyData({ profileInput }).unwrap();
       showToast(t('profile.saved'), 'success');
-      allowLeaving();
-      navigation.goBack();
+      leaveScreen();
     } catch (error) {
       setFormError(form, error);
     }
@@ -71,10 +71,7 @@ function MyDataScreen(): React.JSX.Element {
       <QueryView query={query} skeleton={<FormSkeleton />}>
         {profile => (
           <FormProvider {...form}>
-            <ProfileFields
-              profile={profile}
-              isPasswordDemanded={isPasswordDemanded}
-            />
+            <ProfileFields profile={profile} />
           </FormProvider>
         )}
       </QueryView>

@@ -23,14 +23,9 @@ import ProfileHeading from './ProfileHeading';
 
 interface ProfileFieldsProps {
   profile: MemberProfileRead;
-  /** The API asked for the password, which happens when `profile` is an outdated saved copy. */
-  isPasswordDemanded: boolean;
 }
 
-function ProfileFields({
-  profile,
-  isPasswordDemanded,
-}: ProfileFieldsProps): React.JSX.Element {
+function ProfileFields({ profile }: ProfileFieldsProps): React.JSX.Element {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const form = useFormContext<ProfileValues>();
@@ -59,7 +54,7 @@ function ProfileFields({
         emailHint={t('profile.emailHint')}
         isEmailRequired={false}
       />
-      {(isEmailChanged || isPasswordDemanded) && (
+      {isEmailChanged && (
         <CurrentPasswordField
           form={form}
           name="currentPassword"

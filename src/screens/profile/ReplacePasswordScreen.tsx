@@ -12,9 +12,10 @@ import {
 } from '../../components';
 import { useFieldRules, useStackNavigation } from '../../hooks';
 import { useStoreDispatch } from '../../redux';
-import { setFormError } from '../../services/api';
+import { setFormError, useGetMyDataQuery } from '../../services/api';
 import { replacePassword } from '../../services/profile/profile-api';
 import AuthLayout from '../auth/AuthLayout';
+import { useTokenRecovery } from '../auth/use-token-recovery';
 import CurrentPasswordField from './CurrentPasswordField';
 
 function ReplacePasswordScreen(): React.JSX.Element {
@@ -22,15 +23,23 @@ function ReplacePasswordScreen(): React.JSX.Element {
   const navigation = useStackNavigation();
   const dispatch = useStoreDispatch();
   const rules = useFieldRules();
+  const cpf = useGetMyDataQuery().currentData?.cpf ?? '';
+  const recoverTokens = useTokenRecovery();
   const form = useForm({
     defaultValues: { currentPassword: '', newPassword: '' },
   });
 
   const submitForm = form.handleSubmit(async values => {
     try {
-      await dispatch(replacePassword(values));
+      await dispatch(
+        replacePassword(values, error =>
+          recoverTokens(error, { cpf, password: values.newPassword }),
+        ),
+      );
       showToast(t('profile.passwordChanged'), 'success');
-      navigation.goBack();
+      if (navigation.isFocused()) {
+        navigation.goBack();
+      }
     } catch (error) {
       setFormError(form, error);
     }

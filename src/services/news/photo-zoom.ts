@@ -1,6 +1,6 @@
 const MAX_SCALE = 4;
 
-export interface Size {
+interface Size {
   width: number;
   height: number;
 }

@@ -1,5 +1,5 @@
 import type { StoreThunk } from '../../redux';
-import { generatedApi, type PasswordReplacement } from '../api';
+import { generatedApi, type PasswordReplacement, type TokenPair } from '../api';
 
 const profileApi = generatedApi.enhanceEndpoints({
   endpoints: {
@@ -12,6 +12,7 @@ const profileApi = generatedApi.enhanceEndpoints({
 /** The server ends every session, so this device continues with the returned tokens. */
 export function replacePassword(
   passwordReplacement: PasswordReplacement,
+  recoverTokens: (error: unknown) => Promise<TokenPair>,
 ): StoreThunk<Promise<void>> {
   return (dispatch, _getState, { httpClient }) =>
     httpClient.replaceSession(() =>
@@ -20,7 +21,9 @@ export function replacePassword(
           { passwordReplacement },
           { track: false },
         ),
-      ).unwrap(),
+      )
+        .unwrap()
+        .catch(recoverTokens),
     );
 }
 

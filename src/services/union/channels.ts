@@ -1,6 +1,6 @@
 import type { UnionProfileRead } from '../api/endpoints.generated';
 
-export interface Channel {
+interface Channel {
   name: 'website' | 'whatsapp' | 'instagram' | 'facebook' | 'email';
   url: string;
 }
