@@ -1,4 +1,10 @@
-import { expect, test, type StaffPanel, type TestMember } from './support';
+import {
+  expect,
+  PANEL_VIEWPORT,
+  StaffPanel,
+  test,
+  type TestMember,
+} from './support';
 
 async function openMemberForm(
   panel: StaffPanel,
@@ -175,4 +181,30 @@ test('Escape asks before discarding the text of a dialog', async ({
 
   expect((await dialog).message()).toContain('descartar');
   await expect(panel.getField('Motivo')).toHaveValue('Congresso');
+});
+
+test('text typed offline survives the reconnection', async ({
+  browser,
+  member,
+}) => {
+  // Unwatched, because Chromium logs each request that fails offline.
+  const context = await browser.newContext({ viewport: PANEL_VIEWPORT });
+  const panel = new StaffPanel(await context.newPage());
+  await panel.signIn('front_desk');
+  await panel.open(`/members/${member.id}/show`);
+  await panel.getLink('Editar').waitFor();
+  await changeMember(panel, member, { phone: '11988887777' });
+  await context.setOffline(true);
+  await panel.getLink('Editar').click();
+  await panel.fillField('Cargo', 'Fiscal de loja');
+
+  await context.setOffline(false);
+  await expect(panel.getField('Empresa')).toHaveValue('Lojas Girassol');
+  await saveForm(panel);
+
+  expect(await readMember(panel, member)).toMatchObject({
+    jobTitle: 'Fiscal de loja',
+    phone: '11988887777',
+  });
+  await context.close();
 });

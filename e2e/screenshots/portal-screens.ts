@@ -27,8 +27,8 @@ export const PANEL_ROUTES: Record<string, string> = {
   ...Object.fromEntries(
     EDITABLE_RESOURCES.flatMap(name => [
       [name, `/${name}`],
-      [`${name}-create`, `/${name}/create`],
       [`${name}-edit`, `/${name}/{${name}}`],
+      [`${name}-create`, `/${name}/create`],
     ]),
   ),
   'members-show': `/members/${ACTIVE_MEMBER}/show`,

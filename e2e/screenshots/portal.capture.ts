@@ -10,6 +10,8 @@ import {
 } from './portal-screens';
 
 const STAFF_READ_PATTERN = /\/staff\/(?!auth)/;
+/** Leaves out the import kinds, which no union can empty. */
+const STAFF_RECORDS_PATTERN = /\/staff\/(?!auth|import-kinds)/;
 const NARROW_MONITOR_WIDTH = 1024;
 
 /** Pages that read no list look the same when every list is empty. */
@@ -86,7 +88,9 @@ for (const state of ['loading', 'empty', 'error', 'offline'] as const) {
     if (state === 'offline') {
       await context.setOffline(true);
     } else {
-      await simulateDataState(page, STAFF_READ_PATTERN, state);
+      const pattern =
+        state === 'empty' ? STAFF_RECORDS_PATTERN : STAFF_READ_PATTERN;
+      await simulateDataState(page, pattern, state);
     }
     for (const [name, route] of routes) {
       await panel.open(route!);

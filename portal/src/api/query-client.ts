@@ -21,7 +21,12 @@ function recordSessionExpiry(error: Error): void {
   }
 }
 
-export function hasQueryFailed(query: { state: { status: string } }): boolean {
+/** The `refetchOnReconnect` of a form's record, since new data would reset the typed text. */
+export function hasNoData(query: { state: { data: unknown } }): boolean {
+  return query.state.data === undefined;
+}
+
+function hasQueryFailed(query: { state: { status: string } }): boolean {
   return query.state.status === 'error';
 }
 

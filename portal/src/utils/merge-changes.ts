@@ -1,7 +1,7 @@
 export type RecordValues = Record<string, unknown>;
 
 /** Three versions of a record that is being edited. */
-export interface RecordVersions {
+interface RecordVersions {
   /** What the form opened with. */
   original: RecordValues;
   /** What the form holds now. */

@@ -7,7 +7,7 @@ import {
 } from 'react-admin';
 import { dataProvider } from '../../api/data-provider';
 import { getReturnPath } from '../../utils/paths';
-import { hasQueryFailed } from '../../api/query-client';
+import { hasNoData } from '../../api/query-client';
 import { QueryView } from '../feedback/QueryView';
 import { EditForm } from './EditForm';
 import { PageForm, type PageFormProps } from './PageForm';
@@ -56,7 +56,7 @@ export function EditPage({
       redirect={redirect ?? getReturnPath(`/${resource}`)}
       redirectOnError={false}
       // `QueryView` shows a failure, so react-admin's notification would repeat it.
-      queryOptions={{ onError: () => {}, refetchOnReconnect: hasQueryFailed }}
+      queryOptions={{ onError: () => {}, refetchOnReconnect: hasNoData }}
       render={({ record, error, save }) => (
         <>
           <PageHeader

@@ -1,7 +1,7 @@
 import { Box, Card, Stack, Typography } from '@mui/material';
 import type { ReactElement, ReactNode } from 'react';
 
-export interface SectionCardProps {
+interface SectionCardProps {
   title: string;
   description?: string;
   actions?: ReactNode;

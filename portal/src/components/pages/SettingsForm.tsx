@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { useNotify } from 'react-admin';
+import { hasNoData } from '../../api/query-client';
 import type { RecordValues } from '../../utils/merge-changes';
 import { QueryView } from '../feedback/QueryView';
 import { EditForm } from './EditForm';
@@ -20,7 +21,11 @@ export function SettingsForm<Values extends object>({
   save,
   children,
 }: SettingsFormProps<Values>): ReactElement {
-  const query = useQuery({ queryKey: ['settings', name], queryFn: load });
+  const query = useQuery({
+    queryKey: ['settings', name],
+    queryFn: load,
+    refetchOnReconnect: hasNoData,
+  });
   const notify = useNotify();
 
   async function saveDocument(values: RecordValues): Promise<void> {

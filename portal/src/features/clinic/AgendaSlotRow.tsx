@@ -40,7 +40,7 @@ function FreeSeats({
           size="small"
           tone="danger"
           icon={Trash2}
-          title="Remover este horário?"
+          title={`Remover o horário das ${formatTime(slot.startsAt)}?`}
           description="Ele sai da agenda e do aplicativo."
           successMessage="Horário removido."
           onSubmit={() =>

@@ -72,7 +72,7 @@ export function FeeActions({ fee }: FeeActionsProps): ReactElement {
         }
         successMessage="Mensalidade reaberta."
       >
-        <StatementReasonInput />
+        <StatementReasonInput autoFocus />
       </ActionButton>
     );
   }

@@ -165,7 +165,7 @@ export function PaymentActions({
       }
       successMessage="Pagamento estornado."
     >
-      <StatementReasonInput />
+      <StatementReasonInput autoFocus />
     </ActionButton>
   );
 }

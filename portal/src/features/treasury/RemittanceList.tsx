@@ -29,8 +29,8 @@ function renderActions({ id, fileName, voidedAt }: Remittance): ReactElement {
         variant="text"
         tone="danger"
         icon={Ban}
-        title="O banco recusou o arquivo inteiro?"
-        description="Só nesse caso anule: os boletos sem resposta entram em uma nova remessa."
+        title={`Anular ${fileName}?`}
+        description="Anule só se o banco recusou o arquivo inteiro. Os boletos sem resposta entram em uma nova remessa."
         onSubmit={() =>
           api.POST('/staff/remittances/{remittance_id}/void', {
             params: { path: { remittance_id: id } },

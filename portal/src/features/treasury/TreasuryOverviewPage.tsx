@@ -16,6 +16,27 @@ import { WorkloadTiles } from './WorkloadTiles';
 
 const MonthChart = lazy(() => import('./MonthChart'));
 
+// The first tile's amount can reach millions.
+const tileGridProps = {
+  display: 'grid',
+  gap: 2,
+  gridTemplateColumns: {
+    sm: '1fr 1fr',
+    md: 'minmax(max-content, 1fr) 1fr 1fr 1fr',
+  },
+};
+
+const skeleton = (
+  <Stack role="status" aria-label="Carregando" gap={2}>
+    <Box {...tileGridProps}>
+      {[0, 1, 2, 3].map(index => (
+        <Skeleton key={index} variant="rounded" height={150} />
+      ))}
+    </Box>
+    <Skeleton variant="rounded" height={400} />
+  </Stack>
+);
+
 function renderExportButton(report: string, fileName: string): ReactElement {
   return (
     <DownloadButton
@@ -30,11 +51,7 @@ function renderExportButton(report: string, fileName: string): ReactElement {
 function renderOverview(dashboard: Schemas['TreasuryDashboard']): ReactElement {
   return (
     <Stack gap={2}>
-      <Box
-        display="grid"
-        gap={2}
-        gridTemplateColumns="repeat(auto-fit, minmax(170px, 1fr))"
-      >
+      <Box {...tileGridProps}>
         <DashboardTile
           label={formatQuantity(
             dashboard.overdueFeeCount,
@@ -83,7 +100,9 @@ export function TreasuryOverviewPage(): ReactElement {
         description="O que foi emitido, recebido e está em atraso."
         actions={<IssueMonthButton />}
       />
-      <QueryView query={query}>{renderOverview}</QueryView>
+      <QueryView query={query} skeleton={skeleton}>
+        {renderOverview}
+      </QueryView>
     </>
   );
 }

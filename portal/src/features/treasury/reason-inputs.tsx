@@ -2,11 +2,15 @@ import type { ReactElement } from 'react';
 import { TextInput } from 'react-admin';
 import { ReasonInput } from '../../components/inputs/ReasonInput';
 
-export function StatementReasonInput(): ReactElement {
+export function StatementReasonInput({
+  autoFocus = false,
+}: {
+  autoFocus?: boolean;
+}): ReactElement {
   return (
     <ReasonInput
       multiline={false}
-      autoFocus={false}
+      autoFocus={autoFocus}
       helperText="O sócio lê o motivo no extrato."
     />
   );
