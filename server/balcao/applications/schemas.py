@@ -1,11 +1,13 @@
 from datetime import date
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import Field, ValidationInfo, field_validator
+from pydantic_core import PydanticCustomError
 
 from balcao.applications.models import ApplicationStatus
 from balcao.brazil.address import Address, AddressInput
 from balcao.brazil.fields import Cpf, Phone
+from balcao.brazil.persons import PersonName, WorkerBirthDate
 from balcao.core.schemas import (
     ApiModel,
     Email,
@@ -29,8 +31,8 @@ class AgreementDetail(ApiModel):
 
 class ApplicationInput(ApiModel):
     cpf: Cpf
-    name: ShortText
-    birth_date: PastOrPresentDate
+    name: PersonName
+    birth_date: WorkerBirthDate
     email: Email
     phone: Phone
     address: AddressInput
@@ -38,6 +40,13 @@ class ApplicationInput(ApiModel):
     job_title: ShortText
     admission_date: PastOrPresentDate
     agreement_version: ShortText = Field(description="The version that the applicant accepted.")
+
+    @field_validator("admission_date")
+    @classmethod
+    def require_admission_after_birth(cls, admission_date: date, info: ValidationInfo) -> date:
+        if admission_date <= info.data.get("birth_date", date.min):
+            raise PydanticCustomError("admission_before_birth", "The date is not after birthDate.")
+        return admission_date
 
 
 class ApplicationReceipt(ApiModel):

@@ -13,6 +13,10 @@ def normalize_search_text(text: str) -> str:
     return remove_accents(text).lower()
 
 
+def has_letter(text: str) -> bool:
+    return any(map(str.isalpha, text))
+
+
 def remove_punctuation(number: str) -> str:
     """Remove the mask of a CPF, CNPJ, phone number or postal code."""
     return NUMBER_PUNCTUATION.sub("", number)

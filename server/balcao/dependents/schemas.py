@@ -4,12 +4,13 @@ from uuid import UUID
 from pydantic import Field
 
 from balcao.brazil.fields import Cpf
-from balcao.core.schemas import ApiModel, PastOrPresentDate, ShortText
+from balcao.brazil.persons import PersonName
+from balcao.core.schemas import ApiModel, PastOrPresentDate
 from balcao.dependents.models import Kinship
 
 
 class DependentInput(ApiModel):
-    name: ShortText
+    name: PersonName
     birth_date: PastOrPresentDate
     kinship: Kinship
     cpf: Cpf | None = None

@@ -1,10 +1,14 @@
 """Changes a family. Callers hold the lock on the member."""
 
+from datetime import date
+
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from balcao.appointments.cancellation import cancel_dependent_appointments
+from balcao.brazil.text import normalize_search_text
 from balcao.core.clock import get_now, get_union_today
 from balcao.core.database import add_record, translate_constraint_errors
+from balcao.core.errors import ValidationFailedError
 from balcao.dependents import errors
 from balcao.dependents.lookup import find_member_dependents
 from balcao.dependents.models import Dependent
@@ -15,6 +19,16 @@ from balcao.live.events import LiveTopic, publish_event
 from balcao.members.models import Member
 
 
+def get_identity(person: Dependent | DependentInput) -> tuple[list[str], date]:
+    return normalize_search_text(person.name).split(), person.birth_date
+
+
+async def refuse_repeated_person(session: AsyncSession, dependent: Dependent) -> None:
+    family = await find_member_dependents(session, dependent.member_id)
+    if [get_identity(person) for person in family].count(get_identity(dependent)) > 1:
+        raise ValidationFailedError(field_errors={"name": "dependent_repeated"})
+
+
 async def save_dependent(
     session: AsyncSession, member: Member, dependent: Dependent, values: DependentInput
 ) -> Dependent:
@@ -22,11 +36,15 @@ async def save_dependent(
         raise errors.DependentCpfRequiredError
     if values.cpf == member.cpf:
         raise errors.FamilyCpfRepeatedError
+    # A repeat that was imported or stored earlier stays editable.
+    keeps_identity = dependent in session and get_identity(dependent) == get_identity(values)
     dependent.assign_values(dict(values))
     with translate_constraint_errors(
         {"dependents_family_cpf_index": errors.FamilyCpfRepeatedError}
     ):
         await add_record(session, dependent)
+    if not keeps_identity:
+        await refuse_repeated_person(session, dependent)
     await publish_event(session, LiveTopic.DEPENDENTS, member.id)
     return dependent
 

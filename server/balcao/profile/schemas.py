@@ -4,8 +4,9 @@ from pydantic import Field, computed_field
 
 from balcao.brazil.address import Address, AddressInput
 from balcao.brazil.fields import Phone
+from balcao.brazil.persons import WorkerBirthDate
 from balcao.core.passwords import EnteredPassword, NewPassword
-from balcao.core.schemas import ApiModel, Email, PastOrPresentDate
+from balcao.core.schemas import ApiModel, Email
 
 
 class MemberProfile(ApiModel):
@@ -24,7 +25,7 @@ class MemberProfile(ApiModel):
 
 
 class ProfileInput(ApiModel):
-    birth_date: PastOrPresentDate
+    birth_date: WorkerBirthDate
     phone: Phone
     email: Email | None
     address: AddressInput

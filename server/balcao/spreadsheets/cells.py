@@ -9,7 +9,7 @@ from email_validator import EmailNotValidError, validate_email
 
 from balcao.brazil import identifiers
 from balcao.brazil.fields import STATES
-from balcao.brazil.text import normalize_search_text, remove_punctuation
+from balcao.brazil.text import has_letter, normalize_search_text, remove_punctuation
 from balcao.spreadsheets.errors import CellError
 
 ChoiceT = TypeVar("ChoiceT")
@@ -33,7 +33,7 @@ def parse_text(text: str) -> str:
 
 
 def parse_person_name(text: str) -> str:
-    if not any(character.isalpha() for character in text):
+    if not has_letter(text):
         raise CellError("não é um nome")
     return parse_text(text)
 

@@ -1,7 +1,8 @@
 import asyncio
-from datetime import timedelta
+from datetime import UTC, datetime, timedelta
 
 import pytest
+import time_machine
 from sqlalchemy import select
 
 from balcao.applications.models import MembershipApplication
@@ -165,3 +166,19 @@ async def test_only_a_rejected_application_is_deleted_after_180_days(
         await delete_expired_rows(runtime)
 
     assert list(await session.scalars(select(MembershipApplication.cpf))) == expected_cpfs
+
+
+@pytest.mark.parametrize(
+    ("values", "expected_errors"),
+    [
+        ({"name": "😀"}, {"name": "invalid_name"}),
+        ({"birthDate": "2013-01-21"}, {"birthDate": "below_working_age"}),
+        ({"birthDate": "2013-01-20"}, None),
+        ({"admissionDate": "1996-02-13"}, {"admissionDate": "admission_before_birth"}),
+    ],
+)
+async def test_impossible_personal_data_is_a_field_error(client, values, expected_errors):
+    with time_machine.travel(datetime(2027, 1, 20, 15, tzinfo=UTC)):
+        response = await apply(client, **values)
+
+    assert response.json().get("fieldErrors") == expected_errors

@@ -1,10 +1,11 @@
 import os
-from datetime import date
+from datetime import date, timedelta
 from io import BytesIO
 
 import pytest
 from PIL import Image
 
+from balcao.core.clock import get_union_today
 from balcao.dependents.photos import DEPENDENT_PHOTO_FORMAT
 from balcao.dependents.rules import is_cpf_required
 from balcao.media.images import convert_image
@@ -127,3 +128,48 @@ async def test_only_the_front_desk_adds_dependents(
     response = await client.post(f"/staff/members/{member.id}/dependents", json=SPOUSE)
 
     assert response.status_code == expected_status
+
+
+def build_child(name):
+    birth_date = get_union_today() - timedelta(days=1000)
+    return {"name": name, "birthDate": birth_date.isoformat(), "kinship": "child"}
+
+
+@pytest.mark.parametrize(
+    ("name", "expected_errors"),
+    [
+        ("LÉO  Lima", {"name": "dependent_repeated"}),
+        ("😀", {"name": "invalid_name"}),
+        ("Lia Lima", None),
+    ],
+    ids=["same_person", "no_letter", "twin"],
+)
+async def test_second_child_needs_another_name(member_client, name, expected_errors):
+    await member_client.post("/dependents", json=build_child("Leo Lima"))
+
+    response = await member_client.post("/dependents", json=build_child(name))
+
+    assert response.json().get("fieldErrors") == expected_errors
+
+
+async def test_dependent_cannot_be_renamed_into_another(member_client):
+    await member_client.post("/dependents", json=build_child("Leo Lima"))
+    twin = (await member_client.post("/dependents", json=build_child("Lia Lima"))).json()
+
+    await member_client.put(f"/dependents/{twin['id']}", json=build_child("Léo Lima"))
+
+    names = [item["name"] for item in await list_dependents(member_client)]
+    assert names == ["Leo Lima", "Lia Lima"]
+
+
+async def test_stored_repeat_stays_editable(session, member, member_client):
+    child = build_child("Leo Lima")
+    values = {"name": "Leo Lima", "birth_date": date.fromisoformat(child["birthDate"])}
+    await create_dependent(session, member, **values)
+    repeat = await create_dependent(session, member, **values)
+
+    response = await member_client.put(
+        f"/dependents/{repeat.id}", json=child | {"kinship": "other"}
+    )
+
+    assert response.json()["kinship"] == "other"

@@ -1,5 +1,6 @@
 import pytest
 
+from balcao.core.clock import get_union_today
 from balcao.members.models import Member
 from dev.factories import FACTORY_PASSWORD
 from tests.support.auth import change_password_during_check, extract_access_code, refresh, sign_in
@@ -38,6 +39,14 @@ async def test_saved_data_is_read_back_without_masks(member_client, form):
         "01310100",
         "SP",
     )
+
+
+async def test_birth_date_of_a_child_is_refused(member_client, form):
+    birth_date = f"{get_union_today().year - 1}-01-01"
+
+    response = await member_client.put("/me", json=form | {"birthDate": birth_date})
+
+    assert response.json()["fieldErrors"] == {"birthDate": "below_working_age"}
 
 
 async def test_name_is_read_only(member_client, form):

@@ -28,7 +28,7 @@ export const errors: typeof portugueseErrors = {
     'Your membership is not active. Contact the union to sort it out.',
   network_error: 'We could not reach the union. Check your connection.',
   not_found: 'This is no longer available',
-  payload_too_large: 'This is too large to send.',
+  payload_too_large: 'The file is too large.',
   photo_already_set:
     'Your card already has a photo. To replace it, contact the union.',
   procedure_not_offered: 'This procedure is not offered at this time.',

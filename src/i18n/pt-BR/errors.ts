@@ -27,7 +27,7 @@ export const errors = {
     'Seu cadastro não está ativo. Fale com o sindicato para regularizar.',
   network_error: 'Não conseguimos falar com o sindicato. Confira sua internet.',
   not_found: 'Isto não está mais disponível',
-  payload_too_large: 'O envio é grande demais.',
+  payload_too_large: 'O arquivo é grande demais.',
   photo_already_set:
     'Sua carteirinha já tem foto. Para trocar, fale com o sindicato.',
   procedure_not_offered: 'Este atendimento não é feito neste horário.',
