@@ -155,10 +155,9 @@ test('a save that ends after leaving keeps the next screen open', async () => {
   const { reply, sendReply } = createDeferredReply();
   await openMyData({ 'PUT /me': reply });
   await fillField('Number', '77');
-  await act(
-    async () =>
-      void fireEvent.press(screen.getByRole('button', { name: 'Save' })),
-  );
+  await act(async () => {
+    fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+  });
   await pressButton('Back');
   await pressButton('Leave anyway');
   await pressButton('Card');
