@@ -1,21 +1,24 @@
 import re
 from collections.abc import Iterator
 from contextlib import contextmanager
+from datetime import date
 from functools import partial
-from typing import IO
+from typing import IO, Any
 from zipfile import ZipFile, ZipInfo
+
+import openpyxl
+from openpyxl.utils.escape import unescape
 
 from balcao.spreadsheets.archives import EXPANSION_MESSAGE, check_archive_size
 from balcao.spreadsheets.errors import SpreadsheetError
 from balcao.spreadsheets.grid import Grid
-from balcao.spreadsheets.limits import MEGABYTE, Limits
-from balcao.spreadsheets.xlsx_cells import read_rows
-from balcao.spreadsheets.xlsx_parts import Workbook, read_workbook
+from balcao.spreadsheets.limits import MAX_COLUMN_COUNT, MEGABYTE, Limits
 
 MAX_EXPANDED_SIZE = 600 * MEGABYTE
-# Worksheets are streamed, but the string table and the other XML parts are held in memory.
+# openpyxl streams worksheets, but holds the string table and the other XML parts in memory.
 MAX_STRING_TABLE_SIZE = 100 * MEGABYTE
 MAX_OTHER_PART_SIZE = 10 * MEGABYTE
+EXCEL_MAX_ROW_COUNT = 1_048_576
 EXCEL_MAX_COLUMN_COUNT = 16_384
 ROW_END_TAG = re.compile(rb"</(?:\w+:)?row>")
 CELL_START_TAG = re.compile(rb"<(?:\w+:)?c[ />]")
@@ -28,20 +31,18 @@ UNREADABLE_MESSAGE = (
 def list_xlsx_grids(file: IO[bytes], limits: Limits) -> list[Grid]:
     """Return the visible worksheets, which read from `file` for as long as it is open."""
     with translate_parser_errors():
-        archive = ZipFile(file)
-        row_count = check_workbook_size(archive, limits)
-        workbook = read_workbook(archive)
-    if not workbook.worksheet_parts:
-        raise SpreadsheetError(UNREADABLE_MESSAGE)
+        row_count = check_workbook_size(ZipFile(file), limits)
+        workbook = openpyxl.load_workbook(file, read_only=True, data_only=True, keep_links=False)
     return [
-        Grid(partial(read_worksheet_rows, workbook, part_name), row_count, title)
-        for title, part_name in workbook.worksheet_parts.items()
+        Grid(partial(read_worksheet_rows, worksheet), row_count, worksheet.title)
+        for worksheet in workbook.worksheets
+        if worksheet.sheet_state == "visible"
     ]
 
 
 @contextmanager
 def translate_parser_errors() -> Iterator[None]:
-    # A damaged file raises errors of zipfile, zlib and the XML parser, and any built-in one.
+    # openpyxl has no error type of its own: a damaged file raises any built-in exception.
     try:
         yield
     except SpreadsheetError:
@@ -81,6 +82,28 @@ def count_worksheet_rows(archive: ZipFile, entry: ZipInfo, limits: Limits) -> in
     return row_count
 
 
-def read_worksheet_rows(workbook: Workbook, part_name: str) -> Iterator[list[str]]:
+def read_worksheet_rows(worksheet: Any) -> Iterator[list[str]]:
+    # Some programs declare wrong dimensions, which would cut off rows and columns.
+    worksheet.reset_dimensions()
     with translate_parser_errors():
-        yield from read_rows(workbook, part_name)
+        for row_number, values in enumerate(worksheet.iter_rows(values_only=True), start=1):
+            if row_number > EXCEL_MAX_ROW_COUNT:
+                raise SpreadsheetError(UNREADABLE_MESSAGE)
+            yield [format_cell(value) for value in values[:MAX_COLUMN_COUNT]]
+
+
+def format_cell(value: object) -> str:
+    """Spell a typed cell as Brazilian Excel does, so that CSV and XLSX share their parsers."""
+    match value:
+        case str():
+            # Excel stores a carriage return as `_x000D_`.
+            return str(unescape(value))
+        case None:
+            return ""
+        case int() | float():
+            # Excel keeps 15 significant digits; longer numbers become scientific notation.
+            return f"{value:.15G}".replace(".", ",")
+        case date():
+            return f"{value.day:02}/{value.month:02}/{value.year:04}"
+        case _:
+            return str(value)
