@@ -8,9 +8,5 @@ down_revision = "applications"
 
 
 def upgrade() -> None:
+    # Earlier rejections get none: they were stored under a policy that did not delete them.
     op.add_column("membership_applications", sa.Column("expires_at", sa.DateTime(timezone=True)))
-    # The period of earlier rejections starts now, so that the upgrade itself deletes nothing.
-    op.execute(
-        "UPDATE membership_applications SET expires_at = now() + interval '180 days' "
-        "WHERE status = 'rejected'"
-    )
