@@ -1,6 +1,9 @@
+import { randomUUID } from 'node:crypto';
+
 import {
   expect,
   PANEL_VIEWPORT,
+  PORTAL_URL,
   StaffPanel,
   test,
   type TestMember,
@@ -207,4 +210,24 @@ test('text typed offline survives the reconnection', async ({
     phone: '11988887777',
   });
   await context.close();
+});
+
+test('deleting a record does not ask about its unsaved changes', async ({
+  createPanel,
+}) => {
+  const panel = await createPanel('front_desk');
+  const response = await panel.page.request.post(
+    new URL('/staff/employers', PORTAL_URL).href,
+    { data: { name: `Bazar ${randomUUID()}` }, failOnStatusCode: true },
+  );
+  await panel.open(`/employers/${(await response.json()).id}`);
+  await panel.fillField('Nome', 'Bazar Central');
+
+  await panel.pressButton('Excluir');
+  await panel.page
+    .getByRole('dialog')
+    .getByRole('button', { name: 'Excluir' })
+    .click();
+
+  await expect(panel.getLink('Nova empresa')).toBeVisible();
 });

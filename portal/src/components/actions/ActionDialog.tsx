@@ -1,5 +1,5 @@
 import { Alert, Button } from '@mui/material';
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, type MutationKey } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { Form, useNotify, useRefresh } from 'react-admin';
 import { getFormErrors } from '../../api/api-error';
@@ -17,8 +17,9 @@ export interface ActionDialogProps<Values, Result> extends PanelDialogProps {
   onSubmit: (values: Values) => Promise<Result>;
   successMessage?: string | ((result: Result) => string);
   onSuccess?: (result: Result) => void;
-  /** False when the action deletes the page's record. */
+  /** False when the page's record is deleted, or is open in a form. */
   refetchesPage?: boolean;
+  mutationKey?: MutationKey;
 }
 
 /** Whether an input among `values` already shows the message of `error`. */
@@ -38,12 +39,14 @@ export function ActionDialog<Values, Result>({
   successMessage,
   onSuccess,
   refetchesPage = true,
+  mutationKey,
   children,
   ...dialog
 }: ActionDialogProps<Values, Result>): ReactElement {
   const notify = useNotify();
   const refresh = useRefresh();
   const action = useMutation({
+    mutationKey,
     mutationFn: (values: object) => onSubmit(values as Values),
     onSuccess: result => {
       if (successMessage) {

@@ -5,6 +5,8 @@ import { dataProvider } from '../../api/data-provider';
 import { getReturnPath } from '../../utils/paths';
 import { ActionButton } from './ActionButton';
 
+export const DELETION_MUTATION_KEY = ['record-deletion'];
+
 interface DeleteRecordButtonProps {
   title: string;
   description: string;
@@ -30,6 +32,7 @@ export function DeleteRecordButton({
       }
       successMessage="ra.notification.deleted"
       refetchesPage={false}
+      mutationKey={DELETION_MUTATION_KEY}
       onSuccess={() => redirect(getReturnPath(`/${resource}`))}
     />
   );

@@ -1,7 +1,9 @@
 import { Stack } from '@mui/material';
+import { useIsMutating } from '@tanstack/react-query';
 import { Check } from 'lucide-react';
 import type { ReactElement, ReactNode } from 'react';
 import { Form, type FormProps } from 'react-admin';
+import { DELETION_MUTATION_KEY } from '../actions/DeleteRecordButton';
 import { SubmitButton } from '../actions/SubmitButton';
 import { StickyActionBar } from './StickyActionBar';
 
@@ -13,15 +15,20 @@ export interface PageFormProps extends Omit<FormProps, 'children'> {
   children: ReactNode;
 }
 
-/** A full-page form with a sticky save bar. Leaving with unsaved changes asks first. */
+/** A full-page form with a sticky save bar. Leaving with unsaved changes asks first, unless the record is being deleted. */
 export function PageForm({
   notice,
   secondaryActions,
   children,
   ...formProps
 }: PageFormProps): ReactElement {
+  const deletionCount = useIsMutating({ mutationKey: DELETION_MUTATION_KEY });
   return (
-    <Form noValidate warnWhenUnsavedChanges {...formProps}>
+    <Form
+      noValidate
+      warnWhenUnsavedChanges={deletionCount === 0}
+      {...formProps}
+    >
       <Stack gap={2}>
         {children}
         <StickyActionBar>
