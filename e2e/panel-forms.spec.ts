@@ -231,3 +231,23 @@ test('deleting a record does not ask about its unsaved changes', async ({
 
   await expect(panel.getLink('Nova empresa')).toBeVisible();
 });
+
+test("uploading a panorama clears the tour form's missing source error", async ({
+  createPanel,
+}) => {
+  const panel = await createPanel('communications');
+  const errorText = panel.page.locator(
+    'form .MuiFormHelperText-root.Mui-error',
+  );
+  await panel.open('/tour-spaces/create');
+  await panel.fillField('Nome', 'Auditório');
+  await panel.pressButton('Salvar');
+  await expect(errorText).toBeVisible();
+
+  await panel.page
+    .locator('input[type=file]')
+    .setInputFiles('server/dev/assets/panoramas/lobby.jpg');
+
+  await expect(panel.getButton('Trocar imagem')).toBeVisible();
+  await expect(errorText).toBeHidden();
+});

@@ -16,7 +16,7 @@ const PREVIEW_HEIGHT = 120;
 
 interface ImageUploadInputProps<Value> extends Pick<
   InputProps,
-  'source' | 'validate'
+  'source' | 'validate' | 'onChange'
 > {
   label: string;
   helperText?: string;

@@ -25,7 +25,7 @@ const PURPOSE_OPTIONS = {
 
 interface ContentImageInputProps extends Pick<
   InputProps,
-  'source' | 'validate'
+  'source' | 'validate' | 'onChange'
 > {
   label: string;
   purpose: keyof typeof PURPOSE_OPTIONS;

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { maxLength, ReferenceInput, SelectInput, TextInput } from 'react-admin';
+import { useFormContext } from 'react-hook-form';
 import { DeleteRecordButton } from '../../../components/actions/DeleteRecordButton';
 import { FieldRow } from '../../../components/inputs/FieldRow';
 import { requireText } from '../../../components/inputs/validators';
@@ -22,6 +23,10 @@ const previewButton = (
 );
 
 function TourSpaceInputs(): ReactElement {
+  const { clearErrors } = useFormContext();
+  // The server's error concerns the pair, so a change to either one answers it.
+  const clearSourceErrors = (): void =>
+    clearErrors(['panorama', 'externalUrl']);
   return (
     <>
       <SectionCard title="Espaço">
@@ -51,8 +56,13 @@ function TourSpaceInputs(): ReactElement {
           source="panorama"
           label="Foto 360°"
           purpose="panorama"
+          onChange={clearSourceErrors}
         />
-        <WebAddressInput source="externalUrl" label="Link de um tour pronto" />
+        <WebAddressInput
+          source="externalUrl"
+          label="Link de um tour pronto"
+          onChange={clearSourceErrors}
+        />
       </SectionCard>
     </>
   );
