@@ -34,7 +34,7 @@ def create_api() -> FastAPI:
     """Create the routes alone, which is enough to write the OpenAPI document."""
     api = FastAPI(
         title="Balcão",
-        version="1.0.0",
+        version="1.1.0",
         openapi_url=None,
         generate_unique_id_function=generate_operation_id,
         lifespan=manage_resources,
