@@ -251,3 +251,17 @@ test("uploading a panorama clears the tour form's missing source error", async (
   await expect(panel.getButton('Trocar imagem')).toBeVisible();
   await expect(errorText).toBeHidden();
 });
+
+test("a town's single postal code clears the previous street", async ({
+  createPanel,
+}) => {
+  const panel = await createPanel('front_desk');
+  await panel.open('/members/create');
+  await panel.fillField('CEP', '01310-100');
+  await expect(panel.getField('Rua')).toHaveValue('Avenida Paulista');
+
+  await panel.fillField('CEP', '13999-000');
+
+  await expect(panel.getField('Cidade')).toHaveValue('Serra Mansa');
+  await expect(panel.getField('Rua')).toHaveValue('');
+});

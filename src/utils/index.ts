@@ -1,4 +1,5 @@
 export * from './address';
+export * from './address-lookup';
 export * from './dates';
 export * from './masks';
 export * from './money';

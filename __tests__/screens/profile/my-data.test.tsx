@@ -151,6 +151,21 @@ test("saving keeps the front desk's change to an unedited field", async () => {
   });
 });
 
+test('an edit made before a refresh is saved', async () => {
+  const device = await openMyData();
+  await fillField('Number', '77');
+  device.api.setReply('GET /me', { ...PROFILE, phone: '1933334444' });
+  await setAirplaneMode(device, true);
+  await setAirplaneMode(device, false);
+  await screen.findByDisplayValue('(19) 3333-4444');
+
+  await pressButton('Save');
+
+  expect(device.api.getRequests('PUT /me')[0]?.body).toMatchObject({
+    address: { number: '77' },
+  });
+});
+
 test('a save that ends after leaving keeps the next screen open', async () => {
   const { reply, sendReply } = createDeferredReply();
   await openMyData({ 'PUT /me': reply });

@@ -7,9 +7,11 @@ import type {
   AddressValues,
 } from '../../services/address/address-values';
 import type { PostalCodeAddress } from '../../services/api';
-import { extractDigits, isValidPostalCode } from '../../utils';
-
-const LOOKED_UP_PARTS = ['street', 'district', 'city', 'state'] as const;
+import {
+  extractDigits,
+  isValidPostalCode,
+  listReplacedParts,
+} from '../../utils';
 
 type LookupStatus = 'idle' | 'pending' | 'failed';
 
@@ -28,25 +30,21 @@ export function usePostalCodeLookup(
   const latestPostalCode = useRef(form.getValues('address.postalCode'));
   const lookedUpAddress = useRef<PostalCodeAddress>(null);
 
-  function fillAddress(
-    address: PostalCodeAddress,
-    initialAddress: AddressValues,
-  ): void {
-    for (const part of LOOKED_UP_PARTS) {
-      const name = `address.${part}` as const;
-      const text = form.getValues(name);
-      const isTyped =
-        form.getFieldState(name).isDirty &&
-        text !== lookedUpAddress.current?.[part];
-      // A town with one postal code has no street or district, so only typed ones stay.
-      if (text === initialAddress[part] && (address[part] || !isTyped)) {
-        form.setValue(name, address[part] ?? '', {
-          shouldDirty: true,
-          shouldValidate: address[part] !== null,
-        });
-      }
+  function fillAddress(found: PostalCodeAddress, initial: AddressValues): void {
+    const parts = listReplacedParts({
+      found,
+      initial,
+      previous: lookedUpAddress.current,
+      current: form.getValues('address'),
+      isDirty: part => form.getFieldState(`address.${part}`).isDirty,
+    });
+    for (const part of parts) {
+      form.setValue(`address.${part}`, found[part] ?? '', {
+        shouldDirty: true,
+        shouldValidate: found[part] !== null,
+      });
     }
-    lookedUpAddress.current = address;
+    lookedUpAddress.current = found;
   }
 
   async function lookUpAddress(postalCode: string): Promise<void> {

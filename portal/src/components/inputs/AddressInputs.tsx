@@ -1,15 +1,15 @@
 import { useMutation } from '@tanstack/react-query';
-import type { ChangeEvent, ReactElement } from 'react';
+import { useRef, type ChangeEvent, type ReactElement } from 'react';
 import { required, SelectInput, TextInput } from 'react-admin';
 import { useFormContext } from 'react-hook-form';
+import { listReplacedParts } from '../../../../src/utils/address-lookup';
 import { STATE_CODES } from '../../../../src/utils/states';
-import { api, unwrapData } from '../../api/client';
+import { api, unwrapData, type Schemas } from '../../api/client';
 import { extractDigits } from '../../utils/formats';
 import { FieldRow } from './FieldRow';
 import { PostalCodeInput } from './masked-inputs';
 
 const POSTAL_CODE_LENGTH = 8;
-const LOOKED_UP_PARTS = ['street', 'district', 'city', 'state'] as const;
 const STATE_CHOICES = STATE_CODES.map(state => ({ id: state, name: state }));
 
 interface PostalCodeLookup {
@@ -19,7 +19,8 @@ interface PostalCodeLookup {
 
 /** Fills the address from a complete postal code, except the parts edited while it loaded. */
 function usePostalCodeLookup(source: string): PostalCodeLookup {
-  const { getValues, setValue } = useFormContext();
+  const { getFieldState, getValues, setValue } = useFormContext();
+  const lookedUpAddress = useRef<Schemas['PostalCodeAddress']>(null);
   const lookup = useMutation({
     mutationFn: (code: string) =>
       unwrapData(api.GET('/cep/{code}', { params: { path: { code } } })),
@@ -31,18 +32,24 @@ function usePostalCodeLookup(source: string): PostalCodeLookup {
     if (code.length !== POSTAL_CODE_LENGTH) {
       return;
     }
-    const initialAddress = { ...getValues(source) };
+    const initial = { ...getValues(source) };
     lookup.mutate(code, {
-      onSuccess: address =>
-        LOOKED_UP_PARTS.filter(
-          part =>
-            address[part] && getValues(source)[part] === initialAddress[part],
-        ).forEach(part =>
-          setValue(`${source}.${part}`, address[part], {
+      onSuccess: found => {
+        const parts = listReplacedParts({
+          found,
+          initial,
+          previous: lookedUpAddress.current,
+          current: getValues(source),
+          isDirty: part => getFieldState(`${source}.${part}`).isDirty,
+        });
+        for (const part of parts) {
+          setValue(`${source}.${part}`, found[part], {
             shouldDirty: true,
-            shouldValidate: true,
-          }),
-        ),
+            shouldValidate: found[part] !== null,
+          });
+        }
+        lookedUpAddress.current = found;
+      },
     });
   }
 

@@ -7,7 +7,7 @@ export const DECLARATION_CHIPS: Record<
 > = {
   submitted: { label: 'Enviado', tone: 'info' },
   in_progress: { label: 'Em preparo', tone: 'warning' },
-  ready: { label: 'Pronta', tone: 'success' },
+  ready: { label: 'Pronto', tone: 'success' },
   rejected: { label: 'Recusado', tone: 'danger' },
 };
 
