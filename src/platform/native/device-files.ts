@@ -5,6 +5,7 @@ import BlobUtil, {
 } from 'react-native-blob-util';
 import Share from 'react-native-share';
 
+import { removeAccents } from '../../utils/text';
 import {
   FileTransferError,
   type FileDescription,
@@ -16,10 +17,7 @@ const TRANSFER_TIMEOUT_MS = 60_000;
 
 /** react-native-share can expose files only from the cache directory. */
 function buildCachePath({ name }: FileDescription): string {
-  const asciiName = name
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .replace(/[^\w.-]/g, '_');
+  const asciiName = removeAccents(name).replace(/[^\w.-]/g, '_');
   return `${BlobUtil.fs.dirs.CacheDir}/${asciiName}`;
 }
 

@@ -23,7 +23,10 @@ function ReplacePasswordScreen(): React.JSX.Element {
   const navigation = useStackNavigation();
   const dispatch = useStoreDispatch();
   const rules = useFieldRules();
-  const cpf = useGetMyDataQuery().currentData?.cpf ?? '';
+  // My Data, which opens this screen, has just loaded the profile.
+  const cpf =
+    useGetMyDataQuery(undefined, { refetchOnMountOrArgChange: false })
+      .currentData?.cpf ?? '';
   const recoverTokens = useTokenRecovery();
   const form = useForm({
     defaultValues: { currentPassword: '', newPassword: '' },

@@ -1,10 +1,8 @@
+import { removeAccents } from '../../utils';
 import type { BenefitSummary } from '../api/endpoints.generated';
 
 function foldText(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
+  return removeAccents(text).toLowerCase();
 }
 
 /** Whether the summary contains every word of `search`, ignoring case and accents. */
